@@ -1,0 +1,19 @@
+import type { z } from 'zod';
+
+/** A rule was broken. `code` is a message key, and `field` says which input it belongs beside. */
+export class CareError extends Error {
+  constructor(
+    readonly code: string,
+    readonly field?: string,
+  ) {
+    super(field ? `${field}: ${code}` : code);
+    this.name = 'CareError';
+  }
+}
+
+export function parseOrThrow<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input, { error: () => 'invalid' });
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new CareError(issue?.message ?? 'invalid', issue?.path.join('.') || undefined);
+}

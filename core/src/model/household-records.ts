@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineRecord } from './define-record';
+import {
+  countrySchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  orNull,
+  phoneSchema,
+  timeZoneSchema,
+} from './values';
+
+/** Its id is the household's id. */
+export const household = defineRecord({
+  fixed: { createdAt: instantSchema },
+  editable: {
+    name: nameSchema,
+    timeZone: timeZoneSchema,
+    country: orNull(countrySchema),
+    hemisphere: orNull(z.enum(['north', 'south'])),
+    vet: orNull(z.object({ name: nameSchema, phone: phoneSchema })),
+    ownerPhone: phoneSchema.default(''),
+    weatherUrl: orNull(z.url({ protocol: /^https?$/, error: 'addressInvalid' }).max(500, 'addressInvalid')),
+  },
+});
+
+/** Roles are not here: the server owns them (see `access.ts`). The name is null once its account is deleted. */
+export const person = defineRecord({ fixed: {}, editable: { displayName: nameSchema.nullable() } });
+
+/** A feed line. It holds raw values, never rendered text, so old lines follow the app's language. */
+export const activity = defineRecord({
+  fixed: {
+    personId: idSchema,
+    at: instantSchema,
+    actionKey: z.string().max(80),
+    memberId: orNull(idSchema),
+    params: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])).default({}),
+  },
+  editable: {},
+});
