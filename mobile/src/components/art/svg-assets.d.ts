@@ -1,0 +1,4 @@
+declare module '*.svg' {
+  const asset: import('react-native').ImageRequireSource;
+  export default asset;
+}
