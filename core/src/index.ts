@@ -1,1 +1,2 @@
 export * from './model';
+export { occurrences, soilCheckDays } from './plan';

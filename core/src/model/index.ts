@@ -21,9 +21,11 @@ export {
   type Severity,
 } from './member-records';
 export {
+  intervalSchema,
   repeatSchema,
   routineTypeSchema,
   scheduleSchema,
+  type Dose,
   type Repeat,
   type RoutineType,
   type Schedule,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRecord } from './define-record';
 import {
+  dateSchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -20,11 +21,13 @@ export const routineTypeSchema = z.enum([
   'other',
 ]);
 
+export const intervalSchema = z.int('intervalRange').min(1, 'intervalRange').max(730, 'intervalRange');
+
 export const repeatSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('fixed'), rrule: z.string().max(200) }),
   z.object({
     kind: z.literal('after-done'),
-    days: z.int().min(1, 'intervalRange').max(730, 'intervalRange'),
+    days: intervalSchema,
   }),
   z.object({ kind: z.literal('soil') }),
 ]);
@@ -49,19 +52,43 @@ export const scheduleVersion = defineRecord({
   editable: {},
 });
 
+/** One giving of a medication, from a task or logged outside the schedule. */
+export const doseSchema = z.object({
+  id: idSchema,
+  at: instantSchema,
+  givenBy: idSchema,
+  dose: nameSchema.nullable(),
+  dueAt: instantSchema.nullable(),
+  taskId: idSchema.nullable(),
+  /** Half the scheduled gap when it was given, so a later change of schedule never rejudges it. */
+  minGapMinutes: z.number().nonnegative().nullable(),
+  /** The close dose that its giver was warned about. */
+  confirmedBeside: idSchema.nullable(),
+});
+
 /** One tap on a task. It is also the feed line, the dose log and the watering. Undo deletes it. */
 export const attempt = defineRecord({
   fixed: {
     routineId: idSchema,
     memberId: idSchema,
     dueAt: instantSchema,
+    /** The task's day, which `dueAt` no longer tells once the home zone has changed. */
+    dueDate: orNull(dateSchema),
     outcome: z.enum(['done', 'skipped', 'snoozed', 'still-moist']),
     at: instantSchema,
     personId: idSchema,
     /** Set when the author logged it for someone else. */
     doneBy: orNull(idSchema),
+    /** Set when the author chose `at` by hand. */
+    loggedAt: orNull(instantSchema),
     snoozedUntil: orNull(instantSchema),
+    /** Set on a skip that also clears the missed repeats before it: how many it clears in all. */
+    clears: orNull(z.int().positive()),
     dose: orNull(nameSchema),
+    minGapMinutes: orNull(z.number().nonnegative()),
+    confirmedBeside: orNull(idSchema),
+    /** Doubles that nobody has answered ride along, so they outlive the history a device keeps loaded. */
+    unansweredDoses: orNull(z.array(doseSchema).max(50)),
   },
   editable: { note: orNull(textSchema) },
 });
@@ -87,3 +114,4 @@ export const doseReview = defineRecord({
 export type RoutineType = z.infer<typeof routineTypeSchema>;
 export type Repeat = z.infer<typeof repeatSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
+export type Dose = z.infer<typeof doseSchema>;

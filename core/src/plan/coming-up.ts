@@ -1,0 +1,29 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { activeMembers, type HouseholdView } from '../model';
+import { DAYS_AHEAD } from './attempts';
+import { taskInstances } from './instances';
+import { planMember } from './member-tasks';
+import { scheduleOf, timeZoneOf } from './schedules';
+import { MAX_SOIL_DAYS } from './soil';
+import { isMine, type TaskInstance } from './task';
+import { addDays, dayOf } from './zone';
+
+export interface UpcomingDay {
+  date: string;
+  tasks: TaskInstance[];
+}
+
+/** The 14 days after today, and every plant's next soil check even where it is further off. */
+export function comingUp(view: HouseholdView, now: string, { onlyMine = false } = {}): UpcomingDay[] {
+  const today = dayOf(now, timeZoneOf(view));
+  const tasks = activeMembers(view)
+    .flatMap((member) =>
+      planMember(view, member.id, (routine) => {
+        const days = scheduleOf(view, routine.id)?.repeat.kind === 'soil' ? MAX_SOIL_DAYS : DAYS_AHEAD;
+        return taskInstances(view, routine, addDays(today, 1), addDays(today, days), now);
+      }),
+    )
+    .filter((task) => !onlyMine || isMine(view, task));
+  const byDate = groupBy(sortBy(tasks, ['date', 'dueAt']), (task) => task.date);
+  return Object.entries(byDate).map(([date, ofDay]) => ({ date, tasks: ofDay }));
+}

@@ -1,0 +1,60 @@
+import { CareError, type HouseholdView } from '../model';
+import { settles } from './attempts';
+import { neighbouringDose } from './dose-gaps';
+import { routinesOfMedication } from './doses';
+import { recentAttemptsByDate, scheduleOf, type Routine } from './schedules';
+import { isOpen, type TaskInstance } from './task';
+
+/** A routine that cannot be planned. `code` is a message key. */
+export interface PlanProblem {
+  routine: Routine;
+  code: string;
+}
+
+/** Plans each of a member's routines by itself, so one that cannot be read never hides the others. */
+export function planMember<Item extends TaskInstance>(
+  view: HouseholdView,
+  memberId: string,
+  plan: (routine: Routine) => Item[],
+  problems: PlanProblem[] = [],
+): Item[] {
+  const tasks = view.ofMember('routine', memberId).flatMap((routine) => {
+    if (routine.medicationId && view.get('medication', routine.medicationId)?.deletedAt) return [];
+    try {
+      if (!scheduleOf(view, routine.id)) throw new CareError('ruleUnreadable');
+      return plan(routine);
+    } catch (error) {
+      if (!(error instanceof CareError)) throw error;
+      problems.push({ routine, code: error.code });
+      return [];
+    }
+  });
+  return withoutTwins(view, tasks);
+}
+
+/** Two phones can each add the same time to a medication. That is one dose, whichever routine answers it. */
+function withoutTwins<Item extends TaskInstance>(view: HouseholdView, tasks: Item[]): Item[] {
+  const kept = new Map<string, Item>();
+  for (const task of tasks) {
+    const { medicationId } = task.routine;
+    if (medicationId && isOpen(task) && answeredByTwin(view, medicationId, task)) continue;
+    const key = medicationId ? `${medicationId} ${task.dueAt}` : task.id;
+    const twin = kept.get(key);
+    if (!twin || (task.attempt && !twin.attempt)) kept.set(key, task);
+  }
+  return [...kept.values()];
+}
+
+function answeredByTwin(view: HouseholdView, medicationId: string, task: TaskInstance): boolean {
+  return routinesOfMedication(view, medicationId).some(({ id }) => {
+    const attempts = id === task.routineId ? undefined : recentAttemptsByDate(view, id).get(task.date);
+    return attempts?.some((attempt) => attempt.dueAt === task.dueAt && settles(attempt));
+  });
+}
+
+/** True once the next dose is due, or the course has been paused or stopped. */
+export function isPastGiving(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
+  if (!scheduleOf(view, routine.id)?.active) return true;
+  const next = dueAt < now ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
+  return next !== undefined && next <= now;
+}
