@@ -30,3 +30,4 @@ export {
   type RoutineType,
   type Schedule,
 } from './plan-records';
+export * from './ids';

@@ -1,0 +1,147 @@
+import { uniqBy } from 'es-toolkit';
+import { create, type Change, type NewValues } from '../model';
+import { BackendError } from '../sync/backend-error';
+import { historyMonth, liveSeriesOf } from '../sync/history';
+import { jsonSize, LIMITS } from '../sync/limits';
+import {
+  keyOf,
+  mergeRecords,
+  newestStamp,
+  stampChange,
+  type RecordKey,
+  type StampedRecord,
+} from '../sync/merge';
+import { laterStamp, stampAfter, stampOrigin } from '../sync/stamp';
+import type { HouseholdHead, HouseholdWriter, HubContext, Receipt } from './hub-store';
+import { checkMembership, requireOpen, requireOwner, type Visit } from './membership-check';
+
+const SERVER_DEVICE = '_hub';
+
+export const markReceiptId = (mark: string) => `mark/${mark}`;
+
+/** Collects one transaction's changes to a household, then writes them together. */
+export class HouseholdEdit {
+  private readonly loaded = new Map<string, StampedRecord>();
+  private readonly changed = new Map<string, StampedRecord>();
+  private readonly receipts: Receipt[] = [];
+
+  constructor(
+    private readonly hub: HubContext,
+    readonly household: HouseholdWriter,
+    public head: HouseholdHead,
+  ) {}
+
+  /** Records must be loaded before they are looked up or merged into. */
+  async load(keys: RecordKey[]) {
+    const records = await this.household.records(uniqBy(keys, keyOf).map(({ type, id }) => ({ type, id })));
+    for (const record of records) this.loaded.set(keyOf(record), record);
+  }
+
+  lookup(key: RecordKey) {
+    return this.changed.get(keyOf(key)) ?? this.loaded.get(keyOf(key));
+  }
+
+  update(patch: Partial<HouseholdHead>) {
+    this.head = { ...this.head, ...patch };
+  }
+
+  nextStamp(origin: string) {
+    const lastStamp = stampAfter(this.head.lastStamp, this.hub.now(), origin);
+    this.update({ lastStamp });
+    return lastStamp;
+  }
+
+  merge(record: StampedRecord) {
+    this.changed.set(keyOf(record), mergeRecords(this.lookup(record), record));
+    this.update({ lastStamp: laterStamp(this.head.lastStamp, newestStamp(record)) });
+  }
+
+  addReceipt(receipt: Receipt) {
+    this.receipts.push(receipt);
+  }
+
+  /** A change that the server makes on someone's behalf. */
+  async writeAs(personId: string, change: Change) {
+    await this.load([change]);
+    this.merge(stampChange(change, this.nextStamp(stampOrigin(SERVER_DEVICE, personId))));
+  }
+
+  logActivity(personId: string, actionKey: string, params?: NewValues<'activity'>['params']) {
+    const at = new Date(this.hub.now()).toISOString();
+    return this.writeAs(personId, create('activity', this.hub.newId(), { personId, at, actionKey, params }));
+  }
+
+  async save() {
+    let { seq, size } = this.head;
+    const rows = [...this.changed].flatMap(([key, record]) => {
+      const before = this.loaded.get(key);
+      if (before && JSON.stringify(before) === JSON.stringify(record)) return [];
+      size += jsonSize(record) - (before ? jsonSize(before) : 0);
+      const series = liveSeriesOf(record);
+      return {
+        record,
+        seq: ++seq,
+        month: historyMonth(record),
+        series,
+        at: series && String(record.values.at),
+      };
+    });
+    const mark = this.hub.newId();
+    this.update({ seq, size, mark });
+    await this.household.saveRecords(rows);
+    await this.household.saveReceipts([
+      ...this.receipts,
+      { id: markReceiptId(mark), stamp: '', refusal: null },
+    ]);
+    await this.household.saveHead(this.head);
+  }
+
+  assertRoom() {
+    if (this.head.size > LIMITS.householdSize) throw new BackendError('household-full');
+  }
+}
+
+/** Runs `work` in a transaction, saves what it changed, and wakes the household's devices. */
+export async function editHousehold<Entry extends { head: HouseholdHead }, Result>(
+  hub: HubContext,
+  householdId: string,
+  enter: (household: HouseholdWriter) => Promise<Entry>,
+  work: (edit: HouseholdEdit, entry: Entry) => Promise<Result>,
+): Promise<Result> {
+  const result = await hub.store.write(householdId, async (household) => {
+    const entry = await enter(household);
+    const edit = new HouseholdEdit(hub, household, entry.head);
+    const outcome = await work(edit, entry);
+    await edit.save();
+    return outcome;
+  });
+  hub.onChange(householdId);
+  return result;
+}
+
+type MemberWork<Result> = (edit: HouseholdEdit, visit: Visit) => Promise<Result>;
+
+export const editAsMember = <Result>(
+  hub: HubContext,
+  accountId: string,
+  householdId: string,
+  work: MemberWork<Result>,
+) =>
+  editHousehold(
+    hub,
+    householdId,
+    (household) => checkMembership(household, householdId, accountId, hub.now()),
+    work,
+  );
+
+export const editAsOwner = <Result>(
+  hub: HubContext,
+  accountId: string,
+  householdId: string,
+  work: MemberWork<Result>,
+) =>
+  editAsMember(hub, accountId, householdId, (edit, visit) => {
+    requireOwner(visit.actor);
+    requireOpen(visit.head);
+    return work(edit, visit);
+  });

@@ -1,0 +1,90 @@
+import { membershipOf } from '../model';
+import type { Actor } from '../sync/actor';
+import { firstRecentMonth, LATEST_PER_SERIES } from '../sync/history';
+import { LIMITS } from '../sync/limits';
+import type { StampedRecord } from '../sync/merge';
+import { accessAsSeenBy, recordAsSeenBy } from '../sync/read-rules';
+import type { Page, PullRequest } from '../sync/wire';
+import { readCursor, writeCursor, type Cursor } from './cursor';
+import { editAsMember } from './household-edit';
+import type { HouseholdHead, HubContext } from './hub-store';
+import { checkMembership, requireOpen } from './membership-check';
+
+const SITTER_PRESENCE_STEP_MS = 5 * 60_000;
+
+/** Owners and carers see the same records, so a hand-over needs no new snapshot. */
+const scopeOf = (hub: HubContext, { role, awayPlanId, terms }: Actor) =>
+  role === 'sitter'
+    ? `sitter-${hub.digest(`${awayPlanId} ${terms?.memberIds.join()}`).slice(0, 16)}`
+    : 'whole';
+
+const snapshotCursor = (hub: HubContext, head: HouseholdHead, actor: Actor): Cursor => ({
+  mark: head.mark,
+  scope: scopeOf(hub, actor),
+  after: 0,
+  snapshotSeq: head.seq,
+  recentMonth: firstRecentMonth(hub.now()),
+  historyBefore: actor.role === 'sitter' ? 0 : head.seq + 1,
+});
+
+async function noteSitterPresence(
+  hub: HubContext,
+  accountId: string,
+  { householdId, personId, access }: Actor,
+) {
+  const lastSyncedAt = membershipOf(access, personId)?.lastSyncedAt;
+  if (lastSyncedAt && hub.now() - Date.parse(lastSyncedAt) < SITTER_PRESENCE_STEP_MS) return;
+  await editAsMember(hub, accountId, householdId, async (edit, { head }) => {
+    const now = new Date(hub.now()).toISOString();
+    const people = head.access.people.map((each) =>
+      each.personId === personId ? { ...each, lastSyncedAt: now } : each,
+    );
+    edit.update({ access: { ...head.access, people } });
+  });
+}
+
+/**
+ * A first pull sends documents, recent history and the latest of each series, which is all that
+ * Today needs. Later pulls send new changes first, then older history.
+ */
+export async function pull(
+  hub: HubContext,
+  accountId: string,
+  { household: householdId, since }: PullRequest,
+  alsoSend: StampedRecord[] = [],
+): Promise<Page> {
+  const household = hub.store.reader(householdId);
+  const { head, actor } = await checkMembership(household, householdId, accountId, hub.now());
+  requireOpen(head);
+  const given = await readCursor(household, head, since);
+  const resumed = given?.scope === scopeOf(hub, actor) ? given : undefined;
+  const cursor = resumed ?? snapshotCursor(hub, head, actor);
+  const { after, snapshotSeq, recentMonth: beforeMonth, historyBefore } = cursor;
+  const limit = LIMITS.recordsPerPage;
+
+  const latest = resumed ? [] : await household.latestOfEachSeries({ beforeMonth, count: LATEST_PER_SERIES });
+  const skip = { through: snapshotSeq, beforeMonth };
+  const changes = after < head.seq ? await household.changes({ after, through: head.seq, skip, limit }) : [];
+  const lastOfFullPage = changes[limit - 1];
+  const next = { ...cursor, mark: head.mark, after: lastOfFullPage?.seq ?? head.seq };
+
+  const sendsHistory =
+    actor.role !== 'sitter' && after >= snapshotSeq && !lastOfFullPage && historyBefore > 0;
+  const history = sendsHistory ? await household.history({ before: historyBefore, beforeMonth, limit }) : [];
+  if (sendsHistory) next.historyBefore = history[limit - 1]?.seq ?? 0;
+
+  if (actor.role === 'sitter') await noteSitterPresence(hub, accountId, actor);
+  const records = [...latest, ...alsoSend, ...changes.map((row) => row.record)];
+  return {
+    cursor: writeCursor(next),
+    scope: next.scope,
+    current: !lastOfFullPage,
+    more: Boolean(lastOfFullPage) || next.historyBefore > 0,
+    records: records.flatMap((record) => recordAsSeenBy(actor, record) ?? []),
+    history: history.map((row) => row.record),
+    meId: actor.personId,
+    access: accessAsSeenBy(actor),
+    lastStamp: head.lastStamp,
+    serverTime: hub.now(),
+  };
+}

@@ -1,0 +1,82 @@
+import { uniqBy } from 'es-toolkit';
+import { CareError, type Change } from '../model';
+import type { Actor } from '../sync/actor';
+import { keyOf, stampChange } from '../sync/merge';
+import { originOf, type Stamp } from '../sync/stamp';
+import { assertWithinLimits } from '../sync/validate-values';
+import type { Operation, PushRequest, PushResponse } from '../sync/wire';
+import { admitChange, recordsConsulted, writesSomething } from '../sync/write-rules';
+import { markOnlyCursor, readCursor } from './cursor';
+import { isTooFarAhead, withoutFutureTimes } from './future-times';
+import { editAsMember, type HouseholdEdit } from './household-edit';
+import type { HubContext, Receipt } from './hub-store';
+import { requireOpen } from './membership-check';
+import { pull } from './pull';
+
+/** All of an operation's changes or none. Returns the reason for a refusal. */
+function applyChanges(edit: HouseholdEdit, actor: Actor, changes: Change[], stamp: Stamp, nowMs: number) {
+  const staged = new Map<string, Change['values']>();
+  const lookup = (key: Pick<Change, 'type' | 'id'>) => staged.get(keyOf(key)) ?? edit.lookup(key)?.values;
+  let admitted: Change[];
+  try {
+    admitted = changes.map((change) => {
+      const allowed = admitChange(actor, change, lookup);
+      const values = { ...lookup(change), ...allowed.values };
+      assertWithinLimits({ ...change, values });
+      staged.set(keyOf(change), values);
+      return allowed;
+    });
+  } catch (error) {
+    if (error instanceof CareError) return error.code;
+    throw error;
+  }
+  for (const change of admitted.filter(writesSomething)) {
+    edit.merge(stampChange({ ...change, values: withoutFutureTimes(change.values, nowMs) }, stamp));
+  }
+  return null;
+}
+
+async function applyOperations(edit: HouseholdEdit, actor: Actor, operations: Operation[], nowMs: number) {
+  const receiptId = (operation: Operation) => `${actor.personId}/${operation.id}`;
+  const earlier = await edit.household.receipts(operations.map(receiptId));
+  const receipts = new Map(earlier.map((receipt) => [receipt.id, receipt]));
+  await edit.load(operations.flatMap((operation) => operation.changes.flatMap(recordsConsulted)));
+
+  // Once an operation is restamped, the ones after it must not fall before it.
+  let restamped: Stamp = '';
+  const apply = (operation: Operation): Receipt => {
+    const needsStamp = isTooFarAhead(operation.stamp, nowMs) || operation.stamp <= restamped;
+    const stamp = needsStamp ? edit.nextStamp(originOf(operation.stamp)) : operation.stamp;
+    const receipt = {
+      id: receiptId(operation),
+      stamp,
+      refusal: applyChanges(edit, actor, operation.changes, stamp, nowMs),
+    };
+    receipts.set(receipt.id, receipt);
+    edit.addReceipt(receipt);
+    return receipt;
+  };
+  return operations.map((operation) => {
+    const { stamp, refusal } = receipts.get(receiptId(operation)) ?? apply(operation);
+    if (stamp !== operation.stamp) restamped = stamp;
+    return { id: operation.id, refusal };
+  });
+}
+
+/** Idempotent, and answers per operation: a refusal never blocks the rest. */
+export async function push(hub: HubContext, accountId: string, request: PushRequest): Promise<PushResponse> {
+  const { household, since, operations, resend } = request;
+  const { results, edit } = await editAsMember(hub, accountId, household, async (edit, { head, actor }) => {
+    requireOpen(head);
+    await readCursor(edit.household, head, since);
+    edit.assertRoom();
+    return { results: await applyOperations(edit, actor, operations, hub.now()), edit };
+  });
+  if (resend) return { results, cursor: markOnlyCursor(edit.head.mark), page: null };
+
+  const accepted = operations.filter((_, position) => results[position]?.refusal === null);
+  const changes = accepted.flatMap((operation) => operation.changes);
+  const touched = uniqBy(changes, keyOf).flatMap((key) => edit.lookup(key) ?? []);
+  const page = await pull(hub, accountId, request, touched);
+  return { results, cursor: page.cursor, page };
+}

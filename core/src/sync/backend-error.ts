@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** The backend's coded answers, sent as `{ code }` with these statuses. */
+export const BACKEND_STATUS = {
+  invalid: 400,
+  'sign-in-required': 401,
+  forbidden: 403,
+  'not-a-member': 403,
+  removed: 403,
+  'access-ended': 403,
+  'household-deleted': 403,
+  'household-unknown': 404,
+  'not-found': 404,
+  'invite-unknown': 404,
+  'server-restored': 409,
+  'upload-unfinished': 409,
+  'already-member': 409,
+  'owner-must-hand-over': 409,
+  'limit-reached': 409,
+  'invite-used': 410,
+  'invite-expired': 410,
+  'invite-revoked': 410,
+  'too-large': 413,
+  'household-full': 413,
+  'rate-limited': 429,
+  'server-error': 500,
+  unavailable: 503,
+} as const;
+
+export type BackendCode = keyof typeof BACKEND_STATUS;
+
+/** `unreachable` is no usable answer, and `refused` a 401 or 403 without the backend's code, as from a proxy. */
+export type FailureCode = BackendCode | 'unreachable' | 'refused';
+
+export const backendErrorSchema = z.object({ code: z.enum(Object.keys(BACKEND_STATUS) as BackendCode[]) });
+
+export class BackendError extends Error {
+  constructor(readonly code: FailureCode) {
+    super(code);
+    this.name = 'BackendError';
+  }
+}
+
+export function errorFromAnswer(status: number | undefined, body: unknown): BackendError {
+  const coded = backendErrorSchema.safeParse(body);
+  if (coded.success) return new BackendError(coded.data.code);
+  return new BackendError(status === 401 || status === 403 ? 'refused' : 'unreachable');
+}

@@ -1,0 +1,45 @@
+import { groupBy } from 'es-toolkit';
+import type { StampedRecord } from './merge';
+
+// History grows with the years, so it is filed by month and only its recent part is read at start-up.
+
+const FILED_UNDER = new Map([
+  ['attempt', 'at'],
+  ['activity', 'at'],
+  ['logEntry', 'createdAt'],
+]);
+const RECENT_MS = 35 * 24 * 3_600_000;
+
+/** Several, so that undoing the latest still leaves the one before it. */
+export const LATEST_PER_SERIES = 3;
+
+export type HistoryType = 'attempt' | 'activity' | 'logEntry';
+
+/** `YYYY-MM` for history, and null for everything else. */
+export function historyMonth({ type, values }: StampedRecord): string | null {
+  const field = FILED_UNDER.get(type);
+  const instant = field && values[field];
+  return typeof instant === 'string' ? instant.slice(0, 7) : null;
+}
+
+export const firstRecentMonth = (nowMs: number) => new Date(nowMs - RECENT_MS).toISOString().slice(0, 7);
+
+/**
+ * Names the run of events whose latest entries Today needs however old they are: a routine's
+ * completions, a medication's extra doses, a member's waterings or weights.
+ */
+export function seriesOf({ type, values }: StampedRecord): string | null {
+  if (type === 'attempt')
+    return values.outcome === 'snoozed' ? null : `${values.routineId}/${values.outcome}`;
+  if (type !== 'logEntry') return null;
+  if (values.type === 'medication-dose') return `${values.medicationId}/dose`;
+  return values.type === 'watering' || values.type === 'weight' ? `${values.memberId}/${values.type}` : null;
+}
+
+export const liveSeriesOf = (record: StampedRecord) => (record.values.deletedAt ? null : seriesOf(record));
+
+export function latestOfEachSeries(records: readonly StampedRecord[]): StampedRecord[] {
+  const { '': _unrelated, ...series } = groupBy(records, (record) => liveSeriesOf(record) ?? '');
+  const newestFirst = (a: StampedRecord, b: StampedRecord) => (`${a.values.at}` < `${b.values.at}` ? 1 : -1);
+  return Object.values(series).flatMap((entries) => entries.sort(newestFirst).slice(0, LATEST_PER_SERIES));
+}

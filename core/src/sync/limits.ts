@@ -1,0 +1,39 @@
+/** Sizes are characters of JSON. Each limit sits far above what a real household reaches. */
+export const LIMITS = {
+  operationsPerPush: 500,
+  changesPerOperation: 2000,
+  recordsPerPage: 2000,
+  fieldsPerRecord: 64,
+  valueDepth: 6,
+  recordSize: 40_000,
+  /** An operation is stored as one value, and Android reads no value over 2 MB. */
+  operationSize: 500_000,
+  pushSize: 1_000_000,
+  householdSize: 1_000_000_000,
+  householdsPerAccount: 50,
+  peoplePerHousehold: 100,
+  openInvites: 50,
+};
+
+/** Splits in order into runs within both limits. An item larger than `maxSize` gets a run of its own. */
+export function* inBatches<Item>(
+  items: Iterable<Item>,
+  sizeOf: (item: Item) => number,
+  { maxSize, maxCount = Infinity }: { maxSize: number; maxCount?: number },
+): Generator<Item[]> {
+  let batch: Item[] = [];
+  let batchSize = 0;
+  for (const item of items) {
+    const size = sizeOf(item);
+    if (batch.length > 0 && (batch.length >= maxCount || batchSize + size > maxSize)) {
+      yield batch;
+      batch = [];
+      batchSize = 0;
+    }
+    batch.push(item);
+    batchSize += size;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+export const jsonSize = (value: unknown) => JSON.stringify(value).length;

@@ -1,0 +1,73 @@
+import { pick, pickBy } from 'es-toolkit';
+import { isRecordType, recordDefinitions, type Access } from '../model';
+import { looksAfter, type Actor } from './actor';
+import { stampOfField, withFieldStamps, type StampedRecord } from './merge';
+
+const HOUSEHOLD_FIELDS_FOR_SITTERS = [
+  'createdAt',
+  'name',
+  'timeZone',
+  'country',
+  'hemisphere',
+  'vet',
+  'ownerPhone',
+];
+
+function isInHandoff(sitter: Actor, { type, id, values }: StampedRecord) {
+  const included = looksAfter(sitter, values.memberId);
+  switch (type) {
+    case 'household':
+    case 'person':
+      return true;
+    case 'awayPlan':
+      return id === sitter.awayPlanId;
+    case 'member':
+      return looksAfter(sitter, id);
+    case 'plantSetup':
+    case 'routine':
+    case 'scheduleVersion':
+    case 'attempt':
+    case 'medication':
+    case 'doseReview':
+    case 'mealItem':
+    case 'photo':
+      return included;
+    case 'hazardAck':
+      return included && looksAfter(sitter, values.affectedMemberId);
+    case 'logEntry':
+      // Waterings and doses decide what is due. The rest of the log is the household's own business.
+      return (
+        included &&
+        (values.type === 'watering' ||
+          values.type === 'medication-dose' ||
+          values.personId === sitter.personId)
+      );
+    default:
+      return false;
+  }
+}
+
+/** The record as this person may receive it, if they may at all. */
+export function recordAsSeenBy(actor: Actor, record: StampedRecord): StampedRecord | undefined {
+  if (actor.role !== 'sitter') return record;
+  if (!isRecordType(record.type) || !isInHandoff(actor, record)) return undefined;
+  const shown =
+    record.type === 'household'
+      ? HOUSEHOLD_FIELDS_FOR_SITTERS
+      : Object.keys(recordDefinitions[record.type].schema.shape);
+  const values = pick(record.values, shown);
+  // The plan's own list can be older than the terms, and name members that were since left out.
+  if (record.type === 'awayPlan') Object.assign(values, actor.terms);
+  const stamps = Object.keys(values).map((field) => [field, stampOfField(record, field)]);
+  return stamps.length > 0 ? withFieldStamps(record, values, Object.fromEntries(stamps)) : undefined;
+}
+
+export function accessAsSeenBy({ role, access, personId, awayPlanId }: Actor): Access {
+  if (role !== 'sitter') return access;
+  return {
+    people: access.people.map((each) =>
+      each.personId === personId ? each : { ...each, awayPlanId: null, lastSyncedAt: null },
+    ),
+    awayTerms: pickBy(access.awayTerms, (_, planId) => planId === awayPlanId) as Access['awayTerms'],
+  };
+}

@@ -1,0 +1,31 @@
+/**
+ * A hybrid logical clock reading: nine base-36 digits of milliseconds, four characters for the
+ * device, then the start of the author's id. Stamps order as text.
+ */
+export type Stamp = string;
+
+export const STAMP_PATTERN = /^[0-9a-z]{9}[\w:.-]{5,12}$/;
+/** The server restamps anything further ahead of its own clock than this. */
+export const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+
+const TIME_DIGITS = 9;
+const DEVICE_LENGTH = 4;
+const AUTHOR_LENGTH = 8;
+
+export const stampTime = (stamp: Stamp) => (stamp ? parseInt(stamp.slice(0, TIME_DIGITS), 36) : 0);
+
+export const stampOrigin = (deviceId: string, personId: string) =>
+  deviceId.slice(0, DEVICE_LENGTH) + personId.slice(0, AUTHOR_LENGTH);
+
+export const originOf = (stamp: Stamp) => stamp.slice(TIME_DIGITS);
+
+export const isStampedBy = (stamp: Stamp, personId: string) =>
+  stamp.slice(TIME_DIGITS + DEVICE_LENGTH) === personId.slice(0, AUTHOR_LENGTH);
+
+/** Follows the clock, but always comes after `floor`, however wrong the clock is. */
+export function stampAfter(floor: Stamp, nowMs: number, origin: string): Stamp {
+  const time = Math.max(Math.floor(nowMs), stampTime(floor) + 1);
+  return time.toString(36).padStart(TIME_DIGITS, '0') + origin;
+}
+
+export const laterStamp = (a: Stamp, b: Stamp) => (a > b ? a : b);

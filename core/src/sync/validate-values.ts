@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import { CareError, isRecordType, recordDefinitions, type Change } from '../model';
+import { jsonSize, LIMITS } from './limits';
+
+const FIELD_NAME = /^[a-z]\w{0,39}$/;
+
+const nestsDeeperThan = (value: unknown, depth: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 || Object.values(value).some((inner) => nestsDeeperThan(inner, depth - 1)));
+
+export function assertWithinLimits({ values }: Change) {
+  const tooLarge =
+    Object.keys(values).length > LIMITS.fieldsPerRecord ||
+    nestsDeeperThan(values, LIMITS.valueDepth) ||
+    jsonSize(values) > LIMITS.recordSize;
+  if (tooLarge) throw new CareError('tooLarge');
+}
+
+/** Checks each field by itself. Types and fields from a newer app pass, within the limits, and are kept. */
+export function assertValidValues(change: Change) {
+  assertWithinLimits(change);
+  const fields = Object.entries(change.values);
+  if (fields.length === 0) throw new CareError('invalid');
+  const shape: Record<string, z.ZodType> = isRecordType(change.type)
+    ? recordDefinitions[change.type].schema.shape
+    : {};
+  for (const [field, value] of fields) {
+    const usableName = FIELD_NAME.test(field) && !(field in Object.prototype);
+    if (!usableName || shape[field]?.safeParse(value).success === false)
+      throw new CareError('invalid', field);
+  }
+}

@@ -1,0 +1,84 @@
+import { isPlainObject } from 'es-toolkit';
+import { z } from 'zod';
+import { accessSchema, idSchema, type Values } from '../model';
+import { LIMITS } from './limits';
+import { STAMP_PATTERN } from './stamp';
+
+const stampSchema = z.string().regex(STAMP_PATTERN);
+const cursorSchema = z.string().max(400);
+// Passed through whole: each change is judged by itself, so one bad value never fails a whole push.
+const valuesSchema = z.unknown().refine(isPlainObject).meta({ type: 'object' }) as z.ZodType<Values, Values>;
+const recordKey = { type: z.string().regex(/^[a-z]\w{0,39}$/), id: idSchema };
+
+export const stampedRecordSchema = z.object({
+  ...recordKey,
+  stamp: stampSchema,
+  values: valuesSchema,
+  stamps: z.record(z.string(), stampSchema).optional(),
+});
+
+export const operationSchema = z.object({
+  id: idSchema,
+  stamp: stampSchema,
+  changes: z.array(z.object({ ...recordKey, values: valuesSchema })).max(LIMITS.changesPerOperation),
+});
+
+export const pullRequestSchema = z.object({ household: idSchema, since: cursorSchema.optional() });
+
+export const pageSchema = z.object({
+  cursor: cursorSchema,
+  /** Names what this person may see. When it changes, the device replaces its copy. */
+  scope: idSchema,
+  /** Everything that Today needs has now been sent. */
+  current: z.boolean(),
+  /** Another pull would bring more at once. */
+  more: z.boolean(),
+  records: z.array(stampedRecordSchema),
+  /** Older months, newest first, sent once the device is current. */
+  history: z.array(stampedRecordSchema),
+  meId: idSchema,
+  access: accessSchema,
+  lastStamp: z.string(),
+  serverTime: z.number(),
+});
+
+export const pushRequestSchema = pullRequestSchema.extend({
+  operations: z.array(operationSchema).max(LIMITS.operationsPerPush),
+  /** Set while sending records again to a restored server. The answer then has no page. */
+  resend: z.boolean().optional(),
+});
+
+export const pushResponseSchema = z.object({
+  results: z.array(z.object({ id: idSchema, refusal: z.string().nullable() })),
+  cursor: cursorSchema,
+  /** The pull that follows the push, with every record that the push touched. */
+  page: pageSchema.nullable(),
+});
+
+export const createHouseholdSchema = z.object({ householdId: idSchema, personId: idSchema });
+
+export const uploadRequestSchema = z.object({
+  records: z.array(stampedRecordSchema).max(LIMITS.recordsPerPage),
+  done: z.boolean(),
+});
+
+/** `corrected` means that a time or stamp lay in the future, so the server's copy now differs. */
+export const uploadResponseSchema = z.object({ corrected: z.boolean() });
+
+export type Operation = z.infer<typeof operationSchema>;
+export type PullRequest = z.infer<typeof pullRequestSchema>;
+export type Page = z.infer<typeof pageSchema>;
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type CreateHouseholdRequest = z.infer<typeof createHouseholdSchema>;
+export type UploadRequest = z.infer<typeof uploadRequestSchema>;
+export type UploadResponse = z.infer<typeof uploadResponseSchema>;
+
+/** What a replica needs of a backend, for one signed-in account. Every failure is a `BackendError`. */
+export interface SyncTransport {
+  push(request: PushRequest): Promise<PushResponse>;
+  pull(request: PullRequest): Promise<Page>;
+  /** Answers `open: true` when an earlier upload already finished. */
+  createHousehold(request: CreateHouseholdRequest): Promise<{ open: boolean }>;
+  upload(householdId: string, request: UploadRequest): Promise<UploadResponse>;
+}

@@ -1,0 +1,80 @@
+import { omitBy } from 'es-toolkit';
+import {
+  awayTermsSchema,
+  CareError,
+  isRecordType,
+  recordDefinitions,
+  type Change,
+  type Values,
+} from '../model';
+import { looksAfter, type Actor } from './actor';
+import type { RecordKey } from './merge';
+import { assertValidValues } from './validate-values';
+
+export type ValuesLookup = (key: RecordKey) => Values | undefined;
+
+const SERVER_OWNED_ONCE_INVITED = [...Object.keys(awayTermsSchema.shape), 'deletedAt'];
+
+/** The records that `admitChange` may look up for a change. */
+export function recordsConsulted(change: Change): RecordKey[] {
+  const { routineId } = change.values;
+  return typeof routineId === 'string' ? [change, { type: 'routine', id: routineId }] : [change];
+}
+
+/** Drops fixed fields that were already written, and takes authorship from the actor, never from the change. */
+function asWrittenBy(actor: Actor, { type, values }: Change, existing: Values = {}): Values {
+  const fixed = isRecordType(type) ? recordDefinitions[type].fixedFields : new Set<string>();
+  const hasFixed = (candidate: Values) => Object.keys(candidate).some((field) => fixed.has(field));
+  const written: Values = hasFixed(existing) ? omitBy(values, (_, field) => fixed.has(field)) : { ...values };
+  if (fixed.has('personId') && hasFixed(written)) written.personId = actor.personId;
+  if ('deletedAt' in written || 'deletedBy' in written) written.deletedBy = actor.personId;
+  return written;
+}
+
+function sitterMayWrite(actor: Actor, { type, values }: Change, result: Values, lookup: ValuesLookup) {
+  if (type !== 'attempt' && !(type === 'logEntry' && result.type === 'note')) return false;
+  const knownFields = Object.keys(values).every((field) => field in recordDefinitions[type].schema.shape);
+  if (!knownFields || result.personId !== actor.personId || !looksAfter(actor, result.memberId)) return false;
+  return (
+    type === 'logEntry' ||
+    lookup({ type: 'routine', id: String(result.routineId) })?.memberId === result.memberId
+  );
+}
+
+function mayWrite(actor: Actor, change: Change, existing: Values | undefined, lookup: ValuesLookup) {
+  const { type, id, values } = change;
+  const fields = Object.keys(values);
+  const result = { ...existing, ...values };
+  if (type === 'person') return id === actor.personId && fields.every((field) => field === 'displayName');
+  if (actor.role === 'sitter') return sitterMayWrite(actor, change, result, lookup);
+  switch (type) {
+    case 'household':
+      if (id !== actor.householdId || 'deletedAt' in values) return false;
+      return actor.role === 'owner' || fields.every((field) => field === 'vet');
+    case 'attempt':
+      return !('note' in values) || (result.personId ?? actor.personId) === actor.personId;
+    case 'activity':
+      return !('deletedAt' in values);
+    case 'awayPlan':
+      return (
+        !Object.hasOwn(actor.access.awayTerms, id) ||
+        !SERVER_OWNED_ONCE_INVITED.some((field) => field in values)
+      );
+    default:
+      return true;
+  }
+}
+
+/**
+ * Role × record type × field, for the device and the server alike. Returns the change as it will be
+ * written, which is empty if it only repeats fixed fields.
+ */
+export function admitChange(actor: Actor, change: Change, lookup: ValuesLookup): Change {
+  assertValidValues(change);
+  const existing = lookup(change);
+  const admitted = { ...change, values: asWrittenBy(actor, change, existing) };
+  if (!mayWrite(actor, admitted, existing, lookup)) throw new CareError('forbidden');
+  return admitted;
+}
+
+export const writesSomething = ({ values }: Change) => Object.keys(values).length > 0;

@@ -1,0 +1,3 @@
+export * from './memory-hub-store';
+export * from './seeded';
+export * from './stand-in-backend';
