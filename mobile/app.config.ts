@@ -1,0 +1,79 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { palettes } from '../core/src/theme';
+import { version } from './package.json';
+import { withStorageSize } from './plugins/with-storage-size';
+
+const APP_ID = 'app.householdcare';
+const cameraPermission = 'Take pictures of your animals and plants.';
+
+const config: ExpoConfig = {
+  name: 'Household Care',
+  slug: 'household-care',
+  scheme: 'householdcare',
+  version,
+  userInterfaceStyle: 'automatic',
+  backgroundColor: palettes.dark.canvas,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    icon: {
+      light: './assets/icon.png',
+      dark: './assets/icon-dark.png',
+      tinted: './assets/icon-monochrome.png',
+    },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Share the care plan through a server in your home.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: palettes.light.brandSolid,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // Dark in both themes: the system draws it before the app's own choice is known.
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: palettes.dark.canvas },
+    ],
+    // Android cannot limit plain HTTP to a range of addresses, and a home server has no certificate.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'Choose pictures of your animals and plants.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'de'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.brandSolid }],
+    ['expo-navigation-bar', { enforceContrast: false }],
+  ],
+};
+
+export default withStorageSize(config, { megabytes: 512 });

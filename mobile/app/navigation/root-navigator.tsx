@@ -1,0 +1,45 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useScheme } from '@/theme';
+import { navigationThemes } from '@/theme/navigation-theme';
+import { linking } from './linking';
+import { routeFrame } from './route-frame';
+import type { StackParams } from './route-types';
+import { stackRoutes } from './stack-routes';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** For navigating from outside a screen, as a tapped reminder does. */
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+export function RootNavigator({ hasHousehold }: { hasHousehold: boolean }) {
+  const { t } = useTranslation();
+  const theme = navigationThemes[useScheme()];
+  const routes = stackRoutes.filter(
+    ([, { shown }]) => shown === 'always' || hasHousehold !== (shown === 'without-household'),
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={routeFrame}>
+        {hasHousehold && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {routes.map(([name, { screen, modal }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen}
+            // Not a native modal, which on iOS would cover the toasts.
+            options={modal ? { animation: 'slide_from_bottom', gestureEnabled: false } : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

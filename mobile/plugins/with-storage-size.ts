@@ -1,0 +1,12 @@
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+/** AsyncStorage stops at 6 MB on Android, which a few years of history would pass. */
+export const withStorageSize: ConfigPlugin<{ megabytes: number }> = (config, { megabytes }) =>
+  withGradleProperties(config, (gradle) => ({
+    ...gradle,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(megabytes),
+    ),
+  }));

@@ -1,0 +1,40 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { usePalette, type ColorToken } from '@/theme';
+import { classes } from './classes';
+
+const variants = {
+  display: 'font-title text-display',
+  title: 'font-title text-title',
+  heading: 'font-action text-heading',
+  action: 'font-action text-body',
+  input: 'font-text text-input',
+  body: 'font-text text-body',
+  strong: 'font-strong text-body',
+  small: 'font-text text-small',
+  label: 'font-strong text-small',
+  caption: 'font-text text-caption',
+  badge: 'font-strong text-caption',
+  overline: 'font-strong text-caption uppercase tracking-[0.8px]',
+  tab: 'font-strong text-tab',
+  hand: 'font-hand text-hand',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  color?: ColorToken;
+  /** Makes it a heading for screen readers. A screen's title is level 1. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', color = 'ink', level, className, style, ...props }: TextProps) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      role={level && 'heading'}
+      aria-level={level}
+      className={classes('max-w-full', variants[variant], className)}
+      style={[{ color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}

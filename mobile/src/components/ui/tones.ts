@@ -1,0 +1,16 @@
+import type { ColorToken } from '@/theme';
+
+export const tones = {
+  neutral: { ink: 'inkQuiet', wash: 'bg-well' },
+  brand: { ink: 'brandInk', wash: 'bg-brand-wash' },
+  danger: { ink: 'dangerInk', wash: 'bg-danger-wash' },
+  severe: { ink: 'onDanger', wash: 'bg-danger-solid' },
+  moderate: { ink: 'moderateInk', wash: 'bg-moderate-wash' },
+  mild: { ink: 'mildInk', wash: 'bg-mild-wash' },
+  late: { ink: 'lateInk', wash: 'bg-late-wash' },
+  done: { ink: 'doneInk', wash: 'bg-done-wash' },
+} satisfies Record<string, { ink: ColorToken; wash: string }>;
+
+export type Tone = keyof typeof tones;
+/** The tones that ordinary text can sit on. */
+export type WashTone = Exclude<Tone, 'severe'>;

@@ -1,0 +1,36 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { languages, usePreferences, type Language, type Preferences } from '@/stores/preferences';
+import { namespaces } from './namespaces';
+
+function resolveLanguage({ language }: Preferences): Language {
+  if (language !== 'system') return language;
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    languages.filter((code) => code === languageCode),
+  );
+  return spoken[0] ?? 'en';
+}
+
+const messagesIn = (language: Language) =>
+  Object.fromEntries(Object.entries(namespaces).map(([name, messages]) => [name, messages[language]]));
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: Object.fromEntries(languages.map((language) => [language, messagesIn(language)])),
+  lng: resolveLanguage(usePreferences.getState()),
+  fallbackLng: 'en',
+  ns: Object.keys(namespaces),
+  defaultNS: 'common',
+  initAsync: false,
+  // Messages only ever become text nodes, never markup.
+  interpolation: { escapeValue: false },
+});
+
+usePreferences.subscribe((preferences) => {
+  const language = resolveLanguage(preferences);
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+});
+
+export const currentLanguage = () => languages.find((code) => code === i18n.language) ?? 'en';

@@ -1,0 +1,25 @@
+import { CareError } from '@household-care/core/model';
+import { i18n } from './instance';
+import { namespaces } from './namespaces';
+
+// These keys arrive as data, so they cannot be checked by type.
+const lookUp = i18n.t as (key: string, options: object) => string;
+
+/** Text for a `CareError` or a zod message code, from `errors.<code>` in any namespace. */
+export function errorText(error: unknown): string {
+  const code = error instanceof CareError ? error.code : error;
+  const unexpected = i18n.t('errors.unexpected');
+  if (typeof code !== 'string') return unexpected;
+  return lookUp(`errors.${code}`, { ns: Object.keys(namespaces), defaultValue: unexpected });
+}
+
+/** Renders `area.what` from that area's `activity.what`. A key from a newer version gets a plain line. */
+export function activityText(actionKey: string, params: Record<string, unknown> = {}): string {
+  const [area = 'common', ...what] = actionKey.split('.');
+  return lookUp(`activity.${what.join('.')}`, {
+    ns: area,
+    replace: params,
+    count: typeof params.count === 'number' ? params.count : undefined,
+    defaultValue: i18n.t('activityUnknown'),
+  });
+}
