@@ -9,7 +9,7 @@ type TypesWith<Field extends string> = {
  * One household as this device sees it: the last known server state with unsent edits over it.
  *
  * Lists leave out deleted records and run oldest first (by `at`, `effectiveAt` or `createdAt`, then
- * id). An entity or list keeps its identity until it changes, so `===` tells whether it did.
+ * stamp). An entity or list keeps its identity until it changes, so `===` tells whether it did.
  *
  * Attempts, log entries and activity are history. The view always holds their last 35 days and the
  * latest few of each series (see `history.ts`); older months appear once the replica loads them.
@@ -25,6 +25,8 @@ export interface HouseholdView {
   allWithDeleted<Type extends RecordType>(type: Type): readonly Entity<Type>[];
   ofMember<Type extends TypesWith<'memberId'>>(type: Type, memberId: string): readonly Entity<Type>[];
   ofRoutine<Type extends TypesWith<'routineId'>>(type: Type, routineId: string): readonly Entity<Type>[];
+  /** The raw values of records that this version of the app cannot read, which the lists leave out. */
+  unreadable(type: RecordType): readonly Record<string, unknown>[];
 }
 
 export function householdOf(view: HouseholdView): Entity<'household'> {

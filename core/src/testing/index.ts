@@ -1,3 +1,5 @@
 export * from './memory-hub-store';
 export * from './seeded';
 export * from './stand-in-backend';
+export * from './memory-storage';
+export * from './test-world';

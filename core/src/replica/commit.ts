@@ -1,0 +1,49 @@
+import { CareError, type Change } from '../model';
+import {
+  actorIn,
+  admitChange,
+  jsonSize,
+  laterStamp,
+  LIMITS,
+  mergeVersions,
+  newestStamp,
+  stampAfter,
+  stampChange,
+  stampOrigin,
+  writesSomething,
+  type Operation,
+  type Stamp,
+} from '../sync';
+import type { LocalCopy } from './local-copy';
+
+/** Judges a command's changes as the server will, and stamps them after everything that they follow. */
+export function prepareOperation(
+  copy: LocalCopy,
+  changes: Change[],
+  lastIssued: Stamp,
+): Operation | undefined {
+  const { state, index, outbox, device } = copy;
+  const actor = actorIn(copy.householdId, state.access, state.meId);
+  if (!actor || state.closure) throw new CareError('forbidden');
+  const admitted = changes
+    .map((change) => admitChange(actor, change, (key) => index.shown(key)?.values))
+    .filter(writesSomething);
+  if (admitted.length === 0) return undefined;
+  if (admitted.length > LIMITS.changesPerOperation || jsonSize(admitted) > LIMITS.operationSize)
+    throw new CareError('tooLarge');
+
+  const overwritten = admitted.flatMap((change) => index.shown(change) ?? []).map(newestStamp);
+  const previous = state.link ? (outbox.entries.at(-1)?.stamp ?? '') : lastIssued;
+  const floor = [previous, ...overwritten].reduce(laterStamp, state.lastStamp);
+  const stamp = stampAfter(floor, device.now() + state.clockOffsetMs, stampOrigin(copy.writerId, state.meId));
+  return { id: device.newId(), stamp, changes: admitted };
+}
+
+/** With no account there is nobody to send it to, so the operation folds straight into the records. */
+export function saveOperation(copy: LocalCopy, operation: Operation) {
+  if (copy.state.link) return copy.queue(operation);
+  const before = operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
+  return copy.append(
+    mergeVersions([...before, ...operation.changes.map((change) => stampChange(change, operation.stamp))]),
+  );
+}

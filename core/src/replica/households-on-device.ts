@@ -1,0 +1,81 @@
+import { create, soleOwnerAccess, type Change, type NewValues } from '../model';
+import { stampAfter, stampChange, stampOrigin, type JoinedHousehold } from '../sync';
+import type { KeyValueStore } from './key-value-store';
+import { recordsFolder, type DeviceServices } from './local-copy';
+import { RecordFiles } from './record-files';
+import { Replica } from './replica';
+import {
+  folderOf,
+  newState,
+  stateKey,
+  storedHouseholdIds,
+  writeState,
+  type AccountLink,
+} from './replica-state';
+
+const DEVICE_ONLY_COPY = 'device';
+
+export const listHouseholds = async (storage: KeyValueStore) => storedHouseholdIds(await storage.keys());
+
+/** Makes a device-only household of these records. It exists only once all of them are on disk. */
+export async function storeHousehold(
+  device: DeviceServices,
+  { householdId, meId, records }: { householdId: string; meId: string; records: Change[] },
+) {
+  const writerId = device.newId();
+  const lastStamp = stampAfter('', device.now(), stampOrigin(writerId, meId));
+  const files = new RecordFiles(device.storage, recordsFolder(householdId, DEVICE_ONLY_COPY), writerId);
+  const access = soleOwnerAccess(meId, new Date(device.now()).toISOString());
+  const state = newState({
+    meId,
+    access,
+    lastStamp,
+    copy: DEVICE_ONLY_COPY,
+    scope: 'whole',
+    historyComplete: true,
+  });
+  try {
+    await files.shelve(records.map((record) => stampChange(record, lastStamp)));
+    await writeState(device.storage, householdId, state);
+  } catch (error) {
+    await removeHousehold(device.storage, householdId);
+    throw error;
+  }
+  return Replica.open(device, householdId);
+}
+
+export function startHousehold(
+  device: DeviceServices,
+  { displayName, ...household }: { displayName: string } & Omit<NewValues<'household'>, 'createdAt'>,
+) {
+  const [householdId, meId] = [device.newId(), device.newId()];
+  const createdAt = new Date(device.now()).toISOString();
+  const records = [
+    create('household', householdId, { ...household, createdAt }),
+    create('person', meId, { displayName }),
+    create('activity', device.newId(), { personId: meId, at: createdAt, actionKey: 'household.created' }),
+  ];
+  return storeHousehold(device, { householdId, meId, records });
+}
+
+/** An empty replica of a household on the server. Its first sync fills it. */
+export async function joinHousehold(
+  device: DeviceServices,
+  { householdId, personId }: Pick<JoinedHousehold, 'householdId' | 'personId'>,
+  link: AccountLink,
+) {
+  if (!(await listHouseholds(device.storage)).includes(householdId)) {
+    await writeState(
+      device.storage,
+      householdId,
+      newState({ meId: personId, access: { people: [], awayTerms: {} }, link }),
+    );
+  }
+  return Replica.open(device, householdId);
+}
+
+export async function removeHousehold(storage: KeyValueStore, householdId: string) {
+  // The state goes first, so a removal that is cut short never leaves half a household to open.
+  await storage.removeMany([stateKey(householdId)]);
+  await storage.removeMany((await storage.keys()).filter((key) => key.startsWith(folderOf(householdId))));
+}

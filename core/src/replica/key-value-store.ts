@@ -1,0 +1,20 @@
+/** AsyncStorage on a phone and IndexedDB in a browser. Only a single `set` is assumed to be atomic. */
+export interface KeyValueStore {
+  keys(): Promise<readonly string[]>;
+  getMany(keys: string[]): Promise<(string | null | undefined)[]>;
+  set(key: string, value: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** A listed key was gone when it was read, because another browser tab tidied it away. */
+export class VanishedKeyError extends Error {}
+
+/** Throws rather than skip anything: a failed read must never pass for an empty store. */
+export async function readAll<Value>(storage: KeyValueStore, keys: string[]): Promise<Value[]> {
+  if (keys.length === 0) return [];
+  const texts = await storage.getMany(keys);
+  return texts.map((text) => {
+    if (typeof text !== 'string') throw new VanishedKeyError();
+    return JSON.parse(text) as Value;
+  });
+}

@@ -1,0 +1,151 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import {
+  historyMonth,
+  inBatches,
+  latestOfEachSeries,
+  mergeVersions,
+  seriesOf,
+  type StampedRecord,
+} from '../sync';
+import { readAll, type KeyValueStore } from './key-value-store';
+
+/** At three bytes a character this is still under Android's 2 MB a row. */
+const MAX_FILE_SIZE = 400_000;
+const CHECKPOINT_AFTER_FILES = 100;
+const SPARE_FILES_PER_SHELF = 6;
+
+const JOURNAL = 'journal';
+const DOCUMENTS = 'documents';
+/** Copies of each series' latest entries, so start-up finds them without reading old months. */
+const LATEST = 'latest';
+
+/** `documents`, or a type of history and its month, as in `attempt.2027-01`. */
+export function shelfOf(record: StampedRecord) {
+  const month = historyMonth(record);
+  return month === null ? DOCUMENTS : `${record.type}.${month}`;
+}
+
+export const shelfMonth = (shelf: string): string | undefined => shelf.split('.')[1];
+
+interface RecordFile {
+  key: string;
+  shelf: string;
+  order: number;
+  size: number;
+}
+
+/**
+ * Records on disk, as files that are never changed. An edit appends one journal file, a checkpoint
+ * sorts the journal onto shelves, and a crowded shelf is merged into new files before the old ones
+ * go. Reading merges whatever is there, so a crash or a second tab can repeat a record but not lose it.
+ */
+export class RecordFiles {
+  private files: RecordFile[] = [];
+  private readonly alreadyRead = new Set<string>();
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    readonly prefix: string,
+    private readonly writerId: string,
+  ) {}
+
+  list(keys: readonly string[]) {
+    this.files = keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => {
+        const [shelf = '', order, size] = key.slice(this.prefix.length).split('/');
+        return { key, shelf, order: Number(order), size: Number(size) };
+      })
+      .sort((a, b) => a.order - b.order);
+  }
+
+  shelves = () => [...new Set(this.files.map((file) => file.shelf))];
+
+  /** Versions, oldest first, from the wanted shelves' files that were not read or written here before. */
+  async readNew(wanted: (shelf: string) => boolean) {
+    const files = this.files.filter((file) => wanted(file.shelf) && !this.alreadyRead.has(file.key));
+    const versions = await this.read(files);
+    for (const { key } of files) this.alreadyRead.add(key);
+    return versions;
+  }
+
+  async readShelf(shelf: string) {
+    return mergeVersions(await this.read(this.on(shelf)));
+  }
+
+  /** Every record, a shelf at a time, documents first. */
+  async *everything() {
+    await this.checkpoint();
+    const history = this.shelves().filter(shelfMonth).sort();
+    for (const shelf of [DOCUMENTS, ...history]) yield await this.readShelf(shelf);
+  }
+
+  /** One write, so the records are saved together or not at all. */
+  async append(records: StampedRecord[]) {
+    this.alreadyRead.add(await this.write(JOURNAL, JSON.stringify(records)));
+  }
+
+  /** For many records at once. `superseded` history is known to hold no series' latest entry. */
+  async shelve(records: StampedRecord[], { superseded = false } = {}) {
+    const shelves = groupBy(records, shelfOf);
+    if (!superseded) {
+      // An edit or deletion must reach any copy of that record which is already there.
+      const edited = records.filter((record) => record.stamps && seriesOf(record));
+      shelves[LATEST] = [...new Set([...edited, ...latestOfEachSeries(records)])];
+    }
+    for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, shelved);
+  }
+
+  get needsCheckpoint() {
+    const journal = this.on(JOURNAL);
+    return journal.length >= CHECKPOINT_AFTER_FILES || sumBy(journal, (file) => file.size) > MAX_FILE_SIZE;
+  }
+
+  async checkpoint() {
+    const journal = this.on(JOURNAL);
+    await this.shelve(mergeVersions(await this.read(journal)));
+    await this.remove(journal);
+  }
+
+  async compact() {
+    for (const [shelf, files] of Object.entries(groupBy(this.files, (file) => file.shelf))) {
+      const needed = Math.ceil(sumBy(files, (file) => file.size) / MAX_FILE_SIZE);
+      if (shelf === JOURNAL || files.length <= 2 * needed + SPARE_FILES_PER_SHELF) continue;
+      const records = mergeVersions(await this.read(files));
+      await this.writeShelf(shelf, shelf === LATEST ? latestOfEachSeries(records) : records);
+      await this.remove(files);
+    }
+  }
+
+  private on(shelf: string) {
+    return this.files.filter((file) => file.shelf === shelf);
+  }
+
+  private async read(files: RecordFile[]) {
+    const keys = files.map((file) => file.key);
+    return (await readAll<StampedRecord[]>(this.storage, keys)).flat();
+  }
+
+  private async writeShelf(shelf: string, records: StampedRecord[]) {
+    const texts = records.map((record) => JSON.stringify(record));
+    for (const batch of inBatches(texts, (text) => text.length, { maxSize: MAX_FILE_SIZE })) {
+      await this.write(shelf, `[${batch.join()}]`);
+    }
+  }
+
+  private async write(shelf: string, text: string) {
+    const order = (this.files.at(-1)?.order ?? 0) + 1;
+    const key = `${this.prefix}${shelf}/${order}/${text.length}/${this.writerId}`;
+    await this.storage.set(key, text);
+    this.files.push({ key, shelf, order, size: text.length });
+    return key;
+  }
+
+  private async remove(files: RecordFile[]) {
+    if (files.length === 0) return;
+    // Forgotten first: if the removal fails halfway, what is left only repeats what was just written.
+    this.files = this.files.filter((file) => !files.includes(file));
+    for (const { key } of files) this.alreadyRead.delete(key);
+    await this.storage.removeMany(files.map((file) => file.key));
+  }
+}

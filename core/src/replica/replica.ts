@@ -1,0 +1,224 @@
+import { Mutex, noop } from 'es-toolkit';
+import { CareError, type Command, type HouseholdView } from '../model';
+import {
+  BackendError,
+  keyOf,
+  mergeRecords,
+  type FailureCode,
+  type HistoryType,
+  type Operation,
+  type Page,
+  type PullRequest,
+  type Stamp,
+  type StampedRecord,
+  type SyncTransport,
+} from '../sync';
+import { prepareOperation, saveOperation } from './commit';
+import { LocalCopy, type DeviceServices } from './local-copy';
+import type { RefusedOperation } from './operation-folder';
+import { shelfMonth } from './record-files';
+import { readState, type AccountLink, type Closure } from './replica-state';
+import { SyncSteps, type Exclusively } from './sync-steps';
+
+export interface SyncStatus {
+  state: 'local' | 'synced' | 'pending' | 'error';
+  /** Why the last try failed. Being offline is a failure, but not an error. */
+  failure: FailureCode | 'storage' | null;
+  link: AccountLink | null;
+  syncedAt: string | null;
+  /** False while older months are still arriving. */
+  historyComplete: boolean;
+  unsent: readonly Operation[];
+  refused: readonly RefusedOperation[];
+  closure: Closure | null;
+}
+
+export interface ReplicaSnapshot {
+  /** Null until the first snapshot has arrived, and once access has ended. */
+  view: HouseholdView | null;
+  status: SyncStatus;
+}
+
+const PASSING_FAILURES: readonly unknown[] = [null, 'unreachable', 'rate-limited', 'unavailable'];
+
+/** One household on one device: the source of truth for its screens. */
+export class Replica {
+  /** Replaced whole on every change. */
+  snapshot: ReplicaSnapshot;
+  private readonly listeners = new Set<() => void>();
+  private readonly editing = new Mutex();
+  private readonly syncing = new Mutex();
+  private failure: SyncStatus['failure'] = null;
+  private lastIssued: Stamp = '';
+  private retired = false;
+
+  private constructor(private readonly copy: LocalCopy) {
+    this.snapshot = this.takeSnapshot();
+  }
+
+  static async open(device: DeviceServices, householdId: string) {
+    const copy = new LocalCopy(device, householdId, await readState(device.storage, householdId));
+    await copy.load();
+    return new Replica(copy);
+  }
+
+  get householdId() {
+    return this.copy.householdId;
+  }
+
+  get view(): HouseholdView {
+    if (!this.snapshot.view) throw new CareError('householdGone');
+    return this.snapshot.view;
+  }
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Resolves once the edit is on disk. Commands run one at a time, so each sees the one before. */
+  run(command: Command) {
+    return this.exclusively(async () => {
+      const { device } = this.copy;
+      const changes = command({
+        view: this.view,
+        now: new Date(device.now()).toISOString(),
+        newId: device.newId,
+      });
+      const operation = prepareOperation(this.copy, changes, this.lastIssued);
+      if (!operation) return [];
+      await saveOperation(this.copy, operation).catch((cause: unknown) => {
+        throw Object.assign(new CareError('saveFailed'), { cause });
+      });
+      this.lastIssued = operation.stamp;
+      return operation.changes;
+    });
+  }
+
+  /** Starts syncing through this account. A device-only household is uploaded whole. */
+  link(link: AccountLink) {
+    return this.exclusively(() =>
+      this.copy.saveState({ link, owes: this.copy.state.link ? this.copy.state.owes : 'upload' }),
+    );
+  }
+
+  /** Pushes, then pulls, until nothing is left. A failure is thrown and also kept in the status. */
+  sync(transport: SyncTransport) {
+    return this.exchange(transport, async (steps) => {
+      while (await steps.next());
+    });
+  }
+
+  /** Waits on a held pull, outside the sync lock, so an edit can be pushed meanwhile. */
+  async awaitChange(transport: SyncTransport, heldPull: (request: PullRequest) => Promise<Page>) {
+    const since = this.copy.state.cursor;
+    const page = await heldPull({ household: this.householdId, since: since ?? undefined });
+    await this.exchange(transport, async (steps) => {
+      if (await steps.takePage(page, since)) while (await steps.next());
+    });
+  }
+
+  dismissRefused() {
+    return this.exclusively(() => this.copy.refused.remove(this.copy.refused.entries));
+  }
+
+  /** Takes in what another browser tab wrote. */
+  reload() {
+    return this.exclusively(() => this.copy.load());
+  }
+
+  /** The newest month of these types that is on disk and not yet in the view, as `YYYY-MM`. */
+  nextOlderMonth(types: readonly HistoryType[]) {
+    const [shelf] = this.copy.unloadedShelves(types);
+    return shelf && shelfMonth(shelf);
+  }
+
+  /** Brings history into the view, back to and including `month`, or all of it. */
+  loadHistory(types: readonly HistoryType[], month = '') {
+    return this.exclusively(() =>
+      this.copy.loadShelves(
+        this.copy.unloadedShelves(types).filter((shelf) => `${shelfMonth(shelf)}` >= month),
+      ),
+    );
+  }
+
+  /** Every record on this device with its unsent edits, for an export. */
+  allRecords(): Promise<StampedRecord[]> {
+    return this.exclusively(async () => {
+      const records = new Map<string, StampedRecord>();
+      const add = (record: StampedRecord) =>
+        records.set(keyOf(record), mergeRecords(records.get(keyOf(record)), record));
+      for await (const shelf of this.copy.files.everything()) shelf.forEach(add);
+      this.copy.unsentRecords().forEach(add);
+      return [...records.values()];
+    });
+  }
+
+  /** Lets the current write finish and refuses any more, so that the household can be removed. */
+  retire() {
+    return this.editing.acquire().then(() => {
+      this.retired = true;
+      this.editing.release();
+    });
+  }
+
+  private async exchange(transport: SyncTransport, work: (steps: SyncSteps) => Promise<void>) {
+    await this.syncing.acquire();
+    try {
+      if (this.copy.state.link) await work(new SyncSteps(this.copy, this.exclusively, transport));
+      this.failure = null;
+    } catch (error) {
+      this.failure = error instanceof BackendError ? error.code : 'storage';
+      throw error;
+    } finally {
+      this.syncing.release();
+      this.publish();
+    }
+  }
+
+  private exclusively: Exclusively = async (work) => {
+    await this.editing.acquire();
+    try {
+      if (this.retired) throw new CareError('householdGone');
+      return await work();
+    } finally {
+      this.publish();
+      // The caller does not wait for tidying, and a failure only leaves the journal in place for next time.
+      void this.tidy()
+        .catch(noop)
+        .finally(() => this.editing.release());
+    }
+  };
+
+  private async tidy() {
+    if (this.retired || !this.copy.files.needsCheckpoint) return;
+    await this.copy.files.checkpoint();
+    await this.copy.files.compact();
+  }
+
+  private publish() {
+    this.snapshot = this.takeSnapshot();
+    for (const listener of this.listeners) listener();
+  }
+
+  private takeSnapshot(): ReplicaSnapshot {
+    const { state, index, outbox, refused } = this.copy;
+    const { link, syncedAt, historyComplete, closure } = state;
+    const waiting = outbox.entries.length > 0 || state.owes !== null || state.cursor === null;
+    const settled = waiting ? 'pending' : 'synced';
+    const failed = closure !== null || !PASSING_FAILURES.includes(this.failure);
+    return {
+      view: state.copy === null ? null : index.view(this.householdId, state.meId, state.access),
+      status: {
+        state: link === null ? 'local' : failed ? 'error' : settled,
+        failure: this.failure,
+        link,
+        syncedAt,
+        historyComplete,
+        unsent: outbox.entries,
+        refused: refused.entries,
+        closure,
+      },
+    };
+  }
+}

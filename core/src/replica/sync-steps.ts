@@ -1,0 +1,201 @@
+import { membershipOf } from '../model';
+import {
+  BackendError,
+  mergeVersions,
+  type BackendCode,
+  type Page,
+  type PushResponse,
+  type StampedRecord,
+  type SyncTransport,
+} from '../sync';
+import type { LocalCopy } from './local-copy';
+import type { ReplicaState } from './replica-state';
+import { ownOperations, pushBatches, uploadBatches } from './send-records';
+
+/** Runs one change to the local copy, with no edit in between, and tells the screen. */
+export type Exclusively = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+const CLEARS_THE_COPY: readonly string[] = ['removed', 'access-ended', 'household-deleted'];
+
+/** The protocol, from the device's side. Each step can be cut short anywhere and simply run again. */
+export class SyncSteps {
+  constructor(
+    private readonly copy: LocalCopy,
+    private readonly exclusively: Exclusively,
+    private readonly transport: SyncTransport,
+  ) {}
+
+  /** One exchange with the server. Returns whether another should follow at once. */
+  async next(): Promise<boolean> {
+    const { state, outbox } = this.copy;
+    try {
+      if (state.owes === 'upload') return await this.upload();
+      if (state.owes === 'resend') return await this.resend();
+      if (state.cursor && outbox.entries.length > 0) return await this.push();
+      return (await this.pull()) || outbox.entries.length > 0;
+    } catch (error) {
+      if (error instanceof BackendError && (await this.recoverFrom(error))) return true;
+      throw error;
+    }
+  }
+
+  /** Takes a page that was asked for with `since`. Returns whether more is waiting. */
+  async takePage(first: Page, since: string | null): Promise<boolean> {
+    const { state } = this.copy;
+    if (state.cursor !== since) return true;
+    if (first.scope === state.scope && first.meId === state.meId) {
+      await this.exclusively(async () => {
+        await this.copy.receive(first.records, first.history);
+        await this.copy.saveState(this.stateAfter(first));
+      });
+      return first.more;
+    }
+
+    // Nothing shows until all that Today needs is here: half a snapshot would make a given dose look missed.
+    let page = first;
+    let records: StampedRecord[] = first.records;
+    while (!page.current) {
+      const next = await this.transport.pull({ household: this.copy.householdId, since: page.cursor });
+      records = next.scope === page.scope ? records.concat(next.records) : next.records;
+      page = next;
+    }
+    const replacement = {
+      ...this.stateAfter(page),
+      copy: `${page.scope}.${page.meId}`,
+      scope: page.scope,
+      closure: null,
+    };
+    await this.exclusively(() => this.copy.replace(mergeVersions(records), replacement));
+    return page.more;
+  }
+
+  private stateAfter(page: Page): Partial<ReplicaState> {
+    const now = this.copy.device.now();
+    const { cursor, meId, access, lastStamp } = page;
+    const syncedAt = page.current ? new Date(now).toISOString() : this.copy.state.syncedAt;
+    return {
+      cursor,
+      meId,
+      access,
+      lastStamp,
+      syncedAt,
+      historyComplete: !page.more,
+      clockOffsetMs: page.serverTime - now,
+    };
+  }
+
+  private request() {
+    return { household: this.copy.householdId, since: this.copy.state.cursor ?? undefined };
+  }
+
+  private async pull() {
+    const since = this.copy.state.cursor;
+    return this.takePage(await this.transport.pull(this.request()), since);
+  }
+
+  private async push() {
+    const since = this.copy.state.cursor;
+    const [operations = []] = pushBatches(this.copy.outbox.entries);
+    const { results, page }: PushResponse = await this.transport.push({ ...this.request(), operations });
+    if (!page) throw new BackendError('unreachable');
+    const more = await this.takePage(page, since);
+    // The operations go only once their outcome is on disk. Until then, sending them again is harmless.
+    if (this.copy.state.cursor !== page.cursor) return true;
+    await this.exclusively(async () => {
+      for (const [position, operation] of operations.entries()) {
+        const refusal = results[position]?.refusal;
+        if (refusal) await this.copy.refused.add({ ...operation, refusal });
+      }
+      await this.copy.settle(operations);
+    });
+    return more || this.copy.outbox.entries.length > 0;
+  }
+
+  private async *shelves() {
+    const shelves = this.copy.files.everything();
+    for (;;) {
+      const { value, done } = await this.exclusively(() => shelves.next());
+      if (done) return;
+      yield value;
+    }
+  }
+
+  private saveState(patch: Partial<ReplicaState>) {
+    return this.exclusively(() => this.copy.saveState(patch));
+  }
+
+  private async upload() {
+    const { householdId, state } = this.copy;
+    const { open } = await this.transport.createHousehold({ householdId, personId: state.meId });
+    if (!open) {
+      for await (const shelf of this.shelves()) {
+        for (const records of uploadBatches(shelf)) {
+          const { corrected } = await this.transport.upload(householdId, { records, done: false });
+          if (corrected) await this.saveState({ scope: null });
+        }
+      }
+      await this.transport.upload(householdId, { records: [], done: true });
+    }
+    // A household that is already open may have been restored, or uploaded by the owner's other phone.
+    await this.saveState({ owes: open ? 'resend' : null, cursor: null });
+    return true;
+  }
+
+  /** After a restore the server lacks recent edits, so each device sends its own again and then merges. */
+  private async resend() {
+    const { householdId, state, device } = this.copy;
+    let since: string | undefined;
+    for await (const shelf of this.shelves()) {
+      for (const operations of pushBatches(ownOperations(shelf, state.meId, device.newId))) {
+        since = (await this.transport.push({ household: householdId, since, operations, resend: true }))
+          .cursor;
+      }
+    }
+    await this.saveState({ owes: null, cursor: since ?? null });
+    return true;
+  }
+
+  private async recoverFrom({ code }: BackendError): Promise<boolean> {
+    const { state } = this.copy;
+    const ownsACopy = state.copy !== null && membershipOf(state.access, state.meId)?.role === 'owner';
+    if (code === 'server-restored') {
+      await this.saveState({ owes: 'resend', cursor: null });
+      return true;
+    }
+    if (
+      (code === 'household-unknown' || code === 'upload-unfinished') &&
+      ownsACopy &&
+      state.owes !== 'upload'
+    ) {
+      await this.saveState({ owes: 'upload', cursor: null });
+      return true;
+    }
+    // Others' changes still arrive while this device's own have to wait.
+    if (code === 'household-full' && state.owes === null) await this.pull();
+    if (CLEARS_THE_COPY.includes(code)) await this.exclusively(() => this.close(code as BackendCode));
+    return false;
+  }
+
+  private async close(code: BackendCode) {
+    const { index, outbox, state, householdId } = this.copy;
+    if (state.closure) return this.copy.removeOtherCopies();
+    const unsent = outbox.entries.flatMap((operation) => operation.changes);
+    const named = [
+      { type: 'household', id: householdId },
+      ...unsent.map(({ values }) => ({ type: 'member', id: String(values.memberId) })),
+      ...unsent.map(({ values }) => ({ type: 'routine', id: String(values.routineId) })),
+    ].flatMap((key) => index.shown(key) ?? []);
+    const namesById = Object.fromEntries(
+      named.map(({ id, values }) => [id, String(values.name ?? values.title)]),
+    );
+    const access = { people: [], awayTerms: {} };
+    await this.copy.replace([], {
+      copy: null,
+      scope: null,
+      cursor: null,
+      owes: null,
+      access,
+      closure: { code, namesById },
+    });
+  }
+}
