@@ -1,0 +1,1 @@
+export { usePhotoCapture } from './use-photo-capture';
