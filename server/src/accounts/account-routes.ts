@@ -1,0 +1,61 @@
+import { accountSchema, deviceSessionSchema } from '@household-care/core/account';
+import { forgetAccount, householdsOf } from '@household-care/core/hub';
+import { idSchema } from '@household-care/core/model';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { accountOf, sessionOf } from '../http/authentication';
+import { noContent } from '../http/openapi';
+import type { Services } from '../services';
+import { endOtherSessions, endSession, listSessions } from './sessions';
+
+const tags = ['Account'];
+
+export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
+  const { db, hub } = services;
+
+  app.get(
+    '/account',
+    { schema: { tags, summary: 'Who is signed in, and the households open to them', response: { 200: accountSchema } } },
+    async (request) => {
+      const id = accountOf(request);
+      const { username } = await db.selectFrom('accounts').select('username').where('id', '=', id).executeTakeFirstOrThrow();
+      return { id, username, households: await householdsOf(hub, id) };
+    },
+  );
+
+  app.delete(
+    '/account',
+    { schema: { tags, summary: 'Delete the account, its sessions and the households that it owns', response: noContent } },
+    async (request, reply) => {
+      // The account goes last, so that an interrupted deletion can be asked for again.
+      await forgetAccount(hub, accountOf(request));
+      await db.deleteFrom('accounts').where('id', '=', accountOf(request)).execute();
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/account/sessions',
+    { schema: { tags, summary: 'The signed-in devices', response: { 200: z.array(deviceSessionSchema) } } },
+    (request) => listSessions(services, sessionOf(request)),
+  );
+
+  app.delete(
+    '/account/sessions',
+    { schema: { tags, summary: 'Sign out every other device', response: noContent } },
+    async (request, reply) => reply.code(204).send(await endOtherSessions(services, sessionOf(request))),
+  );
+
+  app.delete(
+    '/account/sessions/:sessionId',
+    { schema: { tags, summary: 'Sign out one device', params: z.object({ sessionId: idSchema }), response: noContent } },
+    async (request, reply) =>
+      reply.code(204).send(await endSession(services, { id: request.params.sessionId, accountId: accountOf(request) })),
+  );
+
+  app.delete(
+    '/auth/session',
+    { schema: { tags, summary: 'Sign out this device', response: noContent } },
+    async (request, reply) => reply.code(204).send(await endSession(services, sessionOf(request))),
+  );
+};

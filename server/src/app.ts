@@ -1,0 +1,76 @@
+import compress from '@fastify/compress';
+import formbody from '@fastify/formbody';
+import rateLimit from '@fastify/rate-limit';
+import { BackendError } from '@household-care/core/sync';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/account-routes';
+import { signInRoutes } from './accounts/sign-in-routes';
+import { tokenRoute } from './accounts/token-route';
+import { minutes } from './durations';
+import { householdRoutes } from './households/household-routes';
+import { inviteLinkRoutes, inviteRoutes } from './households/invite-routes';
+import { syncRoutes } from './households/sync-routes';
+import { identify, requireSessions } from './http/authentication';
+import { registerBrowserPolicy } from './http/browser-policy';
+import { sendError } from './http/errors';
+import { loggerFor } from './http/logging';
+import { registerOpenApi } from './http/openapi';
+import { drainOnClose } from './http/shutdown';
+import { statusRoutes } from './http/status-routes';
+import { registerWebApp, wantsPage } from './http/web-app';
+import { mediaRoutes } from './media/media-routes';
+import type { ServerOptions } from './options';
+import { assetRoutes } from './pages/asset-routes';
+import type { Services } from './services';
+
+const OPEN_ROUTES = [statusRoutes, assetRoutes, signInRoutes, tokenRoute, inviteLinkRoutes];
+const SIGNED_IN_ROUTES = [accountRoutes, householdRoutes, inviteRoutes, syncRoutes, mediaRoutes];
+
+/** For routes that set no limit of their own. */
+export const BODY_LIMIT = 200_000;
+
+export const createApp = ({ log, trustProxy }: ServerOptions) =>
+  Fastify({
+    logger: loggerFor(log),
+    trustProxy,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: minutes(5),
+    routerOptions: { maxParamLength: 256 },
+    frameworkErrors: sendError,
+  });
+
+export async function registerRoutes(app: FastifyInstance, services: Services) {
+  const { options, rateLimits } = services;
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are typed by their schemas, and checked against them in tests rather than on every page of records.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(sendError);
+  drainOnClose(app);
+
+  await registerBrowserPolicy(app, options);
+  await registerOpenApi(app);
+  await app.register(formbody);
+  await app.register(compress, { globalDecompression: false });
+
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', (request) => identify(services, request));
+  await app.register(rateLimit, {
+    max: rateLimits.api,
+    timeWindow: minutes(1),
+    keyGenerator: (request) => request.session?.accountId ?? request.ip,
+  });
+
+  for (const routes of OPEN_ROUTES) await app.register(routes, services);
+  await app.register(async (signedIn) => {
+    requireSessions(signedIn);
+    for (const routes of SIGNED_IN_ROUTES) await signedIn.register(routes, services);
+  });
+
+  if (options.webRoot) await registerWebApp(app, options.webRoot);
+  app.setNotFoundHandler((request, reply) => {
+    const isAppScreen = options.webRoot && request.method === 'GET' && wantsPage(request);
+    if (!isAppScreen) throw new BackendError('not-found');
+    return reply.sendFile('index.html');
+  });
+}

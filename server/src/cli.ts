@@ -1,0 +1,85 @@
+#!/usr/bin/env node
+import { randomBytes } from 'node:crypto';
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { z } from 'zod';
+import { version } from '../../package.json';
+import { replacePassword } from './accounts/accounts';
+import { backUp, restore } from './database/backup';
+import { openExistingDatabase } from './database/open-database';
+import { startServer } from './index';
+
+// The same from server/src in a checkout and from server/dist in the installed package.
+const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+const parsedBy = (schema: z.ZodType, expected: string) => (typed: string) => {
+  const { success, data } = schema.safeParse(typed.trim());
+  if (!success) throw new InvalidArgumentError(`Expected ${expected}.`);
+  return data;
+};
+
+const portSchema = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65_535));
+const originSchema = z.url({ protocol: /^https?$/ }).regex(/^\w+:\/\/[^/?#@]+\/?$/);
+
+const program = new Command('household-care')
+  .description('Serves the Household Care backend and web app.')
+  .version(version)
+  .addOption(
+    new Option('--port <number>', 'port to listen on')
+      .env('PORT')
+      .default(4280)
+      .argParser(parsedBy(portSchema, 'a number from 0 to 65535')),
+  )
+  .option('--host <address>', 'address to listen on; 0.0.0.0 admits other devices', '127.0.0.1')
+  .option('--data <folder>', 'where the SQLite database is kept', 'data')
+  .option(
+    '--public-url <origin>',
+    'the address that other devices use, which invite links carry',
+    parsedBy(originSchema, 'an address with no path, such as https://care.example.org'),
+  )
+  .option('--trust-proxy <addresses>', 'reverse proxies whose X-Forwarded headers are believed')
+  .option('--invite-only', 'after the first account, only invited people may sign up')
+  .configureHelp({ showGlobalOptions: true })
+  .addHelpText('afterAll', '\nSet DATABASE_URL to use PostgreSQL instead of SQLite.');
+
+const location = () => ({ dataDir: resolve(program.opts().data), databaseUrl: process.env.DATABASE_URL });
+
+program.action(async ({ port, host, publicUrl, trustProxy, inviteOnly }) => {
+  const options = { port, host, publicUrl, trustProxy, inviteOnly };
+  const server = await startServer({ ...location(), ...options, webRoot, log: process.stderr });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  console.log(`Household Care is running at ${server.url}`);
+  if (server.publicUrl) console.log(`Other devices reach it at ${server.publicUrl}`);
+});
+
+program
+  .command('backup <file>')
+  .description('write all data to a new file; safe while the server runs')
+  .action(async (file: string) => {
+    await backUp(location(), resolve(file));
+    console.log(`Backed up to ${resolve(file)}`);
+  });
+
+program
+  .command('restore <file>')
+  .description('load a backup')
+  .option('--replace', 'discard the data that is there')
+  .action(async (file: string, options: { replace?: boolean }) => {
+    await restore(location(), resolve(file), options);
+    console.log('Restored. Passwords, signed-in devices and who belongs to each household are as they were then.');
+  });
+
+program
+  .command('reset-password <username>')
+  .description('give an account a new password and recovery code, and sign its devices out')
+  .action(async (username: string) => {
+    const db = await openExistingDatabase(location());
+    const password = randomBytes(10).toString('hex');
+    const reset = await replacePassword({ db, now: Date.now }, { username, password }).finally(() => db.destroy());
+    if (!reset) throw new Error(`No account is named ${JSON.stringify(username)}.`);
+    console.log(`Password: ${password}\nRecovery code: ${reset.recoveryCode}`);
+    console.log('With the code, they can choose their own password under "Forgot your password?".');
+  });
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));

@@ -1,0 +1,43 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { ServerOptions } from '../options';
+
+export async function registerBrowserPolicy(app: FastifyInstance, options: ServerOptions) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // The defaults upgrade requests to HTTPS, which breaks a home address, and stop the redirect to the app.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        workerSrc: ["'self'", 'blob:'],
+        // A household may name its own weather source.
+        connectSrc: ['*', 'data:', 'blob:'],
+      },
+    },
+    // Sign-in in a pop-up answers through its opener.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+
+  await app.register(cors, {
+    origin: (options.developmentRedirects ?? [])
+      .filter((address) => address.startsWith('http'))
+      .map((address) => new URL(address).origin),
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 3600,
+  });
+
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+}

@@ -1,0 +1,31 @@
+import { BackendError } from '@household-care/core/sync';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Services } from '../services';
+
+export const statusRoutes: FastifyPluginAsyncZod<Services> = async (app, { db }) => {
+  const open = { tags: ['Server'], security: [] };
+
+  app.get(
+    '/health',
+    {
+      logLevel: 'warn',
+      schema: {
+        ...open,
+        summary: 'Whether this is a Household Care server that can reach its database',
+        response: { 200: z.object({ status: z.literal('ok'), service: z.literal('household-care') }) },
+      },
+    },
+    async () => {
+      await sql`select 1`.execute(db).catch(() => Promise.reject(new BackendError('unavailable')));
+      return { status: 'ok', service: 'household-care' } as const;
+    },
+  );
+
+  app.get(
+    '/openapi.json',
+    { schema: { ...open, summary: 'This document', response: { 200: z.unknown() } } },
+    async () => app.swagger(),
+  );
+};

@@ -1,0 +1,36 @@
+import { checkMediaAccess } from '@household-care/core/hub';
+import { BackendError, LIMITS } from '@household-care/core/sync';
+import { sqlHubStore, withHouseholdLocked } from '../households/sql-hub-store';
+import type { Services } from '../services';
+
+// Pictures live in the database, so every server process sees them and one backup holds everything.
+
+export interface PhotoKey {
+  householdId: string;
+  photoId: string;
+}
+
+/** The first picture under an id stays, so a repeated upload is harmless and nobody can swap one. */
+export function savePhoto({ db, hub }: Services, accountId: string, key: PhotoKey, content: Buffer) {
+  const { householdId, photoId } = key;
+  return withHouseholdLocked(db, householdId, async (tx) => {
+    const { recordsSize } = await checkMediaAccess({ ...hub, store: sqlHubStore(tx) }, accountId, { ...key, use: 'write' });
+    const media = tx.selectFrom('media').where('household_id', '=', householdId);
+    if (await media.select('id').where('id', '=', photoId).executeTakeFirst()) return;
+    const { used } = await media.select(({ fn }) => fn.sum<number | null>('size').as('used')).executeTakeFirstOrThrow();
+    if (recordsSize + (used ?? 0) + content.length > LIMITS.householdSize) throw new BackendError('household-full');
+    await tx.insertInto('media').values({ household_id: householdId, id: photoId, size: content.length, content }).execute();
+  });
+}
+
+export async function loadPhoto({ db, hub }: Services, accountId: string, key: PhotoKey) {
+  await checkMediaAccess(hub, accountId, { ...key, use: 'read' });
+  const row = await db
+    .selectFrom('media')
+    .select('content')
+    .where('household_id', '=', key.householdId)
+    .where('id', '=', key.photoId)
+    .executeTakeFirst();
+  if (!row) throw new BackendError('not-found');
+  return row.content;
+}

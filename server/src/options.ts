@@ -1,0 +1,36 @@
+import type { DatabaseLocation } from './database/open-database';
+import type { LogDestination } from './http/logging';
+
+/** Requests a minute, counted by each server process. */
+export const DEFAULT_RATE_LIMITS = {
+  /** For each network address: signing in, signing up and recovery. */
+  signIn: 30,
+  /** For each account or address: making, opening and accepting invites. */
+  invites: 60,
+  /** For each account or address: everything else. */
+  api: 3000,
+};
+
+export type RateLimits = typeof DEFAULT_RATE_LIMITS;
+
+export interface ServerOptions extends DatabaseLocation {
+  /** Any free port when left out. */
+  port?: number;
+  /** Loopback when left out. */
+  host?: string;
+  /** The exported web app. Without it, only the API and the sign-in pages are served. */
+  webRoot?: string;
+  /** The origin that other devices use to reach this server. Invite links carry it. */
+  publicUrl?: string;
+  /** Addresses of reverse proxies whose X-Forwarded headers are believed. */
+  trustProxy?: string;
+  /** Only the first account, and people with an invite, may sign up. */
+  inviteOnly?: boolean;
+  /** Sign-in redirects of development builds, such as Expo Go's. Their web origins may also call the API. */
+  developmentRedirects?: string[];
+  rateLimits?: Partial<RateLimits>;
+  /** Epoch milliseconds. Every expiry and access decision reads this clock. */
+  now?: () => number;
+  /** Receives JSON lines. Nothing is logged without it. */
+  log?: LogDestination;
+}

@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import type { HubContext } from '@household-care/core/hub';
+import { ID_BYTES, idFromBytes } from '@household-care/core/model';
+import type { FastifyInstance } from 'fastify';
+import { hashToken } from './accounts/secrets';
+import { type Database, openDatabase } from './database/open-database';
+import { startPostgresRelay } from './households/postgres-relay';
+import { sqlHubStore } from './households/sql-hub-store';
+import { WakeUps } from './households/wake-ups';
+import { DEFAULT_RATE_LIMITS, type RateLimits, type ServerOptions } from './options';
+
+export interface Storage {
+  db: Database;
+  now(): number;
+}
+
+/** What every group of routes is given. */
+export interface Services extends Storage {
+  hub: HubContext;
+  wakeUps: WakeUps;
+  rateLimits: RateLimits;
+  options: ServerOptions;
+}
+
+/** They close with `app`. */
+export async function openServices(app: FastifyInstance, options: ServerOptions): Promise<Services> {
+  const { databaseUrl, now = Date.now } = options;
+  const db = await openDatabase(options);
+  const wakeUps = new WakeUps();
+  const relay = databaseUrl ? await startPostgresRelay(db, databaseUrl, wakeUps, app.log) : undefined;
+
+  app.addHook('preClose', async () => wakeUps.close());
+  app.addHook('onClose', async () => {
+    await relay?.stop();
+    await db.destroy();
+  });
+
+  const hub: HubContext = {
+    store: sqlHubStore(db),
+    now,
+    newId: () => idFromBytes(randomBytes(ID_BYTES)),
+    digest: hashToken,
+    onChange(householdId) {
+      wakeUps.wake(householdId);
+      relay?.announce(householdId);
+    },
+  };
+  return { db, now, hub, wakeUps, options, rateLimits: { ...DEFAULT_RATE_LIMITS, ...options.rateLimits } };
+}
