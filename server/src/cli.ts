@@ -67,7 +67,9 @@ program
   .option('--replace', 'discard the data that is there')
   .action(async (file: string, options: { replace?: boolean }) => {
     await restore(location(), resolve(file), options);
-    console.log('Restored. Passwords, signed-in devices and who belongs to each household are as they were then.');
+    console.log(
+      'Restored. Passwords, signed-in devices and who belongs to each household are as they were then.',
+    );
   });
 
 program
@@ -76,10 +78,14 @@ program
   .action(async (username: string) => {
     const db = await openExistingDatabase(location());
     const password = randomBytes(10).toString('hex');
-    const reset = await replacePassword({ db, now: Date.now }, { username, password }).finally(() => db.destroy());
+    const reset = await replacePassword({ db, now: Date.now }, { username, password }).finally(() =>
+      db.destroy(),
+    );
     if (!reset) throw new Error(`No account is named ${JSON.stringify(username)}.`);
     console.log(`Password: ${password}\nRecovery code: ${reset.recoveryCode}`);
     console.log('With the code, they can choose their own password under "Forgot your password?".');
   });
 
-await program.parseAsync().catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));
+await program
+  .parseAsync()
+  .catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));

@@ -24,7 +24,8 @@ export async function startServer(given: ServerOptions) {
     throw error;
   }
 
-  const urlAt = (name: string) => `http://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
+  const urlAt = (name: string) =>
+    `http://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
   const listensEverywhere = EVERY_ADDRESS.includes(host);
   const homeAddress = listensEverywhere ? lanAddress() : undefined;
   // An owner who browses to localhost still needs invite links that open on someone else's phone.
@@ -38,7 +39,13 @@ export async function startServer(given: ServerOptions) {
     /** Skips the sign-in pages, for tests, benchmarks and the sample household. */
     async createAccount(username: string, password = randomToken()) {
       const { accountId, recoveryCode } = await createAccount(services, { username, password });
-      return { accountId, username, password, recoveryCode, token: await createSession(services, accountId, null) };
+      return {
+        accountId,
+        username,
+        password,
+        recoveryCode,
+        token: await createSession(services, accountId, null),
+      };
     },
   };
 }

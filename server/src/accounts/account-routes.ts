@@ -1,5 +1,5 @@
 import { accountSchema, deviceSessionSchema } from '@household-care/core/account';
-import { forgetAccount, householdsOf } from '@household-care/core/hub';
+import { forgetAccount } from '@household-care/core/hub';
 import { idSchema } from '@household-care/core/model';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -15,17 +15,24 @@ export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
 
   app.get(
     '/account',
-    { schema: { tags, summary: 'Who is signed in, and the households open to them', response: { 200: accountSchema } } },
-    async (request) => {
-      const id = accountOf(request);
-      const { username } = await db.selectFrom('accounts').select('username').where('id', '=', id).executeTakeFirstOrThrow();
-      return { id, username, households: await householdsOf(hub, id) };
-    },
+    { schema: { tags, summary: 'Who is signed in', response: { 200: accountSchema } } },
+    (request) =>
+      db
+        .selectFrom('accounts')
+        .select(['id', 'username'])
+        .where('id', '=', accountOf(request))
+        .executeTakeFirstOrThrow(),
   );
 
   app.delete(
     '/account',
-    { schema: { tags, summary: 'Delete the account, its sessions and the households that it owns', response: noContent } },
+    {
+      schema: {
+        tags,
+        summary: 'Delete the account, its sessions and the households that it owns',
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       // The account goes last, so that an interrupted deletion can be asked for again.
       await forgetAccount(hub, accountOf(request));
@@ -43,19 +50,34 @@ export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
   app.delete(
     '/account/sessions',
     { schema: { tags, summary: 'Sign out every other device', response: noContent } },
-    async (request, reply) => reply.code(204).send(await endOtherSessions(services, sessionOf(request))),
+    async (request, reply) => {
+      await endOtherSessions(services, sessionOf(request));
+      return reply.code(204).send();
+    },
   );
 
   app.delete(
     '/account/sessions/:sessionId',
-    { schema: { tags, summary: 'Sign out one device', params: z.object({ sessionId: idSchema }), response: noContent } },
-    async (request, reply) =>
-      reply.code(204).send(await endSession(services, { id: request.params.sessionId, accountId: accountOf(request) })),
+    {
+      schema: {
+        tags,
+        summary: 'Sign out one device',
+        params: z.object({ sessionId: idSchema }),
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      await endSession(services, { id: request.params.sessionId, accountId: accountOf(request) });
+      return reply.code(204).send();
+    },
   );
 
   app.delete(
     '/auth/session',
     { schema: { tags, summary: 'Sign out this device', response: noContent } },
-    async (request, reply) => reply.code(204).send(await endSession(services, sessionOf(request))),
+    async (request, reply) => {
+      await endSession(services, sessionOf(request));
+      return reply.code(204).send();
+    },
   );
 };

@@ -49,7 +49,12 @@ async function spendGuess({ db, now }: Storage, accountId: string) {
   const { numUpdatedRows } = await db
     .updateTable('accounts')
     .set((eb) => ({
-      guesses: eb.case().when('last_guess_at', '<=', pauseStart).then(1).else(eb('guesses', '+', 1)).end(),
+      guesses: eb
+        .case()
+        .when('last_guess_at', '<=', pauseStart)
+        .then(1)
+        .else(eb('guesses', '+', 1))
+        .end(),
       last_guess_at: now(),
     }))
     .where('id', '=', accountId)
@@ -77,7 +82,9 @@ export async function replacePassword({ db }: Storage, typed: Credentials, usedC
       .updateTable('accounts')
       .set({ ...secrets, guesses: 0 })
       .where('username_key', '=', usernameKey(username))
-      .$if(usedCode !== undefined, (query) => query.where('recovery_hash', '=', hashRecoveryCode(usedCode ?? '')))
+      .$if(usedCode !== undefined, (query) =>
+        query.where('recovery_hash', '=', hashRecoveryCode(usedCode ?? '')),
+      )
       .returning('id')
       .executeTakeFirst();
     if (!account) return undefined;

@@ -5,8 +5,6 @@ import type { Storage } from '../services';
 import { hashToken } from './secrets';
 import { createSession } from './sessions';
 
-
-
 export const authorizationSchema = z.object({
   response_type: z.literal('code'),
   client_id: z.literal(OAUTH_CLIENT_ID),
@@ -84,7 +82,10 @@ export async function issueCode(storage: Storage, query: Authorization, accountI
   await createServer(createModel(storage, [query.redirect_uri], null)).authorize(
     new OAuth2Server.Request({ method: 'GET', headers: {}, query }),
     response,
-    { authenticateHandler: { handle: () => ({ id: accountId }) }, authorizationCodeLifetime: lifetime / 1000 },
+    {
+      authenticateHandler: { handle: () => ({ id: accountId }) },
+      authorizationCodeLifetime: lifetime / 1000,
+    },
   );
   return String(response.get('location'));
 }

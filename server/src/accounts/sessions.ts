@@ -51,10 +51,10 @@ export async function listSessions(storage: Storage, current: Session) {
     .execute();
   return rows.map((row) => ({
     id: row.id,
-    deviceName: row.device_name,
-    signedInAt: toInstant(row.created_at),
+    label: row.device_name,
+    createdAt: toInstant(row.created_at),
     lastUsedAt: toInstant(row.last_used_at),
-    isCurrent: row.id === current.id,
+    current: row.id === current.id,
   }));
 }
 

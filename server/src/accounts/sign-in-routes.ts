@@ -39,7 +39,7 @@ type Query = z.infer<typeof querystring>;
 type FormRequest = FastifyRequest<{ Querystring: Query; Body: z.infer<typeof body> }>;
 
 const queryOf = (query: Query) =>
-  new URLSearchParams(Object.entries(query).flatMap(([key, value]) => (value ? [[key, value]] : []))).toString();
+  new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined)).toString();
 
 export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
   const { options, rateLimits, hub } = services;

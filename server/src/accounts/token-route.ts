@@ -37,7 +37,10 @@ export const tokenRoute: FastifyPluginAsyncZod<Services> = async (app, services)
         security: [],
         consumes: ['application/x-www-form-urlencoded'],
         body,
-        response: { 200: z.object({ access_token: z.string(), token_type: z.literal('Bearer') }), 400: refusal },
+        response: {
+          200: z.object({ access_token: z.string(), token_type: z.literal('Bearer') }),
+          400: refusal,
+        },
       },
     },
     async (request, reply) => {

@@ -4,7 +4,13 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { sql, type Transaction } from 'kysely';
 import { migrate } from './migrate';
-import { connectSqlite, type Database, type DatabaseLocation, openDatabase, openExistingDatabase } from './open-database';
+import {
+  connectSqlite,
+  type Database,
+  type DatabaseLocation,
+  openDatabase,
+  openExistingDatabase,
+} from './open-database';
 import { ROWS_PER_BATCH, TABLE_NAMES, type Tables } from './tables';
 
 // A backup is a SQLite file whatever the server runs on, so it also moves data between the two engines.
@@ -75,7 +81,9 @@ export async function restore(location: DatabaseLocation, file: string, { replac
       await using(await openDatabase(location), (live) =>
         live.transaction().execute(async (to) => {
           if (!replace && (await to.selectFrom('accounts').select('id').limit(1).executeTakeFirst())) {
-            throw new Error('This server already holds accounts. Add --replace to discard them for the backup.');
+            throw new Error(
+              'This server already holds accounts. Add --replace to discard them for the backup.',
+            );
           }
           for (const table of TABLE_NAMES.toReversed()) await to.deleteFrom(table).execute();
           await backup.transaction().execute((from) => copyTables(from, to));

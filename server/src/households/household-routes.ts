@@ -1,6 +1,13 @@
-import { changeRole, createHousehold, deleteHousehold, removePerson, setAwayTerms } from '@household-care/core/hub';
+import {
+  changeRole,
+  createHousehold,
+  deleteHousehold,
+  householdsOf,
+  removePerson,
+  setAwayTerms,
+} from '@household-care/core/hub';
 import { awayTermsSchema, idSchema } from '@household-care/core/model';
-import { createHouseholdSchema, roleChangeSchema } from '@household-care/core/sync';
+import { createHouseholdSchema, joinedHouseholdSchema, roleChangeSchema } from '@household-care/core/sync';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { accountOf } from '../http/authentication';
@@ -12,6 +19,18 @@ export const householdParams = z.object({ householdId: idSchema });
 const personParams = householdParams.extend({ personId: idSchema });
 
 export const householdRoutes: FastifyPluginAsyncZod<Services> = async (app, { hub }) => {
+  app.get(
+    '/households',
+    {
+      schema: {
+        tags,
+        summary: 'The households that this account can open',
+        response: { 200: z.array(joinedHouseholdSchema) },
+      },
+    },
+    (request) => householdsOf(hub, accountOf(request)),
+  );
+
   app.post(
     '/households',
     {
@@ -27,7 +46,14 @@ export const householdRoutes: FastifyPluginAsyncZod<Services> = async (app, { hu
 
   app.delete(
     '/households/:householdId',
-    { schema: { tags, summary: 'Delete a household for everyone', params: householdParams, response: noContent } },
+    {
+      schema: {
+        tags,
+        summary: 'Delete a household for everyone',
+        params: householdParams,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       await deleteHousehold(hub, accountOf(request), request.params.householdId);
       return reply.code(204).send();
@@ -36,7 +62,15 @@ export const householdRoutes: FastifyPluginAsyncZod<Services> = async (app, { hu
 
   app.put(
     '/households/:householdId/people/:personId',
-    { schema: { tags, summary: "Change a person's role", params: personParams, body: roleChangeSchema, response: noContent } },
+    {
+      schema: {
+        tags,
+        summary: "Change a person's role",
+        params: personParams,
+        body: roleChangeSchema,
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       const { householdId, personId } = request.params;
       await changeRole(hub, accountOf(request), householdId, personId, request.body);

@@ -1,5 +1,11 @@
 import { createdInviteSchema } from '@household-care/core/account';
-import { acceptInvite, createInvite, listInvites, previewInvite, revokeInvite } from '@household-care/core/hub';
+import {
+  acceptInvite,
+  createInvite,
+  listInvites,
+  previewInvite,
+  revokeInvite,
+} from '@household-care/core/hub';
 import { idSchema } from '@household-care/core/model';
 import {
   acceptInviteSchema,
@@ -24,7 +30,10 @@ const tags = ['Invites'];
 const tokenParams = z.object({ token: z.string().trim() });
 
 /** Anyone with the link may look. Looking never uses it up, so a chat app's preview is harmless. */
-export const inviteLinkRoutes: FastifyPluginAsyncZod<Services> = async (app, { hub, options, rateLimits }) => {
+export const inviteLinkRoutes: FastifyPluginAsyncZod<Services> = async (
+  app,
+  { hub, options, rateLimits },
+) => {
   const config = { rateLimit: { max: rateLimits.invites } };
   const open = { tags, security: [], params: tokenParams };
 
@@ -35,7 +44,9 @@ export const inviteLinkRoutes: FastifyPluginAsyncZod<Services> = async (app, { h
       const { token } = request.params;
       const invite = await inviteStateOf(hub, token);
       if (invite.state !== 'open') reply.code(BACKEND_STATUS[`invite-${invite.state}`]);
-      return sendPage(reply, (text) => invitePage(text, invite, { server: publicOrigin(request, options), token }));
+      return sendPage(reply, (text) =>
+        invitePage(text, invite, { server: publicOrigin(request, options), token }),
+      );
     },
   );
 
@@ -62,20 +73,39 @@ export const inviteRoutes: FastifyPluginAsyncZod<Services> = async (app, { hub, 
       },
     },
     async (request) => {
-      const invite = await createInvite(hub, accountOf(request), request.params.householdId, request.body ?? {});
+      const invite = await createInvite(
+        hub,
+        accountOf(request),
+        request.params.householdId,
+        request.body ?? {},
+      );
       return { ...invite, url: `${publicOrigin(request, options)}/invites/${invite.token}` };
     },
   );
 
   app.get(
     '/households/:householdId/invites',
-    { schema: { tags, summary: 'Open and recent invites', params: householdParams, response: { 200: z.array(inviteSchema) } } },
+    {
+      schema: {
+        tags,
+        summary: 'Open and recent invites',
+        params: householdParams,
+        response: { 200: z.array(inviteSchema) },
+      },
+    },
     (request) => listInvites(hub, accountOf(request), request.params.householdId),
   );
 
   app.delete(
     '/households/:householdId/invites/:inviteId',
-    { schema: { tags, summary: 'Revoke an invite', params: householdParams.extend({ inviteId: idSchema }), response: noContent } },
+    {
+      schema: {
+        tags,
+        summary: 'Revoke an invite',
+        params: householdParams.extend({ inviteId: idSchema }),
+        response: noContent,
+      },
+    },
     async (request, reply) => {
       await revokeInvite(hub, accountOf(request), request.params.householdId, request.params.inviteId);
       return reply.code(204).send();

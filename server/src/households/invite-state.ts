@@ -9,7 +9,9 @@ export async function inviteStateOf(hub: HubContext, token: string): Promise<Inv
   try {
     return { state: 'open', ...(await previewInvite(hub, token)) };
   } catch (error) {
-    const state = CLOSED_STATES.find((each) => error instanceof BackendError && error.code === `invite-${each}`);
+    const state = CLOSED_STATES.find(
+      (each) => error instanceof BackendError && error.code === `invite-${each}`,
+    );
     if (!state) throw error;
     return { state };
   }

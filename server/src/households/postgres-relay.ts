@@ -10,7 +10,12 @@ const CHANNEL = 'household_changed';
 const RECONNECT_DELAY = seconds(1);
 
 /** Carries wake-ups between the processes that share one PostgreSQL. A lost one only delays a pull until its timeout. */
-export async function startPostgresRelay(db: Database, connectionString: string, wakeUps: WakeUps, log: FastifyBaseLogger) {
+export async function startPostgresRelay(
+  db: Database,
+  connectionString: string,
+  wakeUps: WakeUps,
+  log: FastifyBaseLogger,
+) {
   const ownId = randomUUID();
   const warn = (err: unknown) => log.warn({ err }, 'Changes are not reaching other server processes at once');
   let client: pg.Client;

@@ -20,11 +20,17 @@ function readerOf(db: Database, householdId: string): HouseholdReader {
   const records = db.selectFrom('records').where('household_id', '=', householdId);
   return {
     async head() {
-      const row = await db.selectFrom('households').select('head').where('id', '=', householdId).executeTakeFirst();
+      const row = await db
+        .selectFrom('households')
+        .select('head')
+        .where('id', '=', householdId)
+        .executeTakeFirst();
       return row?.head ? (JSON.parse(row.head) as HouseholdHead) : undefined;
     },
     async records(keys) {
-      const rows = await inChunks(keys.map(keyOf), (part) => records.select('record').where('key', 'in', part).execute());
+      const rows = await inChunks(keys.map(keyOf), (part) =>
+        records.select('record').where('key', 'in', part).execute(),
+      );
       return rows.map(parseRecord);
     },
     receipts: (ids) =>
@@ -41,7 +47,9 @@ function readerOf(db: Database, householdId: string): HouseholdReader {
         .select(['record', 'seq'])
         .where('seq', '>', after)
         .where('seq', '<=', through)
-        .where((eb) => eb('seq', '>', skip.through).or('month', 'is', null).or('month', '>=', skip.beforeMonth))
+        .where((eb) =>
+          eb('seq', '>', skip.through).or('month', 'is', null).or('month', '>=', skip.beforeMonth),
+        )
         .orderBy('seq')
         .limit(limit)
         .execute();
@@ -73,13 +81,24 @@ function writerOf(tx: Database, householdId: string): HouseholdWriter {
   return {
     ...readerOf(tx, householdId),
     async saveHead(head) {
-      await tx.updateTable('households').set({ head: JSON.stringify(head) }).where('id', '=', householdId).execute();
+      await tx
+        .updateTable('households')
+        .set({ head: JSON.stringify(head) })
+        .where('id', '=', householdId)
+        .execute();
     },
     async saveRecords(rows) {
       await inChunks(rows, (part) =>
         tx
           .insertInto('records')
-          .values(part.map(({ record, ...index }) => ({ household_id, key: keyOf(record), ...index, record: JSON.stringify(record) })))
+          .values(
+            part.map(({ record, ...index }) => ({
+              household_id,
+              key: keyOf(record),
+              ...index,
+              record: JSON.stringify(record),
+            })),
+          )
           .onConflict((conflict) =>
             conflict.columns(['household_id', 'key']).doUpdateSet(({ ref }) => ({
               seq: ref('excluded.seq'),
@@ -91,7 +110,9 @@ function writerOf(tx: Database, householdId: string): HouseholdWriter {
           )
           .execute(),
       );
-      const deletedPhotoIds = rows.flatMap(({ record }) => (record.type === 'photo' && record.values.deletedAt ? record.id : []));
+      const deletedPhotoIds = rows.flatMap(({ record }) =>
+        record.type === 'photo' && record.values.deletedAt ? record.id : [],
+      );
       await inChunks(deletedPhotoIds, (part) =>
         tx.deleteFrom('media').where('household_id', '=', householdId).where('id', 'in', part).execute(),
       );
@@ -106,8 +127,14 @@ function writerOf(tx: Database, householdId: string): HouseholdWriter {
     },
     async setAccountLinked(account_id, linked) {
       const query = linked
-        ? tx.insertInto('household_accounts').values({ account_id, household_id }).onConflict((conflict) => conflict.doNothing())
-        : tx.deleteFrom('household_accounts').where('account_id', '=', account_id).where('household_id', '=', householdId);
+        ? tx
+            .insertInto('household_accounts')
+            .values({ account_id, household_id })
+            .onConflict((conflict) => conflict.doNothing())
+        : tx
+            .deleteFrom('household_accounts')
+            .where('account_id', '=', account_id)
+            .where('household_id', '=', householdId);
       await query.execute();
     },
     async erase() {
@@ -119,13 +146,19 @@ function writerOf(tx: Database, householdId: string): HouseholdWriter {
 }
 
 /** A transaction that other writers to the household wait for, in this process or another. */
-export function withHouseholdLocked<Result>(db: Database, id: string, work: (tx: Database) => Promise<Result>) {
+export function withHouseholdLocked<Result>(
+  db: Database,
+  id: string,
+  work: (tx: Database) => Promise<Result>,
+) {
   return db.transaction().execute(async (tx) => {
     // Writing first locks the row on PostgreSQL, and takes SQLite's write lock before anything is read.
     await tx
       .insertInto('households')
       .values({ id, head: null })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(({ ref }) => ({ head: ref('households.head') })))
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => ({ head: ref('households.head') })),
+      )
       .execute();
     return work(tx);
   });
@@ -135,7 +168,11 @@ export const sqlHubStore = (db: Database): HubStore => ({
   reader: (householdId) => readerOf(db, householdId),
   write: (householdId, work) => withHouseholdLocked(db, householdId, (tx) => work(writerOf(tx, householdId))),
   async householdIdsOf(accountId) {
-    const links = await db.selectFrom('household_accounts').select('household_id').where('account_id', '=', accountId).execute();
+    const links = await db
+      .selectFrom('household_accounts')
+      .select('household_id')
+      .where('account_id', '=', accountId)
+      .execute();
     return links.map((link) => link.household_id);
   },
 });

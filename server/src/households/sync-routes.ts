@@ -34,7 +34,12 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     '/sync',
     {
       bodyLimit: SYNC_BODY_LIMIT,
-      schema: { tags, summary: 'Push operations, then pull', body: pushRequestSchema, response: { 200: pushResponseSchema } },
+      schema: {
+        tags,
+        summary: 'Push operations, then pull',
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
     },
     (request) => push(hub, accountOf(request), request.body),
   );

@@ -4,10 +4,15 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { sendPage } from '../pages/layout';
 import { wantsPage } from './web-app';
 
-const CODE_BY_STATUS: Partial<Record<number, BackendCode>> = { 404: 'not-found', 413: 'too-large', 429: 'rate-limited' };
+const CODE_BY_STATUS: Partial<Record<number, BackendCode>> = {
+  404: 'not-found',
+  413: 'too-large',
+  429: 'rate-limited',
+};
 
 function codeOf(error: FastifyError): BackendCode {
-  if (error instanceof BackendError) return error.code in BACKEND_STATUS ? (error.code as BackendCode) : 'server-error';
+  if (error instanceof BackendError)
+    return error.code in BACKEND_STATUS ? (error.code as BackendCode) : 'server-error';
   if (error instanceof CareError) return 'invalid';
   const status = error.statusCode ?? 500;
   return CODE_BY_STATUS[status] ?? (status < 500 ? 'invalid' : 'server-error');

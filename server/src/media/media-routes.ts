@@ -31,7 +31,11 @@ export const mediaRoutes: FastifyPluginAsyncZod<Services> = async (app, services
     params: z.object({ photoId: idSchema }),
     querystring: z.object({ household: idSchema }),
   };
-  app.addContentTypeParser(JPEG, { parseAs: 'buffer', bodyLimit: PHOTO_LIMITS.bytes }, (_request, body, done) => done(null, body));
+  app.addContentTypeParser(
+    JPEG,
+    { parseAs: 'buffer', bodyLimit: PHOTO_LIMITS.bytes },
+    (_request, body, done) => done(null, body),
+  );
 
   app.put(
     '/media/:photoId',

@@ -14,12 +14,21 @@ export interface PhotoKey {
 export function savePhoto({ db, hub }: Services, accountId: string, key: PhotoKey, content: Buffer) {
   const { householdId, photoId } = key;
   return withHouseholdLocked(db, householdId, async (tx) => {
-    const { recordsSize } = await checkMediaAccess({ ...hub, store: sqlHubStore(tx) }, accountId, { ...key, use: 'write' });
+    const { recordsSize } = await checkMediaAccess({ ...hub, store: sqlHubStore(tx) }, accountId, {
+      ...key,
+      use: 'write',
+    });
     const media = tx.selectFrom('media').where('household_id', '=', householdId);
     if (await media.select('id').where('id', '=', photoId).executeTakeFirst()) return;
-    const { used } = await media.select(({ fn }) => fn.sum<number | null>('size').as('used')).executeTakeFirstOrThrow();
-    if (recordsSize + (used ?? 0) + content.length > LIMITS.householdSize) throw new BackendError('household-full');
-    await tx.insertInto('media').values({ household_id: householdId, id: photoId, size: content.length, content }).execute();
+    const { used } = await media
+      .select(({ fn }) => fn.sum<number | null>('size').as('used'))
+      .executeTakeFirstOrThrow();
+    if (recordsSize + (used ?? 0) + content.length > LIMITS.householdSize)
+      throw new BackendError('household-full');
+    await tx
+      .insertInto('media')
+      .values({ household_id: householdId, id: photoId, size: content.length, content })
+      .execute();
   });
 }
 

@@ -18,7 +18,8 @@ export function appearanceOf(request: FastifyRequest) {
   const { lang, theme } = appearanceSchema.catch({}).parse(request.query);
   const wanted = `${lang ?? ''},${request.headers['accept-language'] ?? ''}`.split(',');
   const language =
-    wanted.map((tag) => languageSchema.safeParse(tag.trim().slice(0, 2).toLowerCase()).data).find(Boolean) ?? 'en';
+    wanted.map((tag) => languageSchema.safeParse(tag.trim().slice(0, 2).toLowerCase()).data).find(Boolean) ??
+    'en';
   return { language, theme, text: messages[language], host: request.host };
 }
 

@@ -5,7 +5,9 @@ import { styles } from './styles';
 
 const font = (family: string) =>
   readFileSync(
-    createRequire(import.meta.url).resolve(`@fontsource-variable/${family}/files/${family}-latin-wght-normal.woff2`),
+    createRequire(import.meta.url).resolve(
+      `@fontsource-variable/${family}/files/${family}-latin-wght-normal.woff2`,
+    ),
   );
 
 // A second tap on "Create account" would be told that the name is taken, and hide the recovery code.
@@ -28,9 +30,13 @@ export const assetRoutes: FastifyPluginAsync = async (app) => {
     ['montserrat.woff2', { type: 'font/woff2', content: font('montserrat') }],
   ]);
 
-  app.get<{ Params: { name: string } }>('/auth/assets/:name', { schema: { hide: true } }, (request, reply) => {
-    const asset = assets.get(request.params.name);
-    if (!asset) return reply.callNotFound();
-    return reply.type(asset.type).header('cache-control', 'public, max-age=3600').send(asset.content);
-  });
+  app.get<{ Params: { name: string } }>(
+    '/auth/assets/:name',
+    { schema: { hide: true } },
+    (request, reply) => {
+      const asset = assets.get(request.params.name);
+      if (!asset) return reply.callNotFound();
+      return reply.type(asset.type).header('cache-control', 'public, max-age=3600').send(asset.content);
+    },
+  );
 };

@@ -4,7 +4,11 @@ import { APP_SCHEME } from '../http/addresses';
 import type { Page } from './layout';
 import type { Messages } from './messages/en';
 
-export function invitePage({ invite: text }: Messages, invite: InviteState, link: { server: string; token: string }): Page {
+export function invitePage(
+  { invite: text }: Messages,
+  invite: InviteState,
+  link: { server: string; token: string },
+): Page {
   if (invite.state !== 'open') {
     return { ...text[invite.state], body: html`<a class="button outline" href="/">${text.home}</a>` };
   }
@@ -14,7 +18,11 @@ export function invitePage({ invite: text }: Messages, invite: InviteState, link
         <strong><bdi>${invite.householdName}</bdi></strong>
         <span>${invite.role === 'sitter' ? text.asSitter : text.asCarer}</span>
       </p>
-      <a class="button" href="/join?${new URLSearchParams({ token: link.token }).toString()}">${text.browser}</a>
-      <a class="button outline" href="${APP_SCHEME}join?${new URLSearchParams(link).toString()}">${text.app}</a>`,
+      <a class="button" href="/join?${new URLSearchParams({ token: link.token }).toString()}"
+        >${text.browser}</a
+      >
+      <a class="button outline" href="${APP_SCHEME}join?${new URLSearchParams(link).toString()}"
+        >${text.app}</a
+      >`,
   };
 }

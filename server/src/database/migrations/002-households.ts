@@ -2,7 +2,9 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up({ schema }: Kysely<unknown>) {
   const createHouseholdTable = (name: string) =>
-    schema.createTable(name).addColumn('household_id', 'text', (column) => column.notNull().references('households.id'));
+    schema
+      .createTable(name)
+      .addColumn('household_id', 'text', (column) => column.notNull().references('households.id'));
 
   await schema
     .createTable('households')
@@ -25,7 +27,11 @@ export async function up({ schema }: Kysely<unknown>) {
     .addPrimaryKeyConstraint('records_key', ['household_id', 'key'])
     .execute();
   // Both indexes hold `month`, so that old history is skipped without being read.
-  await schema.createIndex('records_by_seq').on('records').columns(['household_id', 'seq', 'month']).execute();
+  await schema
+    .createIndex('records_by_seq')
+    .on('records')
+    .columns(['household_id', 'seq', 'month'])
+    .execute();
   await schema
     .createIndex('records_by_series')
     .on('records')

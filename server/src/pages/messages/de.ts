@@ -17,7 +17,8 @@ export const de: Messages = {
     lead: 'Benutzername und Passwort genügen. Eine E-Mail-Adresse ist nicht nötig.',
     submit: 'Konto erstellen',
     other: 'Ich habe schon ein Konto',
-    invitedOnly: 'Dieser Server ist nur für Eingeladene. Bitte die Person, die deinen Haushalt verwaltet, um einen Link.',
+    invitedOnly:
+      'Dieser Server ist nur für Eingeladene. Bitte die Person, die deinen Haushalt verwaltet, um einen Link.',
   },
   recover: {
     title: 'Neues Passwort festlegen',
@@ -62,9 +63,15 @@ export const de: Messages = {
     home: 'Household Care öffnen',
   },
   problems: {
-    request: { title: 'Diese Seite lässt sich nicht öffnen', lead: 'Geh zurück zu Household Care und beginne von vorn.' },
+    request: {
+      title: 'Diese Seite lässt sich nicht öffnen',
+      lead: 'Geh zurück zu Household Care und beginne von vorn.',
+    },
     rate: { title: 'Zu viele Versuche', lead: 'Warte eine Minute, geh zurück und versuche es erneut.' },
-    server: { title: 'Etwas ist schiefgelaufen', lead: 'Der Server hatte ein Problem. Geh zurück und versuche es erneut.' },
+    server: {
+      title: 'Etwas ist schiefgelaufen',
+      lead: 'Der Server hatte ein Problem. Geh zurück und versuche es erneut.',
+    },
   },
   errors: {
     usernameRequired: 'Gib einen Benutzernamen ein.',

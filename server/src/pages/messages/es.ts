@@ -43,8 +43,14 @@ export const es: Messages = {
       title: 'Esta invitación ya se ha usado',
       lead: 'Cada enlace sirve una sola vez. Si fuiste tú, inicia sesión en la app. Si no, pide un enlace nuevo.',
     },
-    expired: { title: 'Esta invitación ha caducado', lead: 'Pide un enlace nuevo a quien administra el hogar.' },
-    revoked: { title: 'Esta invitación se ha retirado', lead: 'Pide un enlace nuevo a quien administra el hogar.' },
+    expired: {
+      title: 'Esta invitación ha caducado',
+      lead: 'Pide un enlace nuevo a quien administra el hogar.',
+    },
+    revoked: {
+      title: 'Esta invitación se ha retirado',
+      lead: 'Pide un enlace nuevo a quien administra el hogar.',
+    },
     unknown: {
       title: 'No se ha encontrado esta invitación',
       lead: 'Comprueba que has copiado el enlace entero o pide uno nuevo.',
@@ -58,7 +64,10 @@ export const es: Messages = {
   problems: {
     request: { title: 'No se puede abrir esta página', lead: 'Vuelve a Household Care y empieza de nuevo.' },
     rate: { title: 'Demasiados intentos', lead: 'Espera un minuto, vuelve atrás e inténtalo de nuevo.' },
-    server: { title: 'Algo ha fallado', lead: 'El servidor ha tenido un problema. Vuelve atrás e inténtalo de nuevo.' },
+    server: {
+      title: 'Algo ha fallado',
+      lead: 'El servidor ha tenido un problema. Vuelve atrás e inténtalo de nuevo.',
+    },
   },
   errors: {
     usernameRequired: 'Escribe un nombre de usuario.',

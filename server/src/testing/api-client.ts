@@ -1,0 +1,56 @@
+import { createdInviteSchema } from '@household-care/core/account';
+import {
+  errorFromAnswer,
+  type InviteRequest,
+  joinedHouseholdSchema,
+  pageSchema,
+  type PullRequest,
+  pushResponseSchema,
+  type SyncTransport,
+  uploadResponseSchema,
+} from '@household-care/core/sync';
+import { z } from 'zod';
+
+/** Calls the API over HTTP as one device, and checks each answer against its published schema. */
+export function apiClient(url: string, token?: string) {
+  function send(method: string, path: string, body?: unknown) {
+    const isPicture = body instanceof Uint8Array;
+    const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
+    if (body !== undefined) headers.set('content-type', isPicture ? 'image/jpeg' : 'application/json');
+    return fetch(url + path, { method, headers, body: isPicture ? body : JSON.stringify(body) });
+  }
+
+  async function call(method: string, path: string, body?: unknown): Promise<unknown> {
+    const response = await send(method, path, body);
+    const answer = response.status === 204 ? undefined : await response.json();
+    if (!response.ok) throw errorFromAnswer(response.status, answer);
+    return answer;
+  }
+
+  const pull = async ({ household, since = '' }: PullRequest, wait = 0) =>
+    pageSchema.parse(
+      await call('GET', `/sync?${new URLSearchParams({ household, since, wait: String(wait) })}`),
+    );
+
+  const transport: SyncTransport = {
+    pull,
+    push: async (request) => pushResponseSchema.parse(await call('POST', '/sync', request)),
+    createHousehold: async (request) =>
+      z.object({ open: z.boolean() }).parse(await call('POST', '/households', request)),
+    upload: async (id, request) =>
+      uploadResponseSchema.parse(await call('POST', `/households/${id}/upload`, request)),
+  };
+
+  return {
+    ...transport,
+    pull,
+    send,
+    call,
+    invite: async (householdId: string, request: InviteRequest = {}) =>
+      createdInviteSchema.parse(await call('POST', `/households/${householdId}/invites`, request)),
+    accept: async (inviteToken: string, displayName: string) =>
+      joinedHouseholdSchema.parse(await call('POST', `/invites/${inviteToken}/accept`, { displayName })),
+  };
+}
+
+export type ApiClient = ReturnType<typeof apiClient>;
