@@ -1,2 +1,3 @@
 export * from './model';
 export { occurrences, soilCheckDays } from './plan';
+export { checkPair, searchSpecies } from './catalog';

@@ -1,0 +1,396 @@
+import type { PlantRecord } from '../schema';
+
+export const l = (): PlantRecord[] => [
+  {
+    name: 'Laburnum',
+    form: 'tree',
+    en: ['Golden chain tree'],
+    findings: [
+      { link: 'pph:golden-chain-tree/', toxic: ['cat', 'dog'] },
+      { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
+    ],
+  },
+  {
+    name: 'Lachenalia lilacina',
+    form: 'flower-spike',
+    en: ['Leopard lily'],
+    findings: [{ link: 'aspca2015:leopard-lily', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Lagerstroemia indica',
+    form: 'tree',
+    en: ['Crape myrtle', 'Crepe myrtle', 'Crepe'],
+    findings: [{ link: 'aspca:crape-myrtle', nonToxic: ['cat', 'dog', 'horse'] }],
+  },
+  {
+    name: 'Lampranthus piquet',
+    form: 'succulent-rosette',
+    en: ['Ice plant'],
+    synonyms: ['Oscularia piquetbergensis'],
+    findings: [
+      { link: 'aspca:ice-plant', nonToxic: ['cat', 'dog'] },
+      { link: 'ncsu:oscularia-piquetbergensis/', nonToxic: ['cat', 'dog', 'horse'] },
+    ],
+    care: { link: 'ncsu:oscularia-piquetbergensis/', water: 'surface-dry', light: 'sun' },
+  },
+  {
+    name: 'Lamprocapnos spectabilis',
+    form: 'bell-flower',
+    en: ['Bleeding hearts'],
+    findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
+  },
+  {
+    name: 'Lantana',
+    form: 'flowering-shrub',
+    en: ['Lantana'],
+    findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
+  },
+  {
+    name: 'Lantana camara',
+    form: 'flowering-shrub',
+    en: ['Lantana', 'Shrub verbena', 'Yellow sage', 'Red sage'],
+    toxins: ['terpenoids'],
+    findings: [
+      {
+        link: 'aspca:lantana',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'diarrhea', 'weakness', 'breathing-trouble', 'liver-damage'],
+      },
+      { link: 'https://tortoiseforum.org', toxic: ['reptile'] },
+    ],
+  },
+  {
+    name: 'Larrea tridentata',
+    form: 'shrub',
+    en: ['Chaparral', 'Creosote bush', 'Greasewood'],
+    findings: [{ link: 'aspca:chaparral', nonToxic: ['cat', 'dog', 'horse'] }],
+  },
+  {
+    name: 'Lathyrus',
+    form: 'trailing-vine',
+    en: ['Sweet pea'],
+    findings: [{ link: 'pph:sweet-pea/', toxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Lathyrus latifolius',
+    form: 'trailing-vine',
+    en: ['Sweet pea', 'Everlasting pea', 'Perennial pea'],
+    toxins: ['aminopropionitrile'],
+    findings: [
+      {
+        link: 'aspca:sweet-pea',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['lethargy', 'weakness', 'tremors', 'seizures', 'death'],
+      },
+    ],
+  },
+  {
+    name: 'Lathyrus odoratus',
+    form: 'trailing-vine',
+    en: ['Sweet pea'],
+    findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
+  },
+  {
+    name: 'Laurus nobilis',
+    form: 'shrub',
+    en: ['Bay laurel', 'Sweet bag', 'Bay tree', 'Tree laurel', 'Laurel tree', 'Laurel'],
+    toxins: ['essential-oils'],
+    findings: [{ link: 'aspca:bay-laurel', toxic: ['cat', 'dog', 'horse'], signs: ['vomiting', 'diarrhea'] }],
+  },
+  {
+    name: 'Lavandula angustifolia',
+    form: 'flower-spike',
+    en: ['Lavender', 'Common lavender', 'English lavender'],
+    synonyms: ['Lavendula angustifolia'],
+    toxins: ['essential-oils'],
+    findings: [
+      {
+        link: 'aspca:lavender',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'nausea', 'appetite-loss'],
+      },
+    ],
+    care: { link: 'ncsu:lavandula-angustifolia/', water: 'dry', light: 'sun', furtherReading: true },
+  },
+  {
+    name: 'Leucocrinum montanum',
+    form: 'plant',
+    en: ['Sand lily', 'Star lily', 'Mountain lily'],
+    findings: [{ link: 'aspca:sand-lily', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Leucospermum incisum',
+    form: 'plant',
+    en: ['Pincushion flower', 'Scabious'],
+    findings: [{ link: 'aspca:pincushion-flower', nonToxic: ['cat', 'dog', 'horse'] }],
+  },
+  {
+    name: 'Leucothoe',
+    form: 'shrub',
+    en: ['Black laurel', 'Dog hobble', 'Fetter bush', 'Dog laurel', 'Sierra laurel'],
+    toxins: ['grayanotoxins'],
+    findings: [
+      {
+        link: 'aspca:black-laurel',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: [
+          'vomiting',
+          'diarrhea',
+          'drooling',
+          'lethargy',
+          'weakness',
+          'heart-effects',
+          'low-blood-pressure',
+          'collapse',
+          'coma',
+          'death',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'Levisticum officinale',
+    form: 'herb',
+    en: ['Lovage', 'Maggi plant', 'Smellage'],
+    toxins: ['essential-oils'],
+    findings: [{ link: 'aspca:lovage', toxic: ['cat', 'dog', 'horse'] }],
+  },
+  {
+    name: 'Ligustrum',
+    form: 'shrub',
+    en: ['Privet'],
+    findings: [
+      { link: 'pph:privet/', toxic: ['cat', 'dog'] },
+      { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
+    ],
+  },
+  {
+    name: 'Ligustrum japonicum',
+    form: 'shrub',
+    en: ['Privet', 'Wax-leaf', 'Amur', 'Common privet'],
+    toxins: ['terpenoids'],
+    findings: [
+      {
+        link: 'aspca:privet',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['stomach-upset', 'incoordination', 'heart-effects', 'death'],
+      },
+    ],
+  },
+  {
+    name: 'Ligustrum vulgare',
+    form: 'shrub',
+    en: ['Common privet', 'Privet', 'Amur', 'Wax-leaf'],
+    toxins: ['cardiac-glycosides', 'saponins', 'irritants'],
+    findings: [
+      {
+        link: 'aspca:common-privet',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['diarrhea', 'drooling', 'abdominal-pain', 'lethargy'],
+      },
+    ],
+  },
+  {
+    name: 'Lilium',
+    form: 'lily',
+    en: ['Asian lily', 'Lily', 'Asiatic lily', 'Oriental lily', 'Lilies', 'True lily', 'Lilium species'],
+    synonyms: ['Lilium asiatica'],
+    findings: [
+      {
+        link: 'aspca:asian-lily',
+        toxic: ['cat'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+      { link: 'aspca:lily', toxic: ['cat'], nonToxic: ['dog', 'horse'], signs: ['kidney-damage'] },
+      { link: 'pph:oriental-lily/', toxic: ['cat'] },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+      {
+        link: 'https://www.fda.gov/animal-veterinary/animal-health-literacy/lovely-lilies-and-curious-cats-dangerous-combination',
+        toxic: ['cat'],
+        signs: ['kidney-damage', 'death'],
+        rating: 'severe',
+      },
+      {
+        link: 'https://www.fda.gov/animal-veterinary/animal-health-literacy/lovely-lilies-and-curious-cats-dangerous-combination',
+        toxic: ['dog'],
+        signs: ['stomach-upset'],
+        rating: 'mild',
+      },
+      { link: 'thatBirdBlog:', toxic: ['bird'] },
+    ],
+  },
+  {
+    name: "Lilium 'Stargazer'",
+    form: 'lily',
+    en: ['Stargazer lily', 'Oriental lily'],
+    synonyms: ['Lilium orientalis'],
+    findings: [
+      {
+        link: 'aspca:stargazer-lily',
+        toxic: ['cat'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+      { link: 'pph:stargazer-lily/', toxic: ['cat'] },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lilium lancifolium',
+    form: 'lily',
+    en: ['Tiger lily'],
+    synonyms: ['Lilium tigrinum'],
+    findings: [
+      {
+        link: 'aspca:tiger-lily',
+        toxic: ['cat'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+      { link: 'pph:tiger-lily/', toxic: ['cat'], rating: 'severe' },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lilium longiflorum',
+    form: 'lily',
+    en: ['Easter lily'],
+    findings: [
+      {
+        link: 'aspca:easter-lily',
+        toxic: ['cat'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lilium philadelphicum',
+    form: 'lily',
+    en: ['Wood lily', 'Red lily'],
+    findings: [
+      { link: 'pph:wood-lily/', toxic: ['cat'] },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lilium speciosum',
+    form: 'lily',
+    en: ['Japanese show lily', 'Rubrum lily'],
+    findings: [
+      {
+        link: 'aspca:japanese-show-lily',
+        toxic: ['cat'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+      { link: 'pph:japanese-show-lily/', toxic: ['cat'] },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lilium umbellatum',
+    form: 'lily',
+    en: ['Red lily', 'Wood lily'],
+    findings: [
+      {
+        link: 'aspca:red-lily',
+        toxic: ['cat'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+      },
+    ],
+  },
+  {
+    name: 'Linum usitatissimum',
+    form: 'plant',
+    en: ['Flax'],
+    findings: [{ link: 'rover:', toxic: ['cat'], rating: 'moderate' }],
+  },
+  {
+    name: 'Liriodendron tulipifera',
+    form: 'tree',
+    en: ['Tulip poplar', 'Tulip tree'],
+    findings: [{ link: 'aspca:tulip-poplar', nonToxic: ['cat', 'dog', 'horse'] }],
+  },
+  {
+    name: 'Liriope muscari',
+    form: 'flower-spike',
+    en: ['Turf lily', 'Lilyturf'],
+    findings: [{ link: 'aspca:turf-lily', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Lithops naureeniae',
+    form: 'succulent-rosette',
+    en: ['Living stones', 'Kiawe', 'Mesquite'],
+    findings: [{ link: 'aspca:living-stones', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Lobelia',
+    form: 'flower-spike',
+    en: ['Lobelia'],
+    findings: [{ link: 'quinlan:', toxic: ['bird'] }],
+  },
+  {
+    name: 'Lobelia cardinalis',
+    form: 'flower-spike',
+    en: ['Cardinal flower', 'Indian pink', 'Lobelia'],
+    toxins: ['alkaloids'],
+    findings: [
+      {
+        link: 'aspca:cardinal-flower',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'diarrhea', 'drooling', 'abdominal-pain', 'lethargy', 'heart-effects'],
+      },
+    ],
+  },
+  {
+    name: 'Ludisia discolor',
+    form: 'orchid',
+    en: ['Jewel orchid', 'Tiger orchid', 'Golden lace orchid'],
+    synonyms: ['Haemaria discolor'],
+    findings: [{ link: 'aspca:jewel-orchid', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Lupinus',
+    form: 'flower-spike',
+    en: ['Lupine', 'Bluebonnet', 'Lupin'],
+    findings: [
+      { link: 'pph:lupine/', toxic: ['cat', 'dog'] },
+      { link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' },
+      {
+        link: 'https://canarytales.blogspot.com/2009/05/poisonous-plants.html',
+        toxic: ['bird'],
+        rating: 'severe',
+      },
+      { link: 'https://www.birdtoyoutlet.com/blogs/bird-safety/113606724-plant-toxicosis', toxic: ['bird'] },
+      { link: 'quinlan:', toxic: ['bird'] },
+      { link: 'https://tortoiseforum.org', toxic: ['reptile'], rating: 'severe' },
+    ],
+  },
+  {
+    name: 'Lyonia',
+    form: 'shrub',
+    en: ['Fetterbush', 'Maleberry', 'Staggerbush', 'Staggerberry'],
+    toxins: ['grayanotoxins'],
+    findings: [
+      {
+        link: 'aspca:fetterbush',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: [
+          'vomiting',
+          'diarrhea',
+          'weakness',
+          'heart-effects',
+          'drooling',
+          'lethargy',
+          'low-blood-pressure',
+          'collapse',
+          'coma',
+          'death',
+        ],
+      },
+    ],
+  },
+];

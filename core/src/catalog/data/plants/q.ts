@@ -1,0 +1,17 @@
+import type { PlantRecord } from '../schema';
+
+export const q = (): PlantRecord[] => [
+  {
+    name: 'Quercus',
+    form: 'tree',
+    en: ['Oak'],
+    toxins: ['tannins'],
+    findings: [
+      {
+        link: 'aspcaOld:oak',
+        toxic: ['horse'],
+        signs: ['diarrhea', 'abdominal-pain', 'lethargy', 'liver-damage', 'bleeding'],
+      },
+    ],
+  },
+];

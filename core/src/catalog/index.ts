@@ -1,0 +1,12 @@
+export { careNotesFor, mealSupported, suggestedRoutines } from './care';
+export { checkPair, hazardById, hazardsFrom, hazardsTo, verdictsByAnimal } from './check-pair';
+export { catalogCredits } from './credits';
+export { animalGroupName, catalogNotice, describeHazard } from './describe';
+export { hotlineCountries, hotlinesFor, responseSteps, responseStepsSource } from './hotlines';
+export { compareHazards } from './levels';
+export { lifeStageAt } from './life-stage';
+export { sourceLink } from './links';
+export { findSpecies, matchMemberName, searchSpecies, warmCatalog } from './search';
+export { allAnimals, allPlants, speciesById, speciesByScientificName, speciesName } from './species';
+export type { AnimalGroup } from './text';
+export type * from './types';

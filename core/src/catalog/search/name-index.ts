@@ -1,0 +1,66 @@
+import { once } from 'es-toolkit';
+import SearchableMap from 'minisearch/SearchableMap';
+import type { MemberKind } from '../../model';
+import type { AnimalRecord, PlantRecord } from '../data/schema';
+import { animals, genusOf, plants } from '../records';
+import { languages, type Language } from '../text';
+import { termOf, weightOf, wordsOf } from './words';
+
+export interface Entry {
+  id: string;
+  kind: MemberKind;
+  genus: string;
+  isGenus: boolean;
+  common: boolean;
+}
+
+export interface Name {
+  entry: Entry;
+  text: string;
+  /** Null for a scientific name. */
+  language: Language | null;
+  /** The name shown for its language, or the accepted scientific name. */
+  primary: boolean;
+  weights: number[];
+}
+
+/** Where a term stands in a name. Two words written as one, as in "daylily", span two places. */
+export interface Place {
+  name: Name;
+  start: number;
+  span: number;
+}
+
+export const nameIndex = once(() => {
+  const index = new SearchableMap<Place[]>();
+
+  function addName(entry: Entry, text: string, language: Language | null, primary: boolean) {
+    const words = wordsOf(text);
+    const name = { entry, text, language, primary, weights: words.map(weightOf) };
+    words.forEach((word, start) => {
+      index.fetch(termOf(word), () => []).push({ name, start, span: 1 });
+      const next = words[start + 1];
+      if (next && language) index.fetch(termOf(word + next), () => []).push({ name, start, span: 2 });
+    });
+  }
+
+  function addSpecies(id: string, kind: MemberKind, record: PlantRecord | AnimalRecord) {
+    const genus = genusOf(record.name);
+    const entry = {
+      id,
+      kind,
+      genus,
+      isGenus: genus === record.name,
+      common: kind === 'animal' || 'common' in record,
+    };
+    const synonyms = ('synonyms' in record && record.synonyms) || [];
+    [record.name, ...synonyms].forEach((text, at) => addName(entry, text, null, at === 0));
+    for (const language of languages) {
+      record[language]?.forEach((text, at) => addName(entry, text, language, at === 0));
+    }
+  }
+
+  for (const [id, plant] of plants()) addSpecies(id, 'plant', plant);
+  for (const [id, animal] of animals()) addSpecies(id, 'animal', animal);
+  return index;
+});

@@ -1,0 +1,5 @@
+import { care } from './care';
+import { hazards } from './hazards';
+import { safety } from './safety';
+
+export const en = { ...hazards, ...care, ...safety };
