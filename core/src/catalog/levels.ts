@@ -20,7 +20,6 @@ const SEVERE: readonly (Toxin | Sign)[] = [
   'meliatoxins',
   'nicotine',
   'opiates',
-  'persin',
   'pyrogallol',
   'pyrrolizidine-alkaloids',
   'tartaric-acid',

@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { partition, uniq, uniqBy } from 'es-toolkit';
 import type { Severity } from '../model';
 import type { Finding, PlantRecord } from './data/schema';
 import { evidenceOf, severityOf } from './levels';
@@ -13,9 +13,15 @@ const KIDNEY_LILIES = ['Lilium', 'Hemerocallis'];
 const findingsOf = (plants: PlantRecord[]) => plants.flatMap((plant) => plant.findings ?? []);
 const signsOf = (findings: Finding[]) => uniq(findings.flatMap((finding) => finding.signs ?? []));
 const publisher = (finding: Finding) => publisherOf(urlOf(finding.link));
-const onePerPublisher = (findings: Finding[]) =>
-  uniqBy(findings, (finding) => publisher(finding).name).map((finding) => urlOf(finding.link));
 const firstFilled = <Item>(...lists: Item[][]) => lists.find((list) => list.length > 0) ?? [];
+
+/** One link for each publisher, with poison centres and vets ahead of general lists. */
+function onePerPublisher(findings: Finding[]): string[] {
+  const distinct = uniqBy(findings, (finding) => publisher(finding).name);
+  return partition(distinct, (finding) => publisher(finding).standing !== undefined)
+    .flat()
+    .map((finding) => urlOf(finding.link));
+}
 
 /** Whether a page calls the plant toxic to the group, or to a wider class that holds it. */
 function warns({ toxic = [] }: Finding, group: AnimalGroup): boolean {

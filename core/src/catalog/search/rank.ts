@@ -15,8 +15,8 @@ export interface Candidate extends NameMatch {
 const DANGER = { mild: 2, moderate: 3, severe: 4 };
 export const SEVERE_DANGER = DANGER.severe;
 const HARMS_ONLY_HORSES = 1;
-/** Below this a name shares only filler with the query. */
-const LOWEST_SCORE = 0.03;
+/** A name with no better word than this shares only filler with the query. */
+const FILLER_CREDIT = 0.15;
 
 /** How bad it would be to mistake this plant for another. */
 export const dangerOf = memoize(({ id, kind }: Entry): number => {
@@ -45,8 +45,7 @@ function candidateOf(match: NameMatch, language: Language): Candidate {
 function bestPerSpecies(candidates: Candidate[]): Candidate[] {
   const best = new Map<Entry, Candidate>();
   for (const candidate of candidates) {
-    if (candidate.score > (best.get(candidate.entry)?.score ?? LOWEST_SCORE))
-      best.set(candidate.entry, candidate);
+    if (candidate.score > (best.get(candidate.entry)?.score ?? 0)) best.set(candidate.entry, candidate);
   }
   for (const { entry, exact } of candidates) {
     const leader = best.get(entry);
@@ -71,6 +70,7 @@ export function rank(query: string, language: Language, kind?: MemberKind): Cand
   const ranked = bestPerSpecies(
     matchNames(query)
       .filter(({ name }) => !kind || name.entry.kind === kind)
+      .filter(({ credits }) => credits.some((credit) => credit > FILLER_CREDIT))
       .map((match) => candidateOf(match, language)),
   ).sort((a, b) => b.score - a.score);
 

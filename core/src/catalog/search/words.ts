@@ -27,9 +27,9 @@ export function termOf(word: string): string {
 
 const FILLER = `a an and the of on in with for x cm mm inch l ltr litre gal pot pots potted plant plants houseplant
   stem stems stalks bunch bouquet bulb bulbs seeds hanging basket mix mixed assorted organic fresh cut live gift box
-  xl large medium mini my our spp sp var cv hybrid hybrids
-  de del la el los las en con y maceta ramo planta plantas colgante tallos
-  der die das im mit und topf strauss bund stuck stueck pflanze zimmerpflanze ampel bio`;
+  xl large medium mini my our other spp sp var cv hybrid hybrids
+  de del la el los las en con y otras otros maceta ramo planta plantas colgante tallos
+  der die das im mit und andere topf strauss bund stuck stueck pflanze zimmerpflanze ampel bio`;
 
 const DESCRIPTIVE = `tree flower flowers leaf bush vine common dwarf giant variegated
   red pink white yellow orange purple blue green black gold golden silver

@@ -27,15 +27,30 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Beaucarnea recurvata',
     form: 'palm',
-    en: ['Bottle palm', 'Pony tail', 'Elephant-foot tree', 'Pony tail plant', 'Ponytail'],
-    synonyms: ['Nolina tuberculata'],
+    en: [
+      'Ponytail palm',
+      "Elephant's foot",
+      'Bottle palm',
+      'Pony tail',
+      'Elephant-foot tree',
+      'Pony tail plant',
+      'Ponytail',
+    ],
+    es: ['Pata de elefante'],
+    de: ['Elefantenfuß'],
+    synonyms: ['Nolina recurvata', 'Nolina tuberculata'],
+    common: true,
     findings: [{ link: 'aspca:bottle-palm', nonToxic: ['cat', 'dog', 'horse'] }],
     care: { link: 'uga:', water: 'half-dry', light: 'sun' },
+    waterDays: 18,
   },
   {
     name: 'Begonia',
     form: 'flowering-pot',
-    en: ['000 species and 10', '000 hybrids'],
+    en: ['Begonia', '000 species and 10', '000 hybrids'],
+    es: ['Begonia'],
+    de: ['Begonie'],
+    common: true,
     toxins: ['soluble-oxalates'],
     findings: [
       {
@@ -44,6 +59,7 @@ export const b = (): PlantRecord[] => [
         signs: ['vomiting', 'drooling', 'kidney-damage'],
       },
     ],
+    waterDays: 6,
   },
   {
     name: 'Begonia cleopatra',
@@ -61,8 +77,17 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Begonia cubensis',
     form: 'flowering-pot',
-    en: ['Cuban holly'],
+    en: ['Cuban holly begonia', 'Cuban holly'],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
+  },
+  {
+    name: 'Begonia maculata',
+    form: 'flowering-pot',
+    en: ['Polka dot begonia', 'Angel wing begonia'],
+    es: ['Begonia de lunares'],
+    de: ['Forellenbegonie'],
+    common: true,
+    waterDays: 6,
   },
   {
     name: 'Begonia masoniana',
@@ -94,8 +119,11 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Begonia rex',
     form: 'flowering-pot',
-    en: ['Rex begonia', 'Peace begonia'],
+    en: ['Rex begonia', 'Painted-leaf begonia', 'Peace begonia'],
+    es: ['Begonia rex'],
+    de: ['Königsbegonie', 'Blattbegonie'],
     synonyms: ["Begonia rex 'peace'", 'Begonia x rex-cultorum'],
+    common: true,
     toxins: ['soluble-oxalates'],
     findings: [
       {
@@ -110,7 +138,6 @@ export const b = (): PlantRecord[] => [
     name: 'Begonia scharffii',
     form: 'flowering-pot',
     en: ['Elephant-ear begonia'],
-    synonyms: ['Begonia scharfii'],
     toxins: ['soluble-oxalates'],
     findings: [
       {
@@ -123,7 +150,9 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Begonia semperflorens',
     form: 'flowering-pot',
-    en: ['Pink pearl', 'Wax begonia'],
+    en: ['Wax begonia', 'Pink pearl'],
+    es: ['Begonia de flor'],
+    de: ['Eisbegonie'],
     toxins: ['soluble-oxalates'],
     findings: [
       {
@@ -133,6 +162,15 @@ export const b = (): PlantRecord[] => [
       },
     ],
     care: { link: 'uga:', water: 'surface-dry', light: 'sun-to-bright' },
+  },
+  {
+    name: 'Bellis perennis',
+    form: 'daisy',
+    en: ['Lawn daisy', 'English daisy'],
+    es: ['Chiribita'],
+    de: ['Gänseblümchen'],
+    common: true,
+    waterDays: 3,
   },
   {
     name: 'Berteroa incana',
@@ -150,19 +188,24 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Bertolonia mosaica',
     form: 'patterned-leaf',
-    en: ['Mosaic plant', 'Jewel plant', 'Siver nerve', 'Nerve plant', 'Silver threads'],
+    en: ['Mosaic plant', 'Jewel plant', 'Siver nerve', 'Silver threads'],
     findings: [{ link: 'aspca:mosaic-plant', nonToxic: ['cat', 'dog'] }],
   },
   {
     name: 'Beta vulgaris',
     form: 'vegetable',
-    en: ['Beets', 'Beet root', 'Red beet', 'Swiss chard', 'Roman kale', 'Sugar beet'],
+    en: ['Beetroot', 'Swiss chard', 'Beets', 'Beet root', 'Red beet', 'Roman kale', 'Sugar beet'],
+    es: ['Remolacha', 'Acelga'],
+    de: ['Rote Bete', 'Mangold'],
+    common: true,
     findings: [{ link: 'aspca:beets', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
     name: 'Billbergia nutans',
     form: 'bromeliad',
     en: ["Queen's tears"],
+    es: ['Lágrimas de reina'],
+    de: ['Zimmerhafer'],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
   },
   {
@@ -181,7 +224,9 @@ export const b = (): PlantRecord[] => [
     name: 'Borago officinalis',
     form: 'herb',
     en: ['Borage', 'Starflower'],
-    synonyms: ['Borage officinalis'],
+    es: ['Borraja'],
+    de: ['Borretsch'],
+    common: true,
     toxins: ['tannins'],
     findings: [
       {
@@ -195,12 +240,17 @@ export const b = (): PlantRecord[] => [
     name: 'Bougainvillea',
     form: 'flowering-shrub',
     en: ['Bougainvillea'],
+    es: ['Buganvilla'],
+    de: ['Drillingsblume'],
+    common: true,
     care: { link: 'uga:', water: 'half-dry', light: 'sun' },
   },
   {
     name: 'Brassica',
     form: 'vegetable',
-    en: ['White', 'Black', 'Yellow Indian mustard'],
+    en: ['Mustard', 'Yellow Indian mustard'],
+    es: ['Mostaza'],
+    de: ['Senf'],
     toxins: ['irritants'],
     findings: [
       {
@@ -220,8 +270,11 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Brassica oleracea',
     form: 'vegetable',
-    en: ['Kale'],
+    en: ['Cabbage', 'Kale', 'Broccoli'],
+    es: ['Col', 'Repollo'],
+    de: ['Kohl', 'Grünkohl'],
     synonyms: ['Brassica oleracea sabellica'],
+    common: true,
     care: {
       link: 'https://hgic.clemson.edu/factsheet/arugula-kale-mesclun-mustard-and-swiss-chard/',
       water: 'moist',
@@ -233,27 +286,33 @@ export const b = (): PlantRecord[] => [
     name: 'Brugmansia',
     form: 'bell-flower',
     en: ["Angel's trumpet"],
+    es: ['Trompeta de ángel', 'Floripondio'],
+    de: ['Engelstrompete'],
+    common: true,
+    toxins: ['tropane-alkaloids'],
     findings: [
       { link: 'pph:angels-trumpet/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' },
       { link: 'http://tortugaflatsreptiles.com/poisonous_plants.htm', toxic: ['reptile'] },
     ],
+    waterDays: 3,
   },
   {
     name: 'Brunfelsia',
     form: 'flowering-shrub',
     en: [
+      'Yesterday-today-and-tomorrow',
       'Franciscan rain tree',
       'Kiss-me-quick',
       'Lady-of-the-night',
       'Morning-noon-and-night',
       'Paraguayan jasmine',
       'Yesterday, today, tomorrow',
-      'Yesterday',
-      'Today',
-      'Tomorrow',
       'Fransiscan rain tree',
     ],
+    es: ['Jazmín del Paraguay'],
+    de: ['Brunfelsie'],
+    common: true,
     toxins: ['brunfelsamidine'],
     findings: [
       {
@@ -267,13 +326,15 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Brunfelsia pauciflora',
     form: 'flowering-shrub',
-    en: ['Yesterday, today, tomorrow'],
+    en: ['Brazilian raintree', 'Yesterday, today, tomorrow'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' }],
   },
   {
     name: 'Bryonia',
     form: 'trailing-vine',
     en: ['Bryony'],
+    es: ['Nueza'],
+    de: ['Zaunrübe'],
     findings: [{ link: 'vetFactsheet:', toxic: ['guinea-pig'] }],
   },
   {
@@ -285,7 +346,10 @@ export const b = (): PlantRecord[] => [
   {
     name: 'Buxus',
     form: 'shrub',
-    en: ['Boxwood', 'Boxwood tree'],
+    en: ['Boxwood', 'Box hedging', 'Common box', 'Boxwood tree'],
+    es: ['Boj'],
+    de: ['Buchsbaum', 'Buchs'],
+    common: true,
     toxins: ['alkaloids'],
     findings: [
       {
@@ -297,5 +361,6 @@ export const b = (): PlantRecord[] => [
       { link: 'https://tortoiseforum.org', toxic: ['reptile'] },
       { link: 'zooplus:', toxic: ['small-pet'] },
     ],
+    waterDays: 5,
   },
 ];

@@ -4,15 +4,17 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Echeveria',
     form: 'succulent-rosette',
-    en: ['Mexican rosettes', 'Mexican snowballs', 'Variegated wax plant'],
-    synonyms: ['Echevaria'],
+    en: ['Echeveria', 'Mexican rosettes', 'Mexican snowballs', 'Variegated wax plant'],
+    es: ['Echeveria'],
+    de: ['Echeverie'],
+    common: true,
     findings: [{ link: 'aspca:mexican-rosettes', nonToxic: ['cat', 'dog'] }],
+    waterDays: 12,
   },
   {
     name: "Echeveria 'Pulv-oliver'",
     form: 'succulent-rosette',
     en: ['Plush plant'],
-    synonyms: ['Echeveria pul-oliver'],
     findings: [{ link: 'aspca:plush-plant', nonToxic: ['cat', 'dog'] }],
   },
   {
@@ -38,12 +40,14 @@ export const e = (): PlantRecord[] => [
     name: 'Echeveria elegans',
     form: 'succulent-rosette',
     en: [
+      'Mexican snowball',
       'Chickens and hens',
       'Hens and chickens',
       'Urbinia agavoides',
       'Mother hens and chicks',
-      'Mexican snowball',
     ],
+    es: ['Rosa de alabastro'],
+    de: ['Mexikanischer Schneeball'],
     findings: [{ link: 'aspca:chickens-and-hens', nonToxic: ['cat', 'dog', 'horse'] }],
     care: { link: 'uga:', water: 'half-dry', light: 'sun-to-bright' },
   },
@@ -76,15 +80,31 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Echeveria multicaulis',
     form: 'succulent-rosette',
-    en: ['Maroon', 'Painted lady', 'Copper rose'],
-    findings: [{ link: 'aspca:maroon', nonToxic: ['cat', 'dog'] }],
+    en: ['Copper rose', 'Maroon', 'Painted lady'],
+    findings: [{ link: 'aspca:copper-rose', nonToxic: ['cat', 'dog'] }],
   },
   {
     name: 'Echeveria pulvinata',
     form: 'succulent-rosette',
     en: ['Mexican firecracker'],
-    synonyms: ['Echeveria Pulinata'],
     findings: [{ link: 'aspca:mexican-firecracker', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Echinacea',
+    form: 'daisy',
+    en: ['Coneflower'],
+    es: ['Equinácea'],
+    de: ['Sonnenhut'],
+    common: true,
+  },
+  {
+    name: 'Echinocactus grusonii',
+    form: 'cactus',
+    en: ['Golden barrel cactus'],
+    es: ['Asiento de suegra'],
+    de: ['Goldkugelkaktus', 'Schwiegermutterstuhl'],
+    common: true,
+    waterDays: 21,
   },
   {
     name: 'Echinocereus reichenbachii',
@@ -134,7 +154,6 @@ export const e = (): PlantRecord[] => [
     name: 'Elaeagnus',
     form: 'shrub',
     en: ['Autumn olive', 'Russian olive', 'Silver berry', 'Silverberry'],
-    synonyms: ['Eleagnus'],
     findings: [{ link: 'aspca:autumn-olive', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
@@ -148,7 +167,6 @@ export const e = (): PlantRecord[] => [
     name: 'Epidendrum atropurpureum',
     form: 'orchid',
     en: ['Spice orchid'],
-    synonyms: ['Epidendrum atropurpeum'],
     findings: [
       { link: 'aspca:spice-orchid-epidendrum-atropurpeum', nonToxic: ['cat'] },
       { link: 'aspca2015:spice-orchid', nonToxic: ['cat', 'dog'] },
@@ -176,26 +194,38 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Epiphyllum',
     form: 'trailing-vine',
-    en: ['Orchid cacti'],
+    en: ['Orchid cactus', 'Orchid cacti'],
+    es: ['Cactus orquídea'],
+    de: ['Blattkaktus'],
+    common: true,
     care: { link: 'uga:', water: 'surface-dry', light: 'bright' },
   },
   {
     name: 'Epipremnum aureum',
     form: 'trailing-vine',
     en: [
-      'Devils ivy',
       'Golden pothos',
+      'Pothos',
+      "Devil's ivy",
+      'Money plant',
+      'Devils ivy',
       'Ivy arum',
       'Marble queen',
       'Taro vine',
-      'Pothos',
-      "Devil's ivy",
       "Devil's vine",
     ],
+    es: ['Poto', 'Potos', 'Potus'],
+    de: ['Efeutute'],
     synonyms: ['Scindapsus aureus', "Epipremnum aureum 'Marble Queen'"],
     within: 'Araceae',
+    common: true,
     toxins: ['insoluble-oxalates'],
     findings: [
+      {
+        link: 'aspca:golden-pothos',
+        toxic: ['cat', 'dog'],
+        signs: ['vomiting', 'drooling', 'mouth-irritation', 'trouble-swallowing'],
+      },
       {
         link: 'aspca:devils-ivy',
         toxic: ['cat', 'dog', 'horse'],
@@ -213,7 +243,7 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Epipremnum pinnatum',
     form: 'trailing-vine',
-    en: ['Cebu blue'],
+    en: ['Cebu Blue pothos', 'Dragon tail plant', 'Cebu blue'],
     within: 'Araceae',
     findings: [{ link: 'ncsu:epipremnum-pinnatum/', toxic: ['cat', 'dog'] }],
     care: { link: 'ncsu:epipremnum-pinnatum/', water: 'moist', light: 'bright' },
@@ -228,6 +258,8 @@ export const e = (): PlantRecord[] => [
     name: 'Episcia cupreata',
     form: 'flowering-pot',
     en: ['Flame violet'],
+    es: ['Episcia'],
+    de: ['Schattenröhre'],
     care: { link: 'uga:', water: 'moist', light: 'bright' },
   },
   {
@@ -241,25 +273,26 @@ export const e = (): PlantRecord[] => [
     name: 'Episcia reptans',
     form: 'flowering-pot',
     en: [
-      'Cyrtudeira',
       'Flame African violet',
+      'Cyrtudeira',
       'Moss agate',
       'Red African violet',
       'Lady lou',
-      'Frosty',
-      'Flame',
-      'Acajou',
       'Flame violet',
       'Red violet',
+      'Acajou',
       'Scarlet violet',
     ],
-    findings: [{ link: 'aspca:cyrtudeira', nonToxic: ['cat', 'dog'] }],
+    findings: [{ link: 'aspca:flame-african-violet', nonToxic: ['cat', 'dog'] }],
     care: { link: 'uga:', water: 'moist', light: 'bright' },
   },
   {
     name: 'Equisetum arvense',
     form: 'grass',
     en: ['Field horsetail', 'Scouring rush', 'Common horsetail', 'Western horsetail'],
+    es: ['Cola de caballo'],
+    de: ['Ackerschachtelhalm'],
+    common: true,
     toxins: ['thiaminase'],
     findings: [
       {
@@ -286,14 +319,12 @@ export const e = (): PlantRecord[] => [
     name: 'Eriogonum inflatum',
     form: 'plant',
     en: ['Desert trumpet'],
-    synonyms: ['Eriogonium inflatum'],
     findings: [{ link: 'aspca:desert-trumpet', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
     name: 'Eriogonum umbellatum',
     form: 'plant',
-    en: ['Sulfur flower', 'Umbrella plant', 'Wild buckwheat', 'Wild buckweat'],
-    synonyms: ['Eriogonium umbellatum'],
+    en: ['Sulphur flower', 'Sulfur flower', 'Umbrella plant', 'Wild buckwheat', 'Wild buckweat'],
     findings: [{ link: 'aspca:sulfur-flower', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
@@ -308,7 +339,10 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Eucalyptus',
     form: 'tree',
-    en: ['Eucalyptus'],
+    en: ['Eucalyptus', 'Gum tree'],
+    es: ['Eucalipto'],
+    de: ['Eukalyptus'],
+    common: true,
     toxins: ['essential-oils'],
     findings: [
       {
@@ -317,17 +351,21 @@ export const e = (): PlantRecord[] => [
         signs: ['vomiting', 'diarrhea', 'drooling', 'lethargy', 'weakness'],
       },
     ],
+    waterDays: 5,
   },
   {
     name: 'Eucalyptus globulus',
     form: 'tree',
-    en: ['Eucalyptus'],
+    en: ['Blue gum', 'Eucalyptus'],
     findings: [{ link: 'rover:', toxic: ['cat'], rating: 'moderate' }],
   },
   {
     name: 'Euonymus',
     form: 'shrub',
-    en: ['Euonymus'],
+    en: ['Spindle'],
+    es: ['Evónimo', 'Bonetero'],
+    de: ['Pfaffenhütchen', 'Spindelstrauch'],
+    common: true,
     findings: [{ link: 'rover:', toxic: ['cat'], rating: 'severe' }],
   },
   {
@@ -339,8 +377,7 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Euonymus atropurpureus',
     form: 'shrub',
-    en: ['Burning bush', 'Spindle tree', 'Wahoo'],
-    synonyms: ['Euonymus atropurpurea'],
+    en: ['Eastern wahoo', 'Burning bush', 'Spindle tree', 'Wahoo'],
     toxins: ['cardiac-glycosides'],
     findings: [
       {
@@ -366,14 +403,16 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Euphorbia',
     form: 'plant',
-    en: ['Spurges'],
+    en: ['Spurge', 'Spurges'],
+    es: ['Euforbia', 'Lechetrezna'],
+    de: ['Wolfsmilch'],
+    common: true,
     findings: [{ link: 'vetFactsheet:', toxic: ['guinea-pig'] }],
   },
   {
     name: 'Euphorbia caerulescens',
     form: 'cactus',
     en: ['Blue euphorbia'],
-    synonyms: ['Euphorbia coeralescens'],
     care: { link: 'uga:', water: 'half-dry', light: 'bright-to-medium' },
   },
   {
@@ -398,13 +437,17 @@ export const e = (): PlantRecord[] => [
     name: 'Euphorbia milii',
     form: 'flowering-pot',
     en: ['Crown of thorns'],
+    es: ['Corona de Cristo'],
+    de: ['Christusdorn'],
     synonyms: ['Euphorbia milii splendens'],
+    common: true,
     findings: [
       { link: 'ncsu:euphorbia-milii/', toxic: ['cat', 'dog', 'horse'] },
       { link: 'pph:crown-of-thorns/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
     ],
     care: { link: 'ncsu:euphorbia-milii/', water: 'half-dry', light: 'sun' },
+    waterDays: 12,
   },
   {
     name: 'Euphorbia polygona',
@@ -417,7 +460,10 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Euphorbia pulcherrima',
     form: 'flowering-pot',
-    en: ['Poinsettia'],
+    en: ['Poinsettia', 'Christmas star'],
+    es: ['Flor de Pascua', 'Nochebuena', 'Poinsetia'],
+    de: ['Weihnachtsstern'],
+    common: true,
     toxins: ['irritants'],
     findings: [
       {
@@ -430,6 +476,7 @@ export const e = (): PlantRecord[] => [
       { link: 'quinlan:', toxic: ['bird'] },
     ],
     care: { link: 'uga:', water: 'surface-dry', light: 'sun-to-bright' },
+    waterDays: 6,
   },
   {
     name: 'Euphorbia resinifera',
@@ -441,7 +488,10 @@ export const e = (): PlantRecord[] => [
   {
     name: 'Euphorbia tirucalli',
     form: 'plant',
-    en: ['Pencil cactus', 'Sticks of fire', 'Milkbush'],
+    en: ['Pencil cactus', 'Firesticks', 'Sticks of fire', 'Milkbush'],
+    es: ['Árbol de los dedos'],
+    de: ['Bleistiftstrauch'],
+    common: true,
     toxins: ['irritants'],
     findings: [
       {
@@ -453,13 +503,33 @@ export const e = (): PlantRecord[] => [
       { link: 'thatBirdBlog:', toxic: ['bird'] },
     ],
     care: { link: 'uga:', water: 'surface-dry', light: 'sun-to-bright' },
+    waterDays: 18,
   },
   {
     name: 'Euphorbia tithymaloides',
     form: 'plant',
     en: ["Devil's backbone"],
+    es: ['Zapatilla del diablo'],
+    de: ['Teufelsrückgrat'],
     synonyms: ["Pedilanthus tithymaloides 'Variegatus'"],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
+  },
+  {
+    name: 'Euphorbia trigona',
+    form: 'cactus',
+    en: ['African milk tree', 'Cathedral cactus'],
+    es: ['Árbol africano de leche'],
+    de: ['Dreikantige Wolfsmilch'],
+    common: true,
+    waterDays: 18,
+  },
+  {
+    name: 'Eustoma',
+    form: 'plant',
+    en: ['Lisianthus', 'Prairie gentian'],
+    es: ['Lisianto'],
+    de: ['Prärieenzian'],
+    common: true,
   },
   {
     name: 'Exacum affine',

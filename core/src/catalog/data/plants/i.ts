@@ -5,6 +5,9 @@ export const i = (): PlantRecord[] => [
     name: 'Ilex',
     form: 'berry-shrub',
     en: ['Holly'],
+    es: ['Acebo'],
+    de: ['Stechpalme'],
+    common: true,
     findings: [
       { link: 'pph:holly/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
@@ -16,6 +19,8 @@ export const i = (): PlantRecord[] => [
     name: 'Ilex aquifolium',
     form: 'berry-shrub',
     en: ['English holly', 'European holly', 'Oregon holly', 'Inkberry', 'Winterberry', 'American holly'],
+    es: ['Acebo común'],
+    de: ['Europäische Stechpalme'],
     toxins: ['saponins'],
     findings: [
       {
@@ -50,6 +55,7 @@ export const i = (): PlantRecord[] => [
     name: 'Impatiens',
     form: 'flowering-pot',
     en: [
+      'Busy Lizzie',
       'Buzzy lizzie',
       'Giant touch-me-not',
       'Impatience plant',
@@ -60,7 +66,10 @@ export const i = (): PlantRecord[] => [
       'Buzzy lizzy',
       'Busy lizzie impatiens',
     ],
-    synonyms: ["Impatiens wallerana 'Variegata'"],
+    es: ['Alegría del hogar'],
+    de: ['Fleißiges Lieschen'],
+    synonyms: ['Impatiens walleriana', "Impatiens wallerana 'Variegata'"],
+    common: true,
     findings: [{ link: 'aspca:buzzy-lizzie', nonToxic: ['cat', 'dog'] }],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
   },
@@ -74,6 +83,9 @@ export const i = (): PlantRecord[] => [
     name: 'Ipomoea',
     form: 'trailing-vine',
     en: ['Morning glory'],
+    es: ['Campanilla morada', 'Gloria de la mañana'],
+    de: ['Prunkwinde'],
+    common: true,
     toxins: ['alkaloids'],
     findings: [
       { link: 'aspca:morning-glory', toxic: ['cat', 'dog', 'horse'], signs: ['vomiting'] },
@@ -85,7 +97,11 @@ export const i = (): PlantRecord[] => [
     name: 'Ipomoea batatas',
     form: 'trailing-vine',
     en: ['Sweet potato vine', 'Sweet potato'],
+    es: ['Batata', 'Boniato'],
+    de: ['Süßkartoffel'],
+    common: true,
     findings: [{ link: 'aspca:sweet-potato-vine', nonToxic: ['cat'] }],
+    waterDays: 3,
   },
   {
     name: 'Iresine herbstii',
@@ -96,10 +112,12 @@ export const i = (): PlantRecord[] => [
   {
     name: 'Iris',
     form: 'sword-leaf',
-    en: ['Flag', 'Snake lilly', 'Water flag', 'Snake lily'],
+    en: ['Iris', 'Flag', 'Snake lilly', 'Water flag', 'Snake lily'],
+    es: ['Iris', 'Lirio'],
+    de: ['Schwertlilie', 'Iris'],
+    common: true,
     toxins: ['terpenoids'],
     findings: [
-      { link: 'aspca:flag', toxic: ['cat', 'dog'], signs: ['vomiting', 'diarrhea', 'drooling', 'lethargy'] },
       {
         link: 'aspca:iris',
         toxic: ['cat', 'dog', 'horse'],
@@ -113,7 +131,9 @@ export const i = (): PlantRecord[] => [
   {
     name: 'Iris germanica',
     form: 'sword-leaf',
-    en: ['Iris'],
+    en: ['Bearded iris', 'Iris'],
+    es: ['Lirio común'],
+    de: ['Bartiris'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {
@@ -133,6 +153,8 @@ export const i = (): PlantRecord[] => [
     name: 'Ixora coccinea',
     form: 'flowering-shrub',
     en: ['Flame of the woods', 'Iron tree', 'Maui sunset', 'Ixora'],
+    es: ['Ixora'],
+    de: ['Ixore'],
     findings: [{ link: 'aspca:flame-woods', nonToxic: ['cat', 'dog'] }],
     care: { link: 'uga:', water: 'surface-dry', light: 'sun' },
   },

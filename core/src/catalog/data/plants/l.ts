@@ -5,6 +5,10 @@ export const l = (): PlantRecord[] => [
     name: 'Laburnum',
     form: 'tree',
     en: ['Golden chain tree'],
+    es: ['Lluvia de oro'],
+    de: ['Goldregen'],
+    common: true,
+    toxins: ['cytisine'],
     findings: [
       { link: 'pph:golden-chain-tree/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
@@ -17,9 +21,18 @@ export const l = (): PlantRecord[] => [
     findings: [{ link: 'aspca2015:leopard-lily', nonToxic: ['cat', 'dog'] }],
   },
   {
+    name: 'Lactuca sativa',
+    form: 'vegetable',
+    en: ['Lettuce'],
+    es: ['Lechuga'],
+    de: ['Kopfsalat', 'Salat'],
+    common: true,
+    waterDays: 2,
+  },
+  {
     name: 'Lagerstroemia indica',
     form: 'tree',
-    en: ['Crape myrtle', 'Crepe myrtle', 'Crepe'],
+    en: ['Crape myrtle', 'Crepe myrtle'],
     findings: [{ link: 'aspca:crape-myrtle', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
@@ -36,7 +49,11 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Lamprocapnos spectabilis',
     form: 'bell-flower',
-    en: ['Bleeding hearts'],
+    en: ['Bleeding heart', 'Bleeding hearts'],
+    es: ['Corazón sangrante'],
+    de: ['Tränendes Herz'],
+    synonyms: ['Dicentra spectabilis'],
+    common: true,
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {
@@ -49,6 +66,9 @@ export const l = (): PlantRecord[] => [
     name: 'Lantana camara',
     form: 'flowering-shrub',
     en: ['Lantana', 'Shrub verbena', 'Yellow sage', 'Red sage'],
+    es: ['Lantana', 'Bandera española'],
+    de: ['Wandelröschen'],
+    common: true,
     toxins: ['terpenoids'],
     findings: [
       {
@@ -58,6 +78,7 @@ export const l = (): PlantRecord[] => [
       },
       { link: 'https://tortoiseforum.org', toxic: ['reptile'] },
     ],
+    waterDays: 4,
   },
   {
     name: 'Larrea tridentata',
@@ -68,17 +89,20 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Lathyrus',
     form: 'trailing-vine',
-    en: ['Sweet pea'],
+    en: ['Vetchling', 'Sweet pea'],
+    de: ['Platterbse'],
+    common: true,
     findings: [{ link: 'pph:sweet-pea/', toxic: ['cat', 'dog'] }],
   },
   {
     name: 'Lathyrus latifolius',
     form: 'trailing-vine',
-    en: ['Sweet pea', 'Everlasting pea', 'Perennial pea'],
+    en: ['Everlasting pea', 'Sweet pea', 'Perennial pea'],
+    de: ['Staudenwicke'],
     toxins: ['aminopropionitrile'],
     findings: [
       {
-        link: 'aspca:sweet-pea',
+        link: 'aspcaOld:everlasting-pea',
         toxic: ['cat', 'dog', 'horse'],
         signs: ['lethargy', 'weakness', 'tremors', 'seizures', 'death'],
       },
@@ -88,20 +112,36 @@ export const l = (): PlantRecord[] => [
     name: 'Lathyrus odoratus',
     form: 'trailing-vine',
     en: ['Sweet pea'],
+    es: ['Guisante de olor'],
+    de: ['Duftwicke', 'Wicke'],
+    common: true,
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {
     name: 'Laurus nobilis',
     form: 'shrub',
-    en: ['Bay laurel', 'Sweet bag', 'Bay tree', 'Tree laurel', 'Laurel tree', 'Laurel'],
+    en: ['Bay laurel', 'Bay tree', 'Sweet bag', 'Tree laurel', 'Laurel tree', 'Laurel'],
+    es: ['Laurel'],
+    de: ['Lorbeer'],
+    common: true,
     toxins: ['essential-oils'],
     findings: [{ link: 'aspca:bay-laurel', toxic: ['cat', 'dog', 'horse'], signs: ['vomiting', 'diarrhea'] }],
+    waterDays: 7,
+  },
+  {
+    name: 'Lavandula',
+    form: 'flower-spike',
+    en: ['Other lavenders'],
+    es: ['Otras lavandas'],
+    de: ['Andere Lavendel'],
   },
   {
     name: 'Lavandula angustifolia',
     form: 'flower-spike',
-    en: ['Lavender', 'Common lavender', 'English lavender'],
-    synonyms: ['Lavendula angustifolia'],
+    en: ['Lavender', 'English lavender', 'Common lavender'],
+    es: ['Lavanda', 'Espliego'],
+    de: ['Lavendel'],
+    common: true,
     toxins: ['essential-oils'],
     findings: [
       {
@@ -111,6 +151,15 @@ export const l = (): PlantRecord[] => [
       },
     ],
     care: { link: 'ncsu:lavandula-angustifolia/', water: 'dry', light: 'sun', furtherReading: true },
+    waterDays: 9,
+  },
+  {
+    name: 'Leucanthemum',
+    form: 'daisy',
+    en: ['Oxeye daisy', 'Shasta daisy'],
+    es: ['Margarita mayor'],
+    de: ['Margerite'],
+    common: true,
   },
   {
     name: 'Leucocrinum montanum',
@@ -152,6 +201,9 @@ export const l = (): PlantRecord[] => [
     name: 'Levisticum officinale',
     form: 'herb',
     en: ['Lovage', 'Maggi plant', 'Smellage'],
+    es: ['Levístico'],
+    de: ['Liebstöckel'],
+    common: true,
     toxins: ['essential-oils'],
     findings: [{ link: 'aspca:lovage', toxic: ['cat', 'dog', 'horse'] }],
   },
@@ -159,6 +211,9 @@ export const l = (): PlantRecord[] => [
     name: 'Ligustrum',
     form: 'shrub',
     en: ['Privet'],
+    es: ['Aligustre'],
+    de: ['Liguster'],
+    common: true,
     findings: [
       { link: 'pph:privet/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
@@ -167,7 +222,7 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Ligustrum japonicum',
     form: 'shrub',
-    en: ['Privet', 'Wax-leaf', 'Amur', 'Common privet'],
+    en: ['Japanese privet', 'Privet', 'Wax-leaf', 'Amur', 'Common privet'],
     toxins: ['terpenoids'],
     findings: [
       {
@@ -193,17 +248,37 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Lilium',
     form: 'lily',
-    en: ['Asian lily', 'Lily', 'Asiatic lily', 'Oriental lily', 'Lilies', 'True lily', 'Lilium species'],
-    synonyms: ['Lilium asiatica'],
+    en: [
+      'Lily',
+      'True lily',
+      'Asiatic lily',
+      'Oriental lily',
+      'Roselily',
+      'Rose lily',
+      'Trumpet lily',
+      'Orienpet lily',
+      'Tree lily',
+      'Madonna lily',
+      'Regal lily',
+      "Turk's cap lily",
+      'Martagon lily',
+      'Casa Blanca lily',
+      'Asian lily',
+      'Lilies',
+      'Lilium species',
+    ],
+    es: ['Azucena', 'Lirio', 'Lilium', 'Lirio asiático', 'Lirio oriental'],
+    de: ['Lilie', 'Madonnenlilie', 'Königslilie', 'Türkenbund'],
+    synonyms: ['Lilium candidum', 'Lilium regale', 'Lilium martagon', 'Lilium asiatica'],
+    common: true,
     findings: [
       {
-        link: 'aspca:asian-lily',
+        link: 'aspca:lily',
         toxic: ['cat'],
-        signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
+        nonToxic: ['dog', 'horse'],
+        signs: ['kidney-damage', 'vomiting', 'appetite-loss', 'lethargy', 'death'],
       },
-      { link: 'aspca:lily', toxic: ['cat'], nonToxic: ['dog', 'horse'], signs: ['kidney-damage'] },
       { link: 'pph:oriental-lily/', toxic: ['cat'] },
-      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
       {
         link: 'https://www.fda.gov/animal-veterinary/animal-health-literacy/lovely-lilies-and-curious-cats-dangerous-combination',
         toxic: ['cat'],
@@ -216,14 +291,19 @@ export const l = (): PlantRecord[] => [
         signs: ['stomach-upset'],
         rating: 'mild',
       },
+      { link: 'rover:', toxic: ['cat'], rating: 'severe' },
       { link: 'thatBirdBlog:', toxic: ['bird'] },
     ],
+    waterDays: 5,
   },
   {
     name: "Lilium 'Stargazer'",
     form: 'lily',
     en: ['Stargazer lily', 'Oriental lily'],
+    es: ['Lirio Stargazer'],
+    de: ['Stargazer-Lilie'],
     synonyms: ['Lilium orientalis'],
+    common: true,
     findings: [
       {
         link: 'aspca:stargazer-lily',
@@ -234,12 +314,16 @@ export const l = (): PlantRecord[] => [
       { link: 'pph:stargazer-lily/', toxic: ['cat'] },
       { link: 'rover:', toxic: ['cat'], rating: 'severe' },
     ],
+    waterDays: 5,
   },
   {
     name: 'Lilium lancifolium',
     form: 'lily',
     en: ['Tiger lily'],
+    es: ['Lirio tigre', 'Azucena atigrada'],
+    de: ['Tigerlilie'],
     synonyms: ['Lilium tigrinum'],
+    common: true,
     findings: [
       {
         link: 'aspca:tiger-lily',
@@ -250,11 +334,15 @@ export const l = (): PlantRecord[] => [
       { link: 'pph:tiger-lily/', toxic: ['cat'], rating: 'severe' },
       { link: 'rover:', toxic: ['cat'], rating: 'severe' },
     ],
+    waterDays: 5,
   },
   {
     name: 'Lilium longiflorum',
     form: 'lily',
     en: ['Easter lily'],
+    es: ['Lirio de Pascua'],
+    de: ['Osterlilie'],
+    common: true,
     findings: [
       {
         link: 'aspca:easter-lily',
@@ -264,6 +352,7 @@ export const l = (): PlantRecord[] => [
       },
       { link: 'rover:', toxic: ['cat'], rating: 'severe' },
     ],
+    waterDays: 5,
   },
   {
     name: 'Lilium philadelphicum',
@@ -292,7 +381,7 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Lilium umbellatum',
     form: 'lily',
-    en: ['Red lily', 'Wood lily'],
+    en: ['Western red lily', 'Red lily', 'Wood lily'],
     findings: [
       {
         link: 'aspca:red-lily',
@@ -301,6 +390,14 @@ export const l = (): PlantRecord[] => [
         signs: ['vomiting', 'appetite-loss', 'lethargy', 'kidney-damage', 'death'],
       },
     ],
+  },
+  {
+    name: 'Limonium',
+    form: 'flower-cluster',
+    en: ['Statice'],
+    es: ['Estátice'],
+    de: ['Strandflieder'],
+    common: true,
   },
   {
     name: 'Linum usitatissimum',
@@ -323,14 +420,22 @@ export const l = (): PlantRecord[] => [
   {
     name: 'Lithops naureeniae',
     form: 'succulent-rosette',
-    en: ['Living stones', 'Kiawe', 'Mesquite'],
+    en: ['Living stones'],
+    es: ['Piedras vivas'],
+    de: ['Lebende Steine'],
+    common: true,
     findings: [{ link: 'aspca:living-stones', nonToxic: ['cat', 'dog'] }],
+    waterDays: 28,
   },
   {
     name: 'Lobelia',
     form: 'flower-spike',
     en: ['Lobelia'],
+    es: ['Lobelia'],
+    de: ['Lobelie', 'Männertreu'],
+    common: true,
     findings: [{ link: 'quinlan:', toxic: ['bird'] }],
+    waterDays: 2,
   },
   {
     name: 'Lobelia cardinalis',
@@ -346,16 +451,31 @@ export const l = (): PlantRecord[] => [
     ],
   },
   {
+    name: 'Lonicera',
+    form: 'trailing-vine',
+    en: ['Honeysuckle'],
+    es: ['Madreselva'],
+    de: ['Geißblatt'],
+    common: true,
+  },
+  {
     name: 'Ludisia discolor',
     form: 'orchid',
     en: ['Jewel orchid', 'Tiger orchid', 'Golden lace orchid'],
+    es: ['Orquídea joya'],
+    de: ['Juwelorchidee'],
     synonyms: ['Haemaria discolor'],
+    common: true,
     findings: [{ link: 'aspca:jewel-orchid', nonToxic: ['cat', 'dog'] }],
+    waterDays: 6,
   },
   {
     name: 'Lupinus',
     form: 'flower-spike',
-    en: ['Lupine', 'Bluebonnet', 'Lupin'],
+    en: ['Lupin', 'Lupine', 'Bluebonnet'],
+    es: ['Altramuz', 'Lupino'],
+    de: ['Lupine'],
+    common: true,
     findings: [
       { link: 'pph:lupine/', toxic: ['cat', 'dog'] },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' },

@@ -5,6 +5,9 @@ export const n = (): PlantRecord[] => [
     name: 'Nandina domestica',
     form: 'berry-shrub',
     en: ['Heavenly bamboo', 'Nandina', 'Sacred bamboo'],
+    es: ['Bambú sagrado'],
+    de: ['Himmelsbambus'],
+    common: true,
     toxins: ['cyanogenic-glycosides'],
     findings: [
       {
@@ -19,7 +22,10 @@ export const n = (): PlantRecord[] => [
   {
     name: 'Narcissus',
     form: 'daffodil',
-    en: ['Daffodil', 'Paper white', 'Jonquil', 'Daffodils'],
+    en: ['Daffodil', 'Paperwhite', 'Narcissi', 'Paper white', 'Jonquil', 'Daffodils'],
+    es: ['Narciso'],
+    de: ['Narzisse', 'Osterglocke'],
+    common: true,
     toxins: ['lycorine'],
     findings: [
       {
@@ -45,6 +51,7 @@ export const n = (): PlantRecord[] => [
       { link: 'https://tortoiseforum.org', toxic: ['reptile'], rating: 'severe' },
       { link: 'zooplus:', toxic: ['small-pet'] },
     ],
+    waterDays: 5,
   },
   {
     name: 'Narcissus jonquilla',
@@ -70,7 +77,10 @@ export const n = (): PlantRecord[] => [
   {
     name: 'Nasturtium officinale',
     form: 'herb',
-    en: ['Nasturtium', 'Watercress', 'Brunnenkress'],
+    en: ['Watercress', 'Nasturtium', 'Brunnenkress'],
+    es: ['Berro'],
+    de: ['Brunnenkresse'],
+    common: true,
     toxins: ['irritants'],
     findings: [
       {
@@ -79,6 +89,7 @@ export const n = (): PlantRecord[] => [
         signs: ['vomiting', 'diarrhea'],
       },
     ],
+    waterDays: 2,
   },
   {
     name: 'Nautilocalyx lynchii',
@@ -90,16 +101,15 @@ export const n = (): PlantRecord[] => [
     name: 'Neoregelia',
     form: 'bromeliad',
     en: [
-      'Aregelia',
       'Blushing bromeliad',
+      'Aregelia',
       'Ossifragi vase',
       'Striped blushing',
       'Crimson cup',
       'Marbled fingernail',
       'Miniature marble plant',
     ],
-    synonyms: ['Neoregalia'],
-    findings: [{ link: 'aspca:aregelia', nonToxic: ['cat', 'dog'] }],
+    findings: [{ link: 'aspca:blushing-bromeliad', nonToxic: ['cat', 'dog'] }],
   },
   {
     name: 'Neoregelia carolinae',
@@ -118,15 +128,28 @@ export const n = (): PlantRecord[] => [
   {
     name: 'Neoregelia zonata',
     form: 'bromeliad',
-    en: ['Zonata'],
+    en: ['Banded neoregelia', 'Zonata'],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
+  },
+  {
+    name: 'Nepenthes',
+    form: 'carnivorous',
+    en: ['Tropical pitcher plant', 'Monkey cups'],
+    es: ['Planta jarro'],
+    de: ['Kannenpflanze'],
+    common: true,
+    waterDays: 3,
   },
   {
     name: 'Nepeta cataria',
     form: 'herb',
-    en: ['Catnip', 'Catswort', 'Catmint'],
+    en: ['Catnip', 'Catmint', 'Catswort'],
+    es: ['Hierba gatera'],
+    de: ['Katzenminze'],
+    common: true,
     toxins: ['essential-oils'],
     findings: [{ link: 'aspca:catnip', toxic: ['cat'], signs: ['vomiting', 'diarrhea'] }],
+    waterDays: 5,
   },
   {
     name: 'Nephrolepis biserrata',
@@ -148,36 +171,36 @@ export const n = (): PlantRecord[] => [
     name: "Nephrolepis cordifolia 'Duffii'",
     form: 'fern',
     en: ['Duffii fern', 'Duffy fern', 'Lemon button fern'],
-    synonyms: ["Nephrolepsis cordifolia 'duffii'"],
     findings: [{ link: 'aspca:duffii-fern', nonToxic: ['cat', 'dog'] }],
   },
   {
     name: "Nephrolepis cordifolia 'Plumosa'",
     form: 'fern',
     en: ['Dwarf whitman fern'],
-    synonyms: ['Nephrolepsis cordifolia plumosa'],
     findings: [{ link: 'aspca:dwarf-whitman-fern', nonToxic: ['cat', 'dog'] }],
   },
   {
     name: 'Nephrolepis exaltata',
     form: 'fern',
-    en: ['Dwarf feather palm', 'Fluffy ruffles', 'Boston fern', 'Feather palm'],
-    synonyms: [
-      'Nephrolepis exalta',
-      'Nephrolepsis exalta',
-      'Nephrolepis exalta bostoniensis',
-      "Nephrolepis exaltata 'Bostoniensis'",
-    ],
+    en: ['Boston fern', 'Sword fern', 'Dwarf feather palm', 'Fluffy ruffles', 'Feather palm'],
+    es: ['Helecho de Boston', 'Helecho espada'],
+    de: ['Schwertfarn'],
+    synonyms: ["Nephrolepis exaltata 'Bostoniensis'"],
+    common: true,
     findings: [
-      { link: 'aspca:dwarf-feather-palm', nonToxic: ['cat', 'dog'] },
+      { link: 'aspca:boston-fern', nonToxic: ['cat', 'dog'] },
       { link: 'ncsu:nephrolepis-exaltata/', nonToxic: ['cat', 'dog', 'horse'] },
     ],
     care: { link: 'uga:', water: 'surface-dry', light: 'bright-to-medium' },
+    waterDays: 4,
   },
   {
     name: 'Nerium oleander',
     form: 'flowering-shrub',
     en: ['Oleander', 'Rose-bay', 'Oleanders'],
+    es: ['Adelfa', 'Laurel de flor'],
+    de: ['Oleander', 'Rosenlorbeer'],
+    common: true,
     toxins: ['cardiac-glycosides'],
     findings: [
       {
@@ -198,11 +221,15 @@ export const n = (): PlantRecord[] => [
       { link: 'zooplus:', toxic: ['small-pet'] },
     ],
     care: { link: 'ncsu:nerium-oleander/', light: 'sun-to-part-shade' },
+    waterDays: 4,
   },
   {
     name: 'Nicotiana',
     form: 'plant',
-    en: ['Tobacco'],
+    en: ['Tobacco plant', 'Flowering tobacco', 'Tobacco'],
+    es: ['Tabaco'],
+    de: ['Tabak', 'Ziertabak'],
+    common: true,
     findings: [
       { link: 'pph:tobacco/', toxic: ['cat', 'dog'] },
       { link: 'quinlan:', toxic: ['bird'] },
@@ -211,11 +238,11 @@ export const n = (): PlantRecord[] => [
   {
     name: 'Nicotiana glauca',
     form: 'plant',
-    en: ['Nicotiana', 'Tobacco', 'Tree tobacco', 'Mustard tree', 'Nicotania'],
+    en: ['Tree tobacco', 'Nicotiana', 'Tobacco', 'Nicotania', 'Mustard tree'],
     toxins: ['nicotine'],
     findings: [
       {
-        link: 'aspca:nicotiana',
+        link: 'aspca:tree-tobacco',
         toxic: ['cat', 'dog', 'horse'],
         signs: ['vomiting', 'lethargy', 'incoordination', 'paralysis', 'death'],
       },

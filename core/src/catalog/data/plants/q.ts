@@ -4,7 +4,10 @@ export const q = (): PlantRecord[] => [
   {
     name: 'Quercus',
     form: 'tree',
-    en: ['Oak'],
+    en: ['Oak', 'Acorn'],
+    es: ['Roble', 'Encina'],
+    de: ['Eiche'],
+    common: true,
     toxins: ['tannins'],
     findings: [
       {

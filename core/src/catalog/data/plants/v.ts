@@ -2,6 +2,15 @@ import type { PlantRecord } from '../schema';
 
 export const v = (): PlantRecord[] => [
   {
+    name: 'Vaccinium',
+    form: 'berry-shrub',
+    en: ['Blueberry'],
+    es: ['Arándano'],
+    de: ['Heidelbeere'],
+    common: true,
+    waterDays: 3,
+  },
+  {
     name: 'Vallota speciosa',
     form: 'plant',
     en: ['Scarborough lily'],
@@ -24,15 +33,39 @@ export const v = (): PlantRecord[] => [
     findings: [{ link: 'aspca:black-haw', nonToxic: ['cat', 'dog', 'horse'] }],
   },
   {
+    name: 'Viola',
+    form: 'flowering-pot',
+    en: ['Pansy', 'Viola'],
+    es: ['Pensamiento'],
+    de: ['Stiefmütterchen', 'Hornveilchen'],
+    common: true,
+    waterDays: 3,
+  },
+  {
+    name: 'Viscum album',
+    form: 'berry-shrub',
+    en: ['European mistletoe'],
+    es: ['Muérdago blanco'],
+    de: ['Weißbeerige Mistel'],
+    common: true,
+  },
+  {
     name: 'Vitis',
     form: 'trailing-vine',
-    en: ['Grapes'],
+    en: ['Grape vine', 'Grape', 'Grapes'],
+    es: ['Vid', 'Parra', 'Uva'],
+    de: ['Weinrebe', 'Weintraube'],
+    common: true,
+    toxins: ['tartaric-acid'],
     findings: [{ link: 'pph:grapes/', toxic: ['dog'] }],
   },
   {
     name: 'Vriesea splendens',
     form: 'bromeliad',
     en: ['Flaming sword'],
+    es: ['Espada de fuego'],
+    de: ['Flammendes Schwert'],
+    common: true,
     care: { link: 'uga:', water: 'surface-dry', light: 'bright' },
   },
 ];

@@ -5,6 +5,9 @@ export const w = (): PlantRecord[] => [
     name: 'Wisteria',
     form: 'trailing-vine',
     en: ['Wisteria'],
+    es: ['Glicinia'],
+    de: ['Blauregen', 'Glyzinie'],
+    common: true,
     toxins: ['lectins'],
     findings: [
       {

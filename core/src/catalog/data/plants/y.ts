@@ -5,6 +5,9 @@ export const y = (): PlantRecord[] => [
     name: 'Yucca',
     form: 'cane',
     en: ['Yucca'],
+    es: ['Yuca'],
+    de: ['Palmlilie', 'Yuccapalme'],
+    common: true,
     toxins: ['saponins'],
     findings: [
       {
@@ -15,18 +18,25 @@ export const y = (): PlantRecord[] => [
       { link: 'pph:yucca/', toxic: ['cat', 'dog'] },
       { link: 'thatBirdBlog:', toxic: ['bird'] },
     ],
+    waterDays: 14,
   },
   {
     name: 'Yucca filamentosa',
     form: 'cane',
-    en: ['Yucca'],
+    en: ["Adam's needle", 'Yucca'],
+    es: ['Yuca de jardín'],
+    de: ['Fädige Palmlilie'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {
     name: 'Yucca gigantea',
     form: 'cane',
-    en: ['Spineless yucca'],
+    en: ['Spineless yucca', 'Yucca cane'],
+    es: ['Yuca pie de elefante'],
+    de: ['Riesen-Palmlilie'],
     synonyms: ['Yucca elephantipes'],
+    common: true,
     care: { link: 'uga:', water: 'surface-dry', light: 'bright' },
+    waterDays: 14,
   },
 ];

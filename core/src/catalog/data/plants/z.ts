@@ -4,7 +4,9 @@ export const z = (): PlantRecord[] => [
   {
     name: 'Zamia',
     form: 'cycad',
-    en: ['Cardboard palm', 'Fern palm', 'Cycads and zamias', 'Sago palm', 'Cycads'],
+    en: ['Zamia cycad', 'Cardboard palm', 'Fern palm', 'Cycads and zamias', 'Sago palm', 'Cycads'],
+    es: ['Zamia'],
+    de: ['Zamie'],
     toxins: ['cycasin'],
     findings: [
       {
@@ -17,7 +19,10 @@ export const z = (): PlantRecord[] => [
   {
     name: 'Zamia furfuracea',
     form: 'cycad',
-    en: ['Cardboard cycad'],
+    en: ['Cardboard palm', 'Cardboard cycad'],
+    es: ['Palma de cartón'],
+    de: ['Kartonpalme'],
+    common: true,
     toxins: ['cycasin'],
     findings: [
       {
@@ -26,6 +31,7 @@ export const z = (): PlantRecord[] => [
         signs: ['vomiting', 'diarrhea', 'liver-damage', 'bleeding', 'death'],
       },
     ],
+    waterDays: 12,
   },
   {
     name: 'Zamia pumila',
@@ -43,8 +49,11 @@ export const z = (): PlantRecord[] => [
   {
     name: 'Zamioculcas zamiifolia',
     form: 'plant',
-    en: ['ZZ plant'],
+    en: ['ZZ plant', 'Zanzibar gem', 'Emerald palm', 'Zee zee plant'],
+    es: ['Zamioculca', 'Planta ZZ'],
+    de: ['Glücksfeder', 'Zamie'],
     within: 'Araceae',
+    common: true,
     findings: [
       { link: 'ncsu:zamioculcas-zamiifolia/', toxic: ['cat', 'dog'] },
       {
@@ -53,22 +62,41 @@ export const z = (): PlantRecord[] => [
       },
     ],
     care: { link: 'ncsu:zamioculcas-zamiifolia/', water: 'dry', light: 'no-sun', furtherReading: true },
+    waterDays: 18,
+  },
+  {
+    name: 'Zantedeschia',
+    form: 'spathe-flower',
+    en: ['Other callas'],
+    es: ['Otras calas'],
+    de: ['Andere Callas'],
+    within: 'Araceae',
   },
   {
     name: 'Zantedeschia aethiopica',
     form: 'spathe-flower',
     en: [
-      'Arum lily',
       'Calla lily',
+      'Calla',
+      'Zantedeschia',
+      'Arum lily',
       "Florist's calla",
       'Garden calla',
       'Pig lily',
       'Trumpet lily',
       'White arum',
     ],
+    es: ['Cala', 'Alcatraz', 'Lirio de agua'],
+    de: ['Calla', 'Zimmercalla'],
     within: 'Araceae',
+    common: true,
     toxins: ['insoluble-oxalates'],
     findings: [
+      {
+        link: 'aspca:calla-lily',
+        toxic: ['cat', 'dog'],
+        signs: ['vomiting', 'drooling', 'mouth-irritation', 'trouble-swallowing'],
+      },
       {
         link: 'aspca:arum-lily',
         toxic: ['cat', 'dog', 'horse'],
@@ -76,6 +104,7 @@ export const z = (): PlantRecord[] => [
       },
       { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
     ],
+    waterDays: 4,
   },
   {
     name: 'Zephyranthes drummondii',
@@ -87,6 +116,10 @@ export const z = (): PlantRecord[] => [
     name: 'Zinnia',
     form: 'daisy',
     en: ['Zinnia'],
+    es: ['Zinia'],
+    de: ['Zinnie'],
+    common: true,
     findings: [{ link: 'aspca:zinnia', nonToxic: ['cat', 'dog'] }],
+    waterDays: 4,
   },
 ];
