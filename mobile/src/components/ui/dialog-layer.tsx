@@ -1,6 +1,6 @@
 import { scrimOpacity } from '@household-care/core/theme';
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useScheme } from '@/theme';
 import { handToastDown, ToastHost } from './toast';
@@ -11,13 +11,24 @@ interface DialogLayerProps {
   children: ReactNode;
 }
 
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 /**
  * A scrim in the platform's own modal, which holds focus and screen readers inside it, returns focus
  * afterwards, and answers Escape and Android's back button. iOS stacks modals only when they are nested.
  */
 export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
   const scheme = useScheme();
-  useEffect(() => handToastDown, []);
+  const [covered, setCovered] = useState(false);
+  const coverParent = use(CoverContext);
+
+  useEffect(() => {
+    coverParent?.(true);
+    return () => {
+      coverParent?.(false);
+      handToastDown();
+    };
+  }, [coverParent]);
 
   return (
     <Modal
@@ -26,6 +37,8 @@ export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // Browsers put a nested modal beside its parent, and phones over it.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onDismiss}
     >
       <GestureHandlerRootView>
@@ -42,7 +55,7 @@ export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
           style={{ flex: 1 }}
           onAccessibilityEscape={onDismiss}
         >
-          {children}
+          <CoverContext value={setCovered}>{children}</CoverContext>
         </KeyboardAvoidingView>
         <ToastHost position="top" />
       </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CareError } from '@household-care/core/model';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   get,
   useController,
@@ -27,9 +27,14 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
     defaultValues,
   });
 
+  const saving = useRef(false);
+
   /** A refusal goes beside its field if the form has one, or else into a toast. What was typed stays. */
   const submit = (save: (values: Output) => unknown) => () =>
     void form.handleSubmit(async (values) => {
+      // A double tap or a second Enter arrives before the button has turned busy.
+      if (saving.current) return;
+      saving.current = true;
       try {
         await save(values);
       } catch (error) {
@@ -41,6 +46,8 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
           return toast.error(error);
         }
         form.setError(error.field as FieldPath<Input>, { message: error.code }, { shouldFocus: true });
+      } finally {
+        saving.current = false;
       }
     })();
 

@@ -31,7 +31,7 @@ export function Pager<Key extends string>({ tabs, value, onChange }: PagerProps<
 
   return (
     <View className="flex-1">
-      <View className="border-b border-hairline">
+      <View className="mb-2 border-b border-hairline">
         <ScrollView
           ref={strip}
           horizontal

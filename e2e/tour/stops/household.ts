@@ -1,0 +1,3 @@
+import type { Stop } from '../stop';
+
+export const stops: Stop[] = [{ name: 'household', route: 'Household', path: '/household' }];

@@ -1,0 +1,3 @@
+import type { Stop } from '../stop';
+
+export const stops: Stop[] = [{ name: 'members', route: 'Members', path: '/members' }];

@@ -1,0 +1,48 @@
+import { execFileSync } from 'node:child_process';
+import { palettes } from '@household-care/core/theme';
+
+// The manifest and Info.plist as the config plugins leave them, which needs no platform SDK.
+const { ios, android } = JSON.parse(
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      cwd: __dirname,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+    },
+  ),
+)._internal.modResults;
+
+const gradleProperty = (name: string) => android.gradleProperties.find(({ key }) => key === name)?.value;
+
+test('iOS asks only for the camera, photos and the home network', () => {
+  expect(
+    Object.keys(ios.infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
+});
+
+test('Android asks only for the camera, the network and vibration', () => {
+  const asked = android.manifest.manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+});
+
+test('the barcode kit is left out', () => {
+  expect(gradleProperty('expo.camera.barcode-scanner-enabled')).toBe('false');
+  expect(ios.podfileProperties['expo.camera.barcode-scanner-enabled']).toBe('false');
+});
+
+test('years of history fit on Android and are backed up on iOS', () => {
+  expect(gradleProperty('AsyncStorage_db_size_in_MB')).toBe('512');
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test('the app follows the system theme and starts dark', () => {
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+  const splash = android.colors.resources.color.find(({ $ }) => $.name === 'splashscreen_background');
+  expect(splash._.toUpperCase()).toBe(palettes.dark.canvas);
+});
