@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
 import { accessibilityFaults, brightShare, cutOff, settle, smallTargets, withoutPhotos } from './inspect';
 import { registeredRoutes } from './registered-routes';
@@ -5,6 +6,17 @@ import { loadStops } from './stop';
 import { setTextSize, switchTheme, visit } from './visit';
 
 const stops = await loadStops();
+
+async function expectDialogToHoldFocus(page: Page) {
+  const name = await page.getByRole('dialog').getAttribute('aria-label');
+  const dialog = page.getByRole('dialog', { name: name!, exact: true });
+  for (const key of ['Shift+Tab', 'Shift+Tab', 'Tab', 'Tab']) {
+    await page.keyboard.press(key);
+    await expect(dialog.locator(':focus'), `focus after ${key}`).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+}
 
 test('the tour stops at every registered route', async () => {
   const visited = new Set(stops.map((stop) => stop.route));
@@ -31,6 +43,8 @@ for (const stop of stops) {
     await page.setViewportSize({ width: 320, height: 568 });
     await settle(page);
     expect.soft(await cutOff(page), 'cut off at 320 wide').toEqual([]);
+
+    if (await page.getByRole('dialog').count()) await expectDialogToHoldFocus(page);
     expect(crashes).toEqual([]);
   });
 }
