@@ -1,6 +1,11 @@
+import { createRequire } from 'node:module';
 import { createInstance } from 'i18next';
-import { namespaces } from '../../mobile/src/i18n/namespaces';
 import type { Translate } from './stop';
+
+// The app's workspace is CommonJS to Node.
+const { namespaces }: typeof import('../../mobile/src/i18n/namespaces') = createRequire(import.meta.url)(
+  '../../mobile/src/i18n/namespaces.ts',
+);
 
 export function translator(language: 'en' | 'es' | 'de'): Translate {
   const messages = Object.entries(namespaces).map(([name, area]) => [name, area[language]]);
