@@ -31,3 +31,4 @@ export {
   type Schedule,
 } from './plan-records';
 export * from './ids';
+export * from './parse-amount';

@@ -9,3 +9,4 @@ export * from './stamp';
 export * from './validate-values';
 export * from './wire';
 export * from './write-rules';
+export * from './server-address';

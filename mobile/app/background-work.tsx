@@ -1,0 +1,40 @@
+import type { Replica } from '@household-care/core/replica';
+import { useQuery } from '@tanstack/react-query';
+import { useSessionOf } from '@/hooks/use-household';
+import { addAccountHouseholds } from '@/services/account-households';
+import { useSyncLoop } from '@/services/sync-loop';
+import { useClockTicks } from '@/stores/clock';
+import { useHouseholds } from '@/stores/households';
+import { useSessions, type Session } from '@/stores/sessions';
+
+function SignedInHousehold({ replica, session }: { replica: Replica; session: Session }) {
+  useSyncLoop(replica, session);
+  return null;
+}
+
+function StoredHousehold({ replica }: { replica: Replica }) {
+  const session = useSessionOf(replica);
+  return session ? <SignedInHousehold replica={replica} session={session} /> : null;
+}
+
+function Account({ session }: { session: Session }) {
+  useQuery({ queryKey: ['account-households', session.token], queryFn: () => addAccountHouseholds(session) });
+  return null;
+}
+
+/** What runs whichever screen is open. With no session, none of it makes a request. */
+export function BackgroundWork() {
+  const replicas = useHouseholds((households) => households.replicas);
+  const sessions = useSessions((state) => state.sessions);
+  useClockTicks();
+  return (
+    <>
+      {sessions.map((session) => (
+        <Account key={session.server} session={session} />
+      ))}
+      {replicas.map((replica) => (
+        <StoredHousehold key={replica.householdId} replica={replica} />
+      ))}
+    </>
+  );
+}

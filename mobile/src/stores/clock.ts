@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { onForeground } from '@/services/network';
+
+const MINUTE = 60_000;
+
+const useClock = create(() => ({ now: new Date().toISOString() }));
+
+export const tickClock = () => useClock.setState({ now: new Date().toISOString() });
+
+/** Moves on each minute, on resume and with every edit, so it is never before what was just saved. */
+export const useNow = () => useClock((clock) => clock.now);
+
+export function useClockTicks() {
+  const now = useNow();
+  useEffect(() => onForeground(tickClock), []);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const waitForNextMinute = () => {
+      timer = setTimeout(() => {
+        waitForNextMinute();
+        tickClock();
+      }, MINUTE - (Date.now() % MINUTE));
+    };
+    waitForNextMinute();
+    return () => clearTimeout(timer);
+  }, [now]);
+}

@@ -1,0 +1,71 @@
+import { listHouseholds, removeHousehold, Replica } from '@household-care/core/replica';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'es-toolkit';
+import { create } from 'zustand';
+import { device } from '@/services/device';
+import { tickClock } from './clock';
+
+const ACTIVE_KEY = 'active-household';
+
+interface Households {
+  replicas: Replica[];
+  active: Replica | undefined;
+  /** Why a stored household could not be opened. It stays on disk untouched. */
+  openFailure: unknown;
+}
+
+export const useHouseholds = create<Households>(() => ({ replicas: [], active: undefined, openFailure: undefined }));
+
+const opening = new Mutex();
+
+export const replicaOf = (householdId: string) =>
+  useHouseholds.getState().replicas.find((replica) => replica.householdId === householdId);
+
+function setReplicas(replicas: Replica[], activeId = useHouseholds.getState().active?.householdId) {
+  useHouseholds.setState({ replicas, active: replicas.find(({ householdId }) => householdId === activeId) ?? replicas[0] });
+}
+
+function watched(replica: Replica) {
+  replica.subscribe(tickClock);
+  return replica;
+}
+
+async function oneAtATime<Result>(work: () => Promise<Result>) {
+  await opening.acquire();
+  return work().finally(() => opening.release());
+}
+
+/** Brings memory in line with the disk: at start-up, and after another browser tab wrote. */
+export const openHouseholds = () =>
+  oneAtATime(async () => {
+    const [ids, lastActiveId] = await Promise.all([listHouseholds(device.storage), AsyncStorage.getItem(ACTIVE_KEY)]);
+    const opened = await Promise.allSettled(ids.map(async (id) => replicaOf(id) ?? watched(await Replica.open(device, id))));
+    const replicas = opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+    tickClock();
+    setReplicas(replicas, useHouseholds.getState().active?.householdId ?? lastActiveId ?? undefined);
+    useHouseholds.setState({ openFailure: opened.find((result) => result.status === 'rejected')?.reason });
+  });
+
+/** Adds the replica that `open` makes, unless that household is already here. */
+export const addHousehold = (open: () => Promise<Replica>) =>
+  oneAtATime(async () => {
+    const opened = await open();
+    const known = replicaOf(opened.householdId);
+    if (known) return known;
+    tickClock();
+    setReplicas([...useHouseholds.getState().replicas, watched(opened)]);
+    return opened;
+  });
+
+export async function switchHousehold(householdId: string) {
+  setReplicas(useHouseholds.getState().replicas, householdId);
+  await AsyncStorage.setItem(ACTIVE_KEY, householdId);
+}
+
+/** Removes this device's copy. */
+export const forgetHousehold = (replica: Replica) =>
+  oneAtATime(async () => {
+    await replica.retire();
+    await removeHousehold(device.storage, replica.householdId);
+    setReplicas(useHouseholds.getState().replicas.filter((each) => each !== replica));
+  });
