@@ -1,16 +1,17 @@
-import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { preferencesLoaded } from '@/stores/preferences';
-import { fonts } from '@/theme/fonts';
+import { useHouseholdOpen } from '@/hooks/use-household-open';
+import { BackgroundWork } from './background-work';
 import { ErrorBoundary } from './error-boundary';
 import { RootNavigator } from './navigation/root-navigator';
 import { Providers } from './providers';
+import { startup } from './startup';
 
 void preventAutoHideAsync();
 
-// The splash stays until the theme is known. A font that fails to load must not keep the plan hidden.
-const startup = Promise.allSettled([loadAsync(fonts), preferencesLoaded]);
+function GatedNavigator() {
+  return <RootNavigator hasHousehold={useHouseholdOpen()} />;
+}
 
 export function App() {
   const [ready, setReady] = useState(false);
@@ -24,7 +25,8 @@ export function App() {
   return (
     <Providers>
       <ErrorBoundary>
-        <RootNavigator hasHousehold />
+        <GatedNavigator />
+        <BackgroundWork />
       </ErrorBoundary>
     </Providers>
   );

@@ -2,6 +2,7 @@ import type { Replica } from '@household-care/core/replica';
 import { useQuery } from '@tanstack/react-query';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
+import { useSignInRetry } from '@/services/sign-in';
 import { useSyncLoop } from '@/services/sync-loop';
 import { useClockTicks } from '@/stores/clock';
 import { useHouseholds } from '@/stores/households';
@@ -27,6 +28,7 @@ export function BackgroundWork() {
   const replicas = useHouseholds((households) => households.replicas);
   const sessions = useSessions((state) => state.sessions);
   useClockTicks();
+  useSignInRetry();
   return (
     <>
       {sessions.map((session) => (

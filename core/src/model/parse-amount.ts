@@ -4,7 +4,8 @@ const FRACTION = /^(?:(\d+) )?(\d+)[/⁄](\d+)$/;
 const PLAIN = /^(\d*)(?:([.,])(\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}(?:([.,' ])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-const decimalMarkOf = (locale: string) => (new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.');
+const decimalMarkOf = (locale: string) =>
+  new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
 
 function readUnsigned(text: string, locale: string): number | 'amountAmbiguous' {
   const fraction = FRACTION.exec(text);

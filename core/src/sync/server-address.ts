@@ -20,7 +20,8 @@ export function parseServerAddress(typed: string): string {
   } catch {
     throw new CareError('serverAddressInvalid', 'server');
   }
-  if (!/^https?:$/.test(url.protocol) || /\s/.test(text)) throw new CareError('serverAddressInvalid', 'server');
+  if (!/^https?:$/.test(url.protocol) || /\s/.test(text))
+    throw new CareError('serverAddressInvalid', 'server');
   if (url.protocol === 'https:' || isAtHome(url.hostname)) return url.origin;
   if (hasScheme) throw new CareError('serverNeedsHttps', 'server');
   return new URL(`https://${text}`).origin;

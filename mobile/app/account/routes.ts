@@ -1,8 +1,20 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { AccountScreen } from './account-screen';
+import { JoinScreen } from './join-screen';
+import { SignInScreen } from './sign-in-screen';
+import { SignedInScreen } from './signed-in-screen';
 
 export type AccountParams = {
-  SignIn: undefined;
+  /** `householdId` names the household to sync once signed in. */
+  SignIn: { householdId?: string } | undefined;
+  SignedIn: { code?: string; state?: string } | undefined;
   Join: { server?: string; token?: string } | undefined;
+  Account: undefined;
 };
 
-export const accountRoutes: AreaRoutes<AccountParams> = {};
+export const accountRoutes: AreaRoutes<AccountParams> = {
+  SignIn: { screen: SignInScreen, path: 'sign-in', shown: 'always' },
+  SignedIn: { screen: SignedInScreen, path: 'signed-in', shown: 'always' },
+  Join: { screen: JoinScreen, path: 'join', shown: 'always' },
+  Account: { screen: AccountScreen, path: 'settings/account' },
+};

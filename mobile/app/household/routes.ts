@@ -1,7 +1,10 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { ActivityScreen } from './activity-screen';
 
 export type HouseholdParams = {
   Activity: undefined;
 };
 
-export const householdRoutes: AreaRoutes<HouseholdParams> = {};
+export const householdRoutes: AreaRoutes<HouseholdParams> = {
+  Activity: { screen: ActivityScreen, path: 'activity' },
+};

@@ -1,6 +1,7 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { navigationRef } from '@/services/navigation';
 import { useScheme } from '@/theme';
 import { navigationThemes } from '@/theme/navigation-theme';
 import { linking } from './linking';
@@ -10,9 +11,6 @@ import { stackRoutes } from './stack-routes';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-/** For navigating from outside a screen, as a tapped reminder does. */
-export const navigationRef = createNavigationContainerRef<StackParams>();
 
 export function RootNavigator({ hasHousehold }: { hasHousehold: boolean }) {
   const { t } = useTranslation();

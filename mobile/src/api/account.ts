@@ -1,23 +1,20 @@
+import { accountSchema, deviceSessionSchema } from '@household-care/core/account';
 import { z } from 'zod';
 import { path, request, type Connection } from './client';
 
-const signedInDeviceSchema = z.object({
-  id: z.string(),
-  label: z.string().nullable(),
-  lastUsedAt: z.string(),
-  current: z.boolean(),
-});
-
-export const checkHealth = (server: string) => request({ server }, { url: '/health', timeout: 8000 }, z.object({}));
+export const checkHealth = (server: string) =>
+  request({ server }, { url: '/health', timeout: 8000 }, z.object({ service: z.literal('household-care') }));
 
 export const fetchAccount = (connection: Connection) =>
-  request(connection, { url: '/account' }, z.object({ id: z.string(), username: z.string() }));
+  request(connection, { url: '/account' }, accountSchema);
 
 export const fetchSignedInDevices = (connection: Connection) =>
-  request(connection, { url: '/account/sessions' }, z.array(signedInDeviceSchema));
+  request(connection, { url: '/account/sessions' }, z.array(deviceSessionSchema));
 
-const remove = (connection: Connection, url: string) => request(connection, { method: 'DELETE', url }, z.unknown());
+const remove = (connection: Connection, url: string) =>
+  request(connection, { method: 'DELETE', url }, z.unknown());
 
-export const signOutDevice = (connection: Connection, id: string) => remove(connection, path`/account/sessions/${id}`);
+export const signOutDevice = (connection: Connection, id: string) =>
+  remove(connection, path`/account/sessions/${id}`);
 export const endSession = (connection: Connection) => remove(connection, '/auth/session');
 export const deleteAccount = (connection: Connection) => remove(connection, '/account');

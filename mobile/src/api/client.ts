@@ -16,9 +16,11 @@ export async function request<Answer>(
   schema: z.ZodType<Answer>,
 ): Promise<Answer> {
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-  const { data } = await http.request<unknown>({ ...config, baseURL: server, headers }).catch((error: unknown) => {
-    throw isAxiosError(error) ? errorFromAnswer(error.response?.status, error.response?.data) : error;
-  });
+  const { data } = await http
+    .request<unknown>({ ...config, baseURL: server, headers })
+    .catch((error: unknown) => {
+      throw isAxiosError(error) ? errorFromAnswer(error.response?.status, error.response?.data) : error;
+    });
   const answer = schema.safeParse(data);
   if (!answer.success) throw new BackendError('unreachable');
   return answer.data;

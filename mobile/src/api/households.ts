@@ -1,3 +1,4 @@
+import { createdInviteSchema } from '@household-care/core/account';
 import type { AwayTerms } from '@household-care/core/model';
 import {
   invitePreviewSchema,
@@ -16,14 +17,19 @@ export const previewInvite = (server: string, token: string) =>
   request({ server }, { url: path`/invites/${token}/preview` }, invitePreviewSchema);
 
 export const acceptInvite = (connection: Connection, token: string, displayName: string) =>
-  request(connection, { method: 'POST', url: path`/invites/${token}/accept`, data: { displayName } }, joinedHouseholdSchema);
+  request(
+    connection,
+    { method: 'POST', url: path`/invites/${token}/accept`, data: { displayName } },
+    joinedHouseholdSchema,
+  );
 
 export function householdApi(connection: Connection, householdId: string) {
   const root = path`/households/${householdId}`;
-  const send = (method: string, url: string, data?: unknown) => request(connection, { method, url: root + url, data }, z.unknown());
+  const send = (method: string, url: string, data?: unknown) =>
+    request(connection, { method, url: root + url, data }, z.unknown());
   return {
     createInvite: (data: InviteRequest = {}) =>
-      request(connection, { method: 'POST', url: `${root}/invites`, data }, inviteSchema.extend({ url: z.string() })),
+      request(connection, { method: 'POST', url: `${root}/invites`, data }, createdInviteSchema),
     listInvites: () => request(connection, { url: `${root}/invites` }, z.array(inviteSchema)),
     revokeInvite: (inviteId: string) => send('DELETE', path`/invites/${inviteId}`),
     changeRole: (personId: string, change: RoleChange) => send('PUT', path`/people/${personId}`, change),

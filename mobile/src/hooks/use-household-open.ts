@@ -13,10 +13,14 @@ export function hasAccessLapsed({ snapshot: { view } }: Replica, now: string) {
   return Boolean(view && terms && now >= sitterAccessEndsAt(terms, householdOf(view).timeZone));
 }
 
-export const isOpen = (replica: Replica, now: string) => replica.snapshot.view !== null && !hasAccessLapsed(replica, now);
+export const isOpen = (replica: Replica, now: string) =>
+  replica.snapshot.view !== null && !hasAccessLapsed(replica, now);
 
 export function useHouseholdOpen() {
   const replica = useHouseholds((households) => households.active);
   const now = useNow();
-  return useSyncExternalStore(replica?.subscribe ?? neverChanges, () => replica !== undefined && isOpen(replica, now));
+  return useSyncExternalStore(
+    replica?.subscribe ?? neverChanges,
+    () => replica !== undefined && isOpen(replica, now),
+  );
 }

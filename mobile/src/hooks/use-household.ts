@@ -12,7 +12,8 @@ export function useReplica(): Replica {
   return replica;
 }
 
-export const useSnapshotOf = (replica: Replica) => useSyncExternalStore(replica.subscribe, () => replica.snapshot);
+export const useSnapshotOf = (replica: Replica) =>
+  useSyncExternalStore(replica.subscribe, () => replica.snapshot);
 
 /** Re-renders only when the result changes, so `select` must return a primitive, or a list or entity of the view. */
 export function useFromView<Selected>(select: (view: HouseholdView) => Selected): Selected {

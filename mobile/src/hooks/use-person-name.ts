@@ -10,5 +10,8 @@ export const personName = (view: HouseholdView, personId: string) =>
 export function usePersonName() {
   const { t } = useTranslation('household');
   const people = useFromView((view) => view.all('person'));
-  return useCallback((personId: string) => people.find(({ id }) => id === personId)?.displayName ?? t('formerCarer'), [people, t]);
+  return useCallback(
+    (personId: string) => people.find(({ id }) => id === personId)?.displayName ?? t('formerCarer'),
+    [people, t],
+  );
 }

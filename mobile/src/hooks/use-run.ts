@@ -12,5 +12,8 @@ export function useRun() {
 /** For buttons: a failure becomes a toast, and the result is then undefined. */
 export function useRunOrToast() {
   const run = useRun();
-  return useCallback((command: Command) => run(command).catch((error: unknown) => void toast.error(error)), [run]);
+  return useCallback(
+    (command: Command) => run(command).catch((error: unknown) => void toast.error(error)),
+    [run],
+  );
 }

@@ -1,4 +1,5 @@
 import { CareError } from '@household-care/core/model';
+import { BackendError } from '@household-care/core/sync';
 import { i18n } from './instance';
 import { namespaces } from './namespaces';
 
@@ -7,7 +8,7 @@ const lookUp = i18n.t as (key: string, options: object) => string;
 
 /** Text for a `CareError` or a zod message code, from `errors.<code>` in any namespace. */
 export function errorText(error: unknown): string {
-  const code = error instanceof CareError ? error.code : error;
+  const code = error instanceof CareError || error instanceof BackendError ? error.code : error;
   const unexpected = i18n.t('errors.unexpected');
   if (typeof code !== 'string') return unexpected;
   return lookUp(`errors.${code}`, { ns: Object.keys(namespaces), defaultValue: unexpected });

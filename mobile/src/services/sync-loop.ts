@@ -11,7 +11,8 @@ const MAX_RETRY_DELAY_MS = 15_000;
 const PAUSE_BETWEEN_ROUNDS_MS = 100;
 
 /** Drops the held pull, or the wait before a retry, and syncs now. */
-export const restartSync = (householdId: string) => void queryClient.refetchQueries({ queryKey: ['sync', householdId] });
+export const restartSync = (householdId: string) =>
+  void queryClient.refetchQueries({ queryKey: ['sync', householdId] });
 
 /** Pushes, pulls, then waits for the server to report a change, for as long as the app is open. */
 export function useSyncLoop(replica: Replica, session: Session) {

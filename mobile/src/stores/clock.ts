@@ -17,10 +17,13 @@ export function useClockTicks() {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const waitForNextMinute = () => {
-      timer = setTimeout(() => {
-        waitForNextMinute();
-        tickClock();
-      }, MINUTE - (Date.now() % MINUTE));
+      timer = setTimeout(
+        () => {
+          waitForNextMinute();
+          tickClock();
+        },
+        MINUTE - (Date.now() % MINUTE),
+      );
     };
     waitForNextMinute();
     return () => clearTimeout(timer);

@@ -14,7 +14,11 @@ interface Households {
   openFailure: unknown;
 }
 
-export const useHouseholds = create<Households>(() => ({ replicas: [], active: undefined, openFailure: undefined }));
+export const useHouseholds = create<Households>(() => ({
+  replicas: [],
+  active: undefined,
+  openFailure: undefined,
+}));
 
 const opening = new Mutex();
 
@@ -22,7 +26,10 @@ export const replicaOf = (householdId: string) =>
   useHouseholds.getState().replicas.find((replica) => replica.householdId === householdId);
 
 function setReplicas(replicas: Replica[], activeId = useHouseholds.getState().active?.householdId) {
-  useHouseholds.setState({ replicas, active: replicas.find(({ householdId }) => householdId === activeId) ?? replicas[0] });
+  useHouseholds.setState({
+    replicas,
+    active: replicas.find(({ householdId }) => householdId === activeId) ?? replicas[0],
+  });
 }
 
 function watched(replica: Replica) {
@@ -38,8 +45,13 @@ async function oneAtATime<Result>(work: () => Promise<Result>) {
 /** Brings memory in line with the disk: at start-up, and after another browser tab wrote. */
 export const openHouseholds = () =>
   oneAtATime(async () => {
-    const [ids, lastActiveId] = await Promise.all([listHouseholds(device.storage), AsyncStorage.getItem(ACTIVE_KEY)]);
-    const opened = await Promise.allSettled(ids.map(async (id) => replicaOf(id) ?? watched(await Replica.open(device, id))));
+    const [ids, lastActiveId] = await Promise.all([
+      listHouseholds(device.storage),
+      AsyncStorage.getItem(ACTIVE_KEY),
+    ]);
+    const opened = await Promise.allSettled(
+      ids.map(async (id) => replicaOf(id) ?? watched(await Replica.open(device, id))),
+    );
     const replicas = opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
     tickClock();
     setReplicas(replicas, useHouseholds.getState().active?.householdId ?? lastActiveId ?? undefined);

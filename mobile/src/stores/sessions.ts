@@ -4,7 +4,12 @@ import { create } from 'zustand';
 import { secrets } from '@/services/secrets';
 
 const KEY = 'sessions';
-const sessionSchema = z.object({ server: z.string(), accountId: z.string(), username: z.string(), token: z.string() });
+const sessionSchema = z.object({
+  server: z.string(),
+  accountId: z.string(),
+  username: z.string(),
+  token: z.string(),
+});
 
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -14,7 +19,8 @@ export const useSessions = create<{ sessions: Session[] }>(() => ({ sessions: []
 export const findSession = (sessions: Session[], link: AccountLink | null) =>
   sessions.find(({ server, accountId }) => server === link?.server && accountId === link.accountId);
 
-export const sessionAt = (server: string) => useSessions.getState().sessions.find((session) => session.server === server);
+export const sessionAt = (server: string) =>
+  useSessions.getState().sessions.find((session) => session.server === server);
 
 export async function loadSessions() {
   const sessions = z.array(sessionSchema).parse(JSON.parse((await secrets.get(KEY)) ?? '[]'));
@@ -22,7 +28,10 @@ export async function loadSessions() {
 }
 
 async function replaceSessionAt(server: string, replacement: Session[]) {
-  const sessions = [...replacement, ...useSessions.getState().sessions.filter((session) => session.server !== server)];
+  const sessions = [
+    ...replacement,
+    ...useSessions.getState().sessions.filter((session) => session.server !== server),
+  ];
   await secrets.set(KEY, JSON.stringify(sessions));
   useSessions.setState({ sessions });
 }

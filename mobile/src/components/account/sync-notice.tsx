@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useReplica, useSyncStatus } from '@/hooks/use-household';
+import { errorText } from '@/i18n';
+import { useHouseholds } from '@/stores/households';
+import { SyncProblemBanner } from './sync-problem-banner';
+import { useSyncSummary } from './use-sync-summary';
+
+/** For Today, which says nothing about sync while all is well. */
+export function SyncNotice() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const replica = useReplica();
+  const { failure, refused } = useSyncStatus();
+  const { title, detail, icon, remedy } = useSyncSummary(replica);
+  const openFailure = useHouseholds((households) => households.openFailure);
+  return (
+    <>
+      <SyncProblemBanner replica={replica} />
+      {failure && !remedy && <Banner title={title} message={detail} icon={icon} />}
+      {refused.length > 0 && (
+        <Banner
+          tone="moderate"
+          title={t('sync.refused', { count: refused.length })}
+          action={{ label: t('sync.seeRefused'), onPress: () => navigation.navigate('Account') }}
+        />
+      )}
+      {openFailure !== undefined && (
+        <Banner tone="moderate" title={t('sync.otherUnreadable')} message={errorText(openFailure)} />
+      )}
+    </>
+  );
+}

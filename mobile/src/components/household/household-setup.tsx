@@ -1,0 +1,121 @@
+import { nameSchema } from '@household-care/core/model';
+import { startHousehold } from '@household-care/core/replica';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Illustration } from '@/components/art';
+import { Banner, Button, FormField, Screen, StepShell, Text, useZodForm } from '@/components/ui';
+import { linkOf } from '@/services/account-households';
+import { device, deviceCountry, deviceTimeZone } from '@/services/device';
+import { openHousehold } from '@/services/navigation';
+import { addHousehold, useHouseholds } from '@/stores/households';
+import { useSessions } from '@/stores/sessions';
+
+const setupSchema = z.object({ name: nameSchema, displayName: nameSchema });
+
+/** Two questions, then Today. With `onClose` it adds another household; without, it is the welcome. */
+export function HouseholdSetup({ onClose }: { onClose?: () => void }) {
+  const { t } = useTranslation(['household', 'account', 'common']);
+  const navigation = useNavigation();
+  const [step, setStep] = useState<1 | 2>(1);
+  const form = useZodForm(setupSchema, { name: '', displayName: '' });
+  // A later household starts device-only, since the account may be on a friend's server.
+  const isFirst = useHouseholds(({ replicas }) => replicas.length === 0);
+  const session = useSessions(({ sessions }) => (isFirst ? sessions[0] : undefined));
+
+  const next = () => void form.trigger('name', { shouldFocus: true }).then((valid) => valid && setStep(2));
+  const finish = form.submit(async (names) => {
+    const replica = await addHousehold(() =>
+      startHousehold(device, { ...names, timeZone: deviceTimeZone(), country: deviceCountry() }),
+    );
+    if (session) await replica.link(linkOf(session));
+    await openHousehold(replica.householdId);
+  });
+
+  if (step === 2) {
+    return (
+      <StepShell
+        step={2}
+        steps={2}
+        title={t('setup.yourNameQuestion')}
+        helper={t('setup.yourNameHelper')}
+        onBack={() => setStep(1)}
+        onClose={onClose}
+        footer={<Button label={t('setup.finish')} busy={form.busy} onPress={finish} />}
+      >
+        <FormField
+          key="displayName"
+          form={form}
+          name="displayName"
+          label={t('setup.yourName')}
+          autoFocus
+          autoCapitalize="words"
+          onSubmitEditing={finish}
+        />
+        <Banner
+          icon={session ? 'cloud-done-outline' : 'phone-portrait-outline'}
+          title={t(session ? 'account:sync.on' : 'account:sync.deviceOnly')}
+          message={session ? t('setup.syncOn', { server: session.server }) : t('setup.deviceOnly')}
+        />
+      </StepShell>
+    );
+  }
+
+  const nameField = (
+    <FormField
+      form={form}
+      name="name"
+      label={t('setup.householdName')}
+      placeholder={t('setup.householdNameExample')}
+      autoCapitalize="sentences"
+      onSubmitEditing={next}
+    />
+  );
+  const nextButton = <Button label={t('common:actions.continue')} onPress={next} />;
+  if (onClose) {
+    return (
+      <StepShell
+        step={1}
+        steps={2}
+        title={t('setup.householdQuestion')}
+        onClose={onClose}
+        footer={nextButton}
+      >
+        {nameField}
+      </StepShell>
+    );
+  }
+  return (
+    <Screen footer={nextButton}>
+      <View className="grow items-center justify-center gap-2 pt-4">
+        <Illustration name="scene-welcome" size={220} />
+        <Text variant="overline" color="brandInk">
+          {t('common:appName')}
+        </Text>
+        <Text variant="display" level={1} className="text-center">
+          {t('setup.welcome')}
+        </Text>
+        <Text color="inkQuiet" className="text-center">
+          {t('setup.promise')}
+        </Text>
+      </View>
+      {nameField}
+      <View className="-mb-4 flex-row flex-wrap justify-center">
+        <Button
+          compact
+          variant="text"
+          label={t('account:join.haveInvite')}
+          onPress={() => navigation.navigate('Join')}
+        />
+        <Button
+          compact
+          variant="text"
+          label={t('account:signIn.title')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </Screen>
+  );
+}
