@@ -3,7 +3,7 @@ import { speciesById } from '../species';
 import { languageOf } from '../text';
 import type { SearchResult, SpeciesProfile } from '../types';
 import { nameIndex } from './name-index';
-import { contests, dangerOf, rank, SEVERE_DANGER, type Candidate } from './rank';
+import { contests, dangerOf, isDeadly, rank, type Candidate } from './rank';
 
 const MAX_RESULTS = 30;
 
@@ -12,19 +12,21 @@ const differs = (rival: Candidate, leader: Candidate) =>
   rival.entry.genus !== leader.entry.genus &&
   dangerOf(rival.entry) !== dangerOf(leader.entry);
 
+function isAmbiguous([leader, ...others]: Candidate[]): boolean {
+  if (!leader || leader.exact === 0) return false;
+  const holdsTheSameWords = (rival: Candidate) => (leader.exact & ~rival.exact) === 0;
+  return others.some(
+    (rival) => (holdsTheSameWords(rival) || contests(rival, leader)) && differs(rival, leader),
+  );
+}
+
 export function findSpecies(query: string, language: string, kind?: MemberKind): SearchResult {
   const ranked = rank(query, languageOf(language), kind);
-  const [leader] = ranked;
-  const fitsToo = (rival: Candidate, { exact }: Candidate) => exact !== 0 && (exact & ~rival.exact) === 0;
-  return {
-    matches: ranked.slice(0, MAX_RESULTS).flatMap(({ entry, name }) => {
-      const species = speciesById(entry.id);
-      return species ? { species, matchedName: name.text } : [];
-    }),
-    ambiguous:
-      leader !== undefined &&
-      ranked.some((rival) => (fitsToo(rival, leader) || contests(rival, leader)) && differs(rival, leader)),
-  };
+  const matches = ranked.slice(0, MAX_RESULTS).flatMap(({ entry, name }) => {
+    const species = speciesById(entry.id);
+    return species ? { species, matchedName: name.text } : [];
+  });
+  return { matches, ambiguous: isAmbiguous(ranked) };
 }
 
 export function searchSpecies(query: string, language: string): SpeciesProfile[] {
@@ -46,7 +48,7 @@ export function matchMemberName(
   const [leader] = named;
   if (!leader) return undefined;
   const contenders = named.filter((rival) => contests(rival, leader));
-  const deadly = contenders.find((rival) => dangerOf(rival.entry) === SEVERE_DANGER);
+  const deadly = contenders.find(isDeadly);
   if (deadly) return speciesById(deadly.entry.id);
   return contenders.some((rival) => differs(rival, leader)) ? undefined : speciesById(leader.entry.id);
 }

@@ -1,5 +1,6 @@
+import { sum } from 'es-toolkit';
 import { nameIndex, type Name, type Place } from './name-index';
-import { termOf, weightOf, wordsOf } from './words';
+import { spellingOf, termOf, weightOf, wordsOf } from './words';
 
 /** A label's name comes first, so whatever runs past this is left unread. It also fits a 32-bit mask. */
 const MAX_WORDS = 24;
@@ -9,6 +10,9 @@ const LONG_ENOUGH_FOR_TWO_TYPOS = 7;
 /** A cultivar such as 'Apricot Beauty' often borrows another plant's name. */
 const CULTIVAR_WEIGHT = 0.4;
 const QUOTED = /(?:^|\s)['‘’"“„][^'‘’"“”]+['‘’"“”](?=\W|$)/g;
+/** A word that is itself in some name may still be unfinished or a slip ("sego palm"), but that is less likely. */
+const SECOND_GUESS = 0.65;
+const NEARLY_EXACT = 0.8;
 
 export interface NameMatch {
   name: Name;
@@ -17,14 +21,14 @@ export interface NameMatch {
   /** Bit masks over the query's words: all that matched, and the telling ones that matched as typed. */
   used: number;
   exact: number;
+  /** The query opens with the genus of this scientific name, as a plant label does. */
+  opensWithGenus: boolean;
 }
 
-interface QueryWord {
-  text: string;
-  weight: number;
-}
+/** Places in the index, and how well a typed word fits them, from 0 to 1. */
+type Hit = [places: Place[], quality: number];
 
-function queryWords(query: string): QueryWord[] {
+function queryWords(query: string): { text: string; weight: number }[] {
   const text = query.slice(0, MAX_LENGTH);
   const unquoted = new Set(wordsOf(text.replace(QUOTED, ' ')));
   const words = wordsOf(text)
@@ -35,72 +39,82 @@ function queryWords(query: string): QueryWord[] {
   return words.map((word) => ({ ...word, weight: word.weight / heaviest }));
 }
 
-type Visit = (places: Place[], quality: number) => void;
+const placesOf = (word: string) => nameIndex().get(termOf(word)) ?? [];
+const singleWords = (places: Place[]) => places.filter((place) => place.span === 1);
 
-function visitCompletions(term: string, visit: Visit) {
-  for (const [found, places] of nameIndex().atPrefix(term)) {
-    const singleWords = places.filter((place) => place.span === 1 || term.length > found.length / 2);
-    if (found !== term) visit(singleWords, 0.5 + (0.3 * term.length) / found.length);
-  }
+function completions(word: string): Hit[] {
+  const start = spellingOf(word);
+  return Array.from(nameIndex().atPrefix(start), ([term, places]) => [
+    singleWords(places),
+    0.5 + (0.3 * start.length) / term.length,
+  ]);
 }
 
-function visitCorrections(term: string, visit: Visit) {
-  const typos = term.length >= LONG_ENOUGH_FOR_TWO_TYPOS ? 2 : 1;
-  for (const [places, distance] of nameIndex().fuzzyGet(term, typos).values()) {
-    visit(places, 1 - (1.5 * distance) / term.length);
-  }
+function corrections(word: string, isKnown: boolean): Hit[] {
+  const term = termOf(word);
+  if (term.length < SHORTEST_TO_CORRECT) return [];
+  const typos = !isKnown && word.length >= LONG_ENOUGH_FOR_TWO_TYPOS ? 2 : 1;
+  return Array.from(nameIndex().fuzzyGet(term, typos).values(), ([places, distance]) => [
+    places,
+    Math.min(0.9, 1 - (1.5 * distance) / word.length),
+  ]);
 }
 
 /** German joins words: "Lilienstrauß" and "Zimmerefeu" each hold a name at one end. */
-function visitCompoundParts(word: string, visit: Visit) {
-  for (let length = SHORTEST_TO_CORRECT; length <= word.length - SHORTEST_TO_CORRECT; length++) {
-    for (const part of [word.slice(0, length), word.slice(-length)]) {
-      visit(nameIndex().get(termOf(part)) ?? [], 0.4 + (0.3 * length) / word.length);
-    }
+function compoundParts(word: string): Hit[] {
+  const hits: Hit[] = [];
+  for (let cut = SHORTEST_TO_CORRECT; cut <= word.length - SHORTEST_TO_CORRECT; cut++) {
+    const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+    const quality = (part: string, rest: string) =>
+      weightOf(rest) < 1 ? 0.95 : 0.3 + (0.3 * part.length) / word.length;
+    hits.push([placesOf(head), quality(head, tail)], [placesOf(tail), quality(tail, head)]);
   }
+  return hits;
+}
+
+function guesses(word: string, isLast: boolean, isAlone: boolean): Hit[] {
+  if (placesOf(word).length === 0)
+    return [...completions(word), ...corrections(word, false), ...compoundParts(word)];
+  return [...(isLast ? completions(word) : []), ...(isAlone ? [] : corrections(word, true))].map(
+    ([places, quality]) => [places, quality * SECOND_GUESS],
+  );
 }
 
 /** Every name that shares a word with the query, allowing for typos and an unfinished word. */
 export function matchNames(query: string): NameMatch[] {
   const matches = new Map<Name, NameMatch>();
-  const words = queryWords(query);
 
-  const visitor =
-    (bits: number, weight: number): Visit =>
-    (places, quality) => {
-      for (const { name, start, span } of places) {
-        const match = matches.get(name) ?? { name, credits: name.weights.map(() => 0), used: 0, exact: 0 };
-        // One typed word must not earn twice, as "cat" would in "Cattleya cat".
-        if (quality < 1 && match.used & bits) continue;
-        matches.set(name, match);
-        for (let at = start; at < start + span; at++) {
-          const credit = quality * Math.min(weight, name.weights[at] ?? 0);
-          match.credits[at] = Math.max(match.credits[at] ?? 0, credit);
-        }
-        match.used |= bits;
-        if (quality === 1 && weight === 1) match.exact |= bits;
-      }
-    };
+  function record(bits: number, weight: number, [places, quality]: Hit) {
+    for (const { name, start, span } of places) {
+      const match = matches.get(name) ?? {
+        name,
+        credits: name.weights.map(() => 0),
+        used: 0,
+        exact: 0,
+        opensWithGenus: false,
+      };
+      // One typed word must not earn twice in the same name.
+      if (quality < 1 && match.used & bits) continue;
+      matches.set(name, match);
+      const worths = name.weights.slice(start, start + span).map((worth) => Math.min(worth, weight));
+      const share = quality / Math.max(1, sum(worths));
+      worths.forEach((worth, at) => {
+        match.credits[start + at] = Math.max(match.credits[start + at] ?? 0, worth * share);
+      });
+      match.used |= bits;
+      if (quality === 1 && weight === 1) match.exact |= bits;
+      if (bits === 1 && start === 0 && quality >= NEARLY_EXACT && name.scientific)
+        match.opensWithGenus = true;
+    }
+  }
 
-  words.forEach(({ text, weight }, at) => {
-    const term = termOf(text);
-    const visit = visitor(1 << at, weight);
-    const places = nameIndex().get(term);
+  queryWords(query).forEach(({ text, weight }, at, words) => {
     const next = words[at + 1];
-    visit(places ?? [], 1);
-    if (next) {
-      const joined = nameIndex().get(termOf(text + next.text)) ?? [];
-      visitor(3 << at, Math.max(weight, next.weight))(
-        joined.filter((place) => place.span === 1),
-        1,
-      );
-    }
+    record(1 << at, weight, [placesOf(text), 1]);
+    if (next) record(3 << at, Math.max(weight, next.weight), [singleWords(placesOf(text + next.text)), 1]);
     if (weight < CULTIVAR_WEIGHT) return;
-    if (!next || !places) visitCompletions(term, visit);
-    if (!places && term.length >= SHORTEST_TO_CORRECT) {
-      visitCorrections(term, visit);
-      visitCompoundParts(text, visit);
-    }
+    const hits = guesses(text, !next, words.length === 1).sort(([, a], [, b]) => b - a);
+    for (const hit of hits) record(1 << at, weight, hit);
   });
   return [...matches.values()];
 }

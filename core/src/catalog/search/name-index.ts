@@ -10,7 +10,6 @@ export interface Entry {
   id: string;
   kind: MemberKind;
   genus: string;
-  isGenus: boolean;
   common: boolean;
 }
 
@@ -19,6 +18,8 @@ export interface Name {
   text: string;
   /** Null for a scientific name. */
   language: Language | null;
+  /** A scientific name, or a genus in everyday use such as "Monstera". */
+  scientific: boolean;
   /** The name shown for its language, or the accepted scientific name. */
   primary: boolean;
   weights: number[];
@@ -36,7 +37,14 @@ export const nameIndex = once(() => {
 
   function addName(entry: Entry, text: string, language: Language | null, primary: boolean) {
     const words = wordsOf(text);
-    const name = { entry, text, language, primary, weights: words.map(weightOf) };
+    const name = {
+      entry,
+      text,
+      language,
+      scientific: language === null || text === entry.genus,
+      primary,
+      weights: words.map(weightOf),
+    };
     words.forEach((word, start) => {
       index.fetch(termOf(word), () => []).push({ name, start, span: 1 });
       const next = words[start + 1];
@@ -50,8 +58,7 @@ export const nameIndex = once(() => {
       id,
       kind,
       genus,
-      isGenus: genus === record.name,
-      common: kind === 'animal' || 'common' in record,
+      common: 'common' in record,
     };
     const synonyms = ('synonyms' in record && record.synonyms) || [];
     [record.name, ...synonyms].forEach((text, at) => addName(entry, text, null, at === 0));

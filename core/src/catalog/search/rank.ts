@@ -13,8 +13,15 @@ export interface Candidate extends NameMatch {
 }
 
 const DANGER = { mild: 2, moderate: 3, severe: 4 };
-export const SEVERE_DANGER = DANGER.severe;
 const HARMS_ONLY_HORSES = 1;
+/** The worth of a scientific name of which only the genus was typed, against the whole name. */
+const GENUS_ALONE = 0.8;
+/** What is left to a name found only in the words after a genus. */
+const AFTER_A_GENUS = 0.7;
+/** Matches with less than this share of the best score are noise. */
+const WORTH_LISTING = 0.25;
+/** When no word was typed in full, a rival with this share of the leader's score is as likely meant. */
+const CLOSE = 0.8;
 /** A name with no better word than this shares only filler with the query. */
 const FILLER_CREDIT = 0.15;
 
@@ -26,16 +33,20 @@ export const dangerOf = memoize(({ id, kind }: Entry): number => {
   return Math.max(toHorses, ...hazards.map((hazard) => DANGER[hazard.severity]));
 });
 
-function candidateOf(match: NameMatch, language: Language): Candidate {
+/** A widely sold plant that can kill, found by its usual name or by a whole one. */
+export const isDeadly = ({ entry, name, whole }: Candidate): boolean =>
+  entry.common && (whole || name.primary) && dangerOf(entry) === DANGER.severe;
+
+function candidateOf(match: NameMatch, language: Language, genusGiven: boolean): Candidate {
   const { name, credits } = match;
   const covered = sum(name.weights.filter((_, at) => credits[at])) / sum(name.weights);
   const whole = covered > 0.8;
-  const isScientific = name.language === null || name.text === name.entry.genus;
   const score =
     sum(credits) *
-    (0.3 + 0.7 * covered ** 2) *
-    (isScientific && whole ? 1.2 : 1) *
-    (isScientific || name.language === language ? 1 : 0.95) *
+    Math.max(0.3 + 0.7 * covered ** 2, match.opensWithGenus ? GENUS_ALONE : 0) *
+    (name.scientific && (whole || match.opensWithGenus) ? 1.2 : 1) *
+    (name.scientific || name.language === language ? 1 : 0.95) *
+    (genusGiven && (match.used & 1) === 0 ? AFTER_A_GENUS : 1) *
     (name.primary ? 1.02 : 1) *
     (name.entry.common ? 1.05 : 1);
   return { ...match, entry: name.entry, score, whole };
@@ -56,28 +67,38 @@ function bestPerSpecies(candidates: Candidate[]): Candidate[] {
   return [...best.values()];
 }
 
-/** Whether the query names `rival` at least as plainly as it names `leader`, or names it as well. */
+/** Whether the query fits `rival` as plainly as it fits `leader`, or names it as well. */
 export function contests(rival: Candidate, leader: Candidate): boolean {
-  if (rival.exact === 0) return false;
-  const sameWords = (leader.exact & ~rival.exact) === 0;
-  if (sameWords) return rival.whole || !leader.whole;
-  const ownWords = (rival.exact & ~leader.used) !== 0;
-  return ownWords && rival.whole && !(leader.whole && leader.name.language === null);
+  if (leader.exact === 0) return rival.score >= CLOSE * leader.score;
+  if ((leader.exact & ~rival.exact) === 0) return rival.whole || !leader.whole;
+  const namedByOtherWords = rival.whole && (rival.exact & ~leader.used) !== 0;
+  // After a genus comes a cultivar's name, as in "Maranta Lemon Lime". Only a deadly plant is still heard.
+  return namedByOtherWords && (!leader.opensWithGenus || isDeadly(rival));
+}
+
+function outranksForSafety(rival: Candidate, leader: Candidate): boolean {
+  if (!contests(rival, leader) || dangerOf(rival.entry) <= dangerOf(leader.entry)) return false;
+  if (dangerOf(leader.entry) <= HARMS_ONLY_HORSES) return true;
+  // Between two toxic plants that fit equally ("lirio", "palm"), a widely sold deadly one leads.
+  const fitsEqually =
+    leader.exact !== 0 && rival.exact === leader.exact && rival.name.language === leader.name.language;
+  return fitsEqually && isDeadly(rival);
 }
 
 /** Best first, except that a harmless plant never leads while the same query also names a toxic one. */
 export function rank(query: string, language: Language, kind?: MemberKind): Candidate[] {
-  const ranked = bestPerSpecies(
-    matchNames(query)
-      .filter(({ name }) => !kind || name.entry.kind === kind)
-      .filter(({ credits }) => credits.some((credit) => credit > FILLER_CREDIT))
-      .map((match) => candidateOf(match, language)),
-  ).sort((a, b) => b.score - a.score);
+  const matches = matchNames(query).filter(
+    ({ name, credits }) =>
+      (!kind || name.entry.kind === kind) && credits.some((credit) => credit > FILLER_CREDIT),
+  );
+  const genusGiven = matches.some((match) => match.opensWithGenus);
+  const scored = bestPerSpecies(matches.map((match) => candidateOf(match, language, genusGiven)));
+  const [leader] = scored.sort((a, b) => b.score - a.score);
+  if (!leader) return [];
 
-  const [leader] = ranked;
-  if (!leader || leader.entry.kind === 'animal') return ranked;
-  const leaderDanger = dangerOf(leader.entry);
-  if (leaderDanger > HARMS_ONLY_HORSES) return ranked;
-  const toxic = ranked.find((rival) => contests(rival, leader) && dangerOf(rival.entry) > leaderDanger);
-  return toxic ? [toxic, ...ranked.filter((candidate) => candidate !== toxic)] : ranked;
+  const rivals =
+    leader.entry.kind === 'plant' ? scored.filter((rival) => outranksForSafety(rival, leader)) : [];
+  const harmsPets = (rival: Candidate) => dangerOf(rival.entry) > HARMS_ONLY_HORSES;
+  const first = rivals.find(isDeadly) ?? rivals.find(harmsPets) ?? rivals[0] ?? leader;
+  return [first, ...scored.filter((other) => other !== first && other.score >= WORTH_LISTING * leader.score)];
 }

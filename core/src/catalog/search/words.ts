@@ -9,27 +9,31 @@ export function wordsOf(text: string): string[] {
     .toLowerCase()
     .replace(/ß/g, 'ss')
     .replace(/[\u0300-\u036f'’`´]/g, '')
+    .replace(/(\d)[ -]inch/g, '$1')
     .split(/[^a-z\d]+/)
     .filter((word) => /^[a-z]+$/.test(word));
 }
 
-/**
- * One spelling for the ways a word is written. It drops doubled letters, the e of a written-out umlaut and
- * English, Spanish and German plural endings, so "lilly", "lilies" and "Lilien" are all "lili".
- */
-export function termOf(word: string): string {
-  const plain = word
+/** One spelling for the ways a word is written: no doubled letters, no y, and no e of a written-out umlaut. */
+export function spellingOf(word: string): string {
+  return word
     .replace(/([aou])e/g, '$1')
     .replace(/y/g, 'i')
     .replace(/(.)\1+/g, '$1');
-  return plain.slice(0, SHORTEST_STEM) + plain.slice(SHORTEST_STEM).replace(/(en|e|s)+$/, '');
 }
 
-const FILLER = `a an and the of on in with for x cm mm inch l ltr litre gal pot pots potted plant plants houseplant
+/** Also drops English, Spanish and German plural endings, so "lilly", "lilies" and "Lilien" are all "lili". */
+export function termOf(word: string): string {
+  const spelling = spellingOf(word);
+  return spelling.slice(0, SHORTEST_STEM) + spelling.slice(SHORTEST_STEM).replace(/(en|e|s)+$/, '');
+}
+
+const FILLER = `a an and the of on in with for x cm mm l ltr litre gal pot pots potted plant plants houseplant
   stem stems stalks bunch bouquet bulb bulbs seeds hanging basket mix mixed assorted organic fresh cut live gift box
   xl large medium mini my our other spp sp var cv hybrid hybrids
   de del la el los las en con y otras otros maceta ramo planta plantas colgante tallos
-  der die das im mit und andere topf strauss bund stuck stueck pflanze zimmerpflanze ampel bio`;
+  der die das im mit und andere topf strauss bund stuck stueck pflanze zimmerpflanze ampel bio
+  zimmer garten zwiebeln`;
 
 const DESCRIPTIVE = `tree flower flowers leaf bush vine common dwarf giant variegated
   red pink white yellow orange purple blue green black gold golden silver

@@ -1,30 +1,95 @@
 import type { PlantRecord } from '../schema';
-import { a } from './a';
-import { b } from './b';
-import { c } from './c';
-import { d } from './d';
-import { e } from './e';
-import { f } from './f';
-import { g } from './g';
-import { h } from './h';
-import { i } from './i';
-import { j } from './j';
-import { k } from './k';
-import { l } from './l';
-import { m } from './m';
-import { n } from './n';
-import { o } from './o';
-import { p } from './p';
-import { q } from './q';
-import { r } from './r';
-import { s } from './s';
-import { t } from './t';
-import { u } from './u';
-import { v } from './v';
-import { w } from './w';
-import { y } from './y';
-import { z } from './z';
+import { fromAbies } from './from-abies';
+import { fromAechmea } from './from-aechmea';
+import { fromAllium } from './from-allium';
+import { fromAmbrosia } from './from-ambrosia';
+import { fromAralia } from './from-aralia';
+import { fromAstragalus } from './from-astragalus';
+import { fromBorago } from './from-borago';
+import { fromCalibrachoa } from './from-calibrachoa';
+import { fromCatharanthus } from './from-catharanthus';
+import { fromChenopodium } from './from-chenopodium';
+import { fromCitrus } from './from-citrus';
+import { fromColeus } from './from-coleus';
+import { fromCrassula } from './from-crassula';
+import { fromCucurbita } from './from-cucurbita';
+import { fromDaphne } from './from-daphne';
+import { fromDigitalis } from './from-digitalis';
+import { fromDracaena } from './from-dracaena';
+import { fromEcheveria } from './from-echeveria';
+import { fromEpiscia } from './from-episcia';
+import { fromEuphorbia } from './from-euphorbia';
+import { fromFicus } from './from-ficus';
+import { fromGerbera } from './from-gerbera';
+import { fromHaworthia } from './from-haworthia';
+import { fromHeracleum } from './from-heracleum';
+import { fromHypoestes } from './from-hypoestes';
+import { fromKalanchoe } from './from-kalanchoe';
+import { fromLathyrus } from './from-lathyrus';
+import { fromLilium } from './from-lilium';
+import { fromMacadamia } from './from-macadamia';
+import { fromMonstera } from './from-monstera';
+import { fromNephrolepis } from './from-nephrolepis';
+import { fromOxalis } from './from-oxalis';
+import { fromPeperomia } from './from-peperomia';
+import { fromPhilodendron } from './from-philodendron';
+import { fromPilea } from './from-pilea';
+import { fromPrimula } from './from-primula';
+import { fromRhapis } from './from-rhapis';
+import { fromSalvia } from './from-salvia';
+import { fromSmilax } from './from-smilax';
+import { fromSpathiphyllum } from './from-spathiphyllum';
+import { fromTaxus } from './from-taxus';
+import { fromTradescantia } from './from-tradescantia';
+import { fromZamia } from './from-zamia';
 
-/** The records sit inside functions so that importing the catalogue builds none of them. */
+/**
+ * In alphabetical order; each file is named after its first genus. The records sit inside functions so that
+ * importing the catalogue builds none of them.
+ */
 export const plantRecords = (): PlantRecord[] =>
-  [a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p, q, r, s, t, u, v, w, y, z].flatMap((letter) => letter());
+  [
+    fromAbies,
+    fromAechmea,
+    fromAllium,
+    fromAmbrosia,
+    fromAralia,
+    fromAstragalus,
+    fromBorago,
+    fromCalibrachoa,
+    fromCatharanthus,
+    fromChenopodium,
+    fromCitrus,
+    fromColeus,
+    fromCrassula,
+    fromCucurbita,
+    fromDaphne,
+    fromDigitalis,
+    fromDracaena,
+    fromEcheveria,
+    fromEpiscia,
+    fromEuphorbia,
+    fromFicus,
+    fromGerbera,
+    fromHaworthia,
+    fromHeracleum,
+    fromHypoestes,
+    fromKalanchoe,
+    fromLathyrus,
+    fromLilium,
+    fromMacadamia,
+    fromMonstera,
+    fromNephrolepis,
+    fromOxalis,
+    fromPeperomia,
+    fromPhilodendron,
+    fromPilea,
+    fromPrimula,
+    fromRhapis,
+    fromSalvia,
+    fromSmilax,
+    fromSpathiphyllum,
+    fromTaxus,
+    fromTradescantia,
+    fromZamia,
+  ].flatMap((part) => part());

@@ -1,0 +1,125 @@
+import type { PlantRecord } from '../schema';
+
+export const fromZamia = (): PlantRecord[] => [
+  {
+    name: 'Zamia',
+    form: 'cycad',
+    en: ['Zamia cycad', 'Cardboard palm', 'Fern palm', 'Cycads and zamias', 'Sago palm', 'Cycads'],
+    es: ['Zamia'],
+    de: ['Zamie'],
+    toxins: ['cycasin'],
+    findings: [
+      {
+        link: 'aspca:sago-palm',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'liver-damage', 'bleeding', 'death', 'diarrhea'],
+      },
+    ],
+  },
+  {
+    name: 'Zamia furfuracea',
+    form: 'cycad',
+    en: ['Cardboard palm', 'Cardboard cycad'],
+    es: ['Palma de cartón'],
+    de: ['Kartonpalme'],
+    common: true,
+    toxins: ['cycasin'],
+    findings: [
+      {
+        link: 'aspca:cardboard-cycad',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'diarrhea', 'liver-damage', 'bleeding', 'death'],
+      },
+    ],
+    waterDays: 12,
+  },
+  {
+    name: 'Zamia pumila',
+    form: 'cycad',
+    en: ['Coontie palm', 'Sago palm', 'Cardboard palm', 'Cycads and zamias'],
+    toxins: ['cycasin'],
+    findings: [
+      {
+        link: 'aspca:coontie-palm',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'diarrhea', 'liver-damage', 'bleeding', 'death'],
+      },
+    ],
+  },
+  {
+    name: 'Zamioculcas zamiifolia',
+    form: 'plant',
+    en: ['ZZ plant', 'Zanzibar gem', 'Emerald palm', 'Zee zee plant'],
+    es: ['Zamioculca', 'Planta ZZ'],
+    de: ['Glücksfeder', 'Zamie'],
+    within: 'Araceae',
+    common: true,
+    findings: [
+      { link: 'ncsu:zamioculcas-zamiifolia/', toxic: ['cat', 'dog'] },
+      {
+        link: 'https://hgic.clemson.edu/factsheet/zz-plant-zamioculcas-zamiifolia-indoor-care-growing-tips-plant-guide/',
+        toxic: ['pet'],
+      },
+    ],
+    care: { link: 'ncsu:zamioculcas-zamiifolia/', water: 'dry', light: 'no-sun', furtherReading: true },
+    waterDays: 18,
+  },
+  {
+    name: 'Zantedeschia',
+    form: 'spathe-flower',
+    en: ['Other callas'],
+    es: ['Otras calas'],
+    de: ['Andere Callas'],
+    within: 'Araceae',
+  },
+  {
+    name: 'Zantedeschia aethiopica',
+    form: 'spathe-flower',
+    en: [
+      'Calla lily',
+      'Calla',
+      'Zantedeschia',
+      'Arum lily',
+      "Florist's calla",
+      'Garden calla',
+      'Pig lily',
+      'Trumpet lily',
+      'White arum',
+    ],
+    es: ['Cala', 'Alcatraz', 'Lirio de agua'],
+    de: ['Calla', 'Zimmercalla'],
+    within: 'Araceae',
+    common: true,
+    toxins: ['insoluble-oxalates'],
+    findings: [
+      {
+        link: 'aspca:calla-lily',
+        toxic: ['cat', 'dog'],
+        signs: ['vomiting', 'drooling', 'mouth-irritation', 'trouble-swallowing'],
+      },
+      {
+        link: 'aspca:arum-lily',
+        toxic: ['cat', 'dog', 'horse'],
+        signs: ['vomiting', 'drooling', 'mouth-irritation', 'trouble-swallowing'],
+      },
+      { link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' },
+    ],
+    waterDays: 4,
+  },
+  {
+    name: 'Zephyranthes drummondii',
+    form: 'plant',
+    en: ['Prairie lily', 'Giant rain lily', 'Hill country rain lily'],
+    findings: [{ link: 'aspca:prairie-lily', nonToxic: ['cat', 'dog'] }],
+  },
+  {
+    name: 'Zinnia',
+    form: 'daisy',
+    en: ['Zinnia'],
+    es: ['Zinia'],
+    de: ['Zinnie'],
+    common: true,
+    findings: [{ link: 'aspca:zinnia', nonToxic: ['cat', 'dog'] }],
+    waterDays: 4,
+  },
+];
