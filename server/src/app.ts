@@ -19,13 +19,21 @@ import { registerOpenApi } from './http/openapi';
 import { drainOnClose } from './http/shutdown';
 import { statusRoutes } from './http/status-routes';
 import { registerWebApp, wantsPage } from './http/web-app';
+import { identifyRoutes } from './identify/identify-routes';
 import { mediaRoutes } from './media/media-routes';
 import type { ServerOptions } from './options';
 import { assetRoutes } from './pages/asset-routes';
 import type { Services } from './services';
 
 const OPEN_ROUTES = [statusRoutes, assetRoutes, signInRoutes, tokenRoute, inviteLinkRoutes];
-const SIGNED_IN_ROUTES = [accountRoutes, householdRoutes, inviteRoutes, syncRoutes, mediaRoutes];
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  householdRoutes,
+  inviteRoutes,
+  syncRoutes,
+  mediaRoutes,
+  identifyRoutes,
+];
 
 /** For routes that set no limit of their own. */
 export const BODY_LIMIT = 200_000;

@@ -8,6 +8,8 @@ import { version } from '../../package.json';
 import { replacePassword } from './accounts/accounts';
 import { backUp, restore } from './database/backup';
 import { openExistingDatabase } from './database/open-database';
+import { evaluateModel } from './identify/evaluate-model';
+import { installModel } from './identify/install-model';
 import { startServer } from './index';
 
 // The same from server/src in a checkout and from server/dist in the installed package.
@@ -85,6 +87,17 @@ program
     console.log(`Password: ${password}\nRecovery code: ${reset.recoveryCode}`);
     console.log('With the code, they can choose their own password under "Forgot your password?".');
   });
+
+program
+  .command('install-model')
+  .description('install plant identification into the data folder; about 2 GB')
+  .option('--from <folder>', 'use the model in this folder instead of downloading it')
+  .action(({ from }: { from?: string }) => installModel(location().dataDir, from, console.log));
+
+program
+  .command('evaluate-model <folder>')
+  .description('measure the installed model on photos kept in a folder for each species')
+  .action((folder: string) => evaluateModel(location().dataDir, folder, console.log));
 
 await program
   .parseAsync()

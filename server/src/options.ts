@@ -1,5 +1,6 @@
 import type { DatabaseLocation } from './database/open-database';
 import type { LogDestination } from './http/logging';
+import type { PlantIdentifier } from './identify/plant-identifier';
 
 /** Requests a minute, counted by each server process. */
 export const DEFAULT_RATE_LIMITS = {
@@ -7,6 +8,8 @@ export const DEFAULT_RATE_LIMITS = {
   signIn: 30,
   /** For each account or address: making, opening and accepting invites. */
   invites: 60,
+  /** For each account: identifying a plant, and sending feedback on it. */
+  identify: 10,
   /** For each account or address: everything else. */
   api: 3000,
 };
@@ -29,6 +32,8 @@ export interface ServerOptions extends DatabaseLocation {
   /** Sign-in redirects of development builds, such as Expo Go's. Their web origins may also call the API. */
   developmentRedirects?: string[];
   rateLimits?: Partial<RateLimits>;
+  /** Takes the place of the model installed in `dataDir`. */
+  plantIdentifier?: PlantIdentifier;
   /** Epoch milliseconds. Every expiry and access decision reads this clock. */
   now?: () => number;
   /** Receives JSON lines. Nothing is logged without it. */

@@ -3,6 +3,10 @@ import { z } from 'zod';
 /** The backend's coded answers, sent as `{ code }` with these statuses. */
 export const BACKEND_STATUS = {
   invalid: 400,
+  'no-picture': 400,
+  'too-many-pictures': 400,
+  'not-a-picture': 400,
+  'consent-required': 400,
   'sign-in-required': 401,
   forbidden: 403,
   'not-a-member': 403,
@@ -21,10 +25,12 @@ export const BACKEND_STATUS = {
   'invite-expired': 410,
   'invite-revoked': 410,
   'too-large': 413,
+  'too-many-pixels': 413,
   'household-full': 413,
   'rate-limited': 429,
   'server-error': 500,
   unavailable: 503,
+  'model-missing': 503,
 } as const;
 
 export type BackendCode = keyof typeof BACKEND_STATUS;

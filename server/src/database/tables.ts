@@ -40,6 +40,17 @@ export interface Tables {
   };
   receipts: { household_id: string; id: string; stamp: string; refusal: string | null };
   media: { household_id: string; id: string; size: number; content: Buffer };
+  /** `client_id` is the app's own id for it, and `correct` is 0 or 1. */
+  feedback: {
+    id: string;
+    account_id: string;
+    client_id: string;
+    species_guess: string;
+    correct: number;
+    consent_at: number;
+    submitted_at: number;
+    photo: Buffer;
+  };
 }
 
 /** How many rows a backup holds in memory at a time. Every table is listed, after those it refers to. */
@@ -52,6 +63,7 @@ export const ROWS_PER_BATCH: Record<keyof Tables, number> = {
   records: 500,
   receipts: 500,
   media: 4,
+  feedback: 20,
 };
 
 export const TABLE_NAMES = Object.keys(ROWS_PER_BATCH) as (keyof Tables)[];

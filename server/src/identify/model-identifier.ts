@@ -1,0 +1,41 @@
+import { extname } from 'node:path';
+import { plantMatchSchema } from '@household-care/core/identify';
+import { BackendError } from '@household-care/core/sync';
+import { Tinypool } from 'tinypool';
+import { minutes } from '../durations';
+import type { ModelTask } from './model-worker';
+import { isInstalled } from './model/installation';
+import type { PlantIdentifier } from './plant-identifier';
+
+const MAX_WAITING_REQUESTS = 4;
+const REQUEST_TIMEOUT_MS = minutes(2);
+const IDLE_TIMEOUT_MS = minutes(10);
+
+/** TypeScript in a checkout, JavaScript in the package. */
+const WORKER_URL = new URL(`./model-worker${extname(import.meta.url)}`, import.meta.url);
+
+/**
+ * The runtime blocks its thread while it works and holds much memory, so it gets a process of its
+ * own. That process starts with the first request and ends when idle; its crash fails one request.
+ */
+export function createModelIdentifier(dataDir: string): PlantIdentifier {
+  const pool = new Tinypool({
+    filename: WORKER_URL,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 0,
+    maxThreads: 1,
+    maxQueue: MAX_WAITING_REQUESTS,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  return {
+    async identify(pictures) {
+      if (!isInstalled(dataDir)) throw new BackendError('model-missing');
+      const task: ModelTask = { dataDir, pictures };
+      return plantMatchSchema.parse(
+        await pool.run(task, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
+      );
+    },
+    close: () => pool.destroy(),
+  };
+}
