@@ -67,7 +67,8 @@ export class RecordIndex {
   view(householdId: string, meId: string, access: Access): HouseholdView {
     if (!isEqual(access.awayTerms, this.awayTerms)) {
       this.awayTerms = access.awayTerms;
-      for (const slot of this.groups.get('awayPlan')?.slots ?? NONE) this.show(slot, slot.shown, undefined);
+      for (const slot of this.slotsByType.get('awayPlan')?.values() ?? NONE)
+        this.show(slot, slot.shown, undefined);
     }
     const live = <Type extends RecordType>(groupKey: string) =>
       this.live(groupKey) as readonly Entity<Type>[];
