@@ -17,7 +17,6 @@ import { writeColourModel } from './colour-model';
 
 const root = mkdtempSync(join(tmpdir(), 'household-care-model-'));
 const [dataDir, modelFolder] = [join(root, 'data'), join(root, 'model')];
-const COLOURS = { green: '#00ff00', red: '#ff0000', blue: '#0000ff' };
 
 let cutOff = 'onnx/text_model.onnx';
 const downloads = [];
@@ -43,7 +42,7 @@ async function identifyAs(username) {
   const server = await serverAt({ dataDir });
   const client = apiClient(server.url, (await server.createAccount(username)).token);
   return async (...colours) => {
-    const files = await Promise.all(colours.map((colour) => plainPicture(COLOURS[colour]).png().toBuffer()));
+    const files = await Promise.all(colours.map((colour) => plainPicture(colour).png().toBuffer()));
     return client.call('POST', '/identify', { images: files.map((file) => file.toString('base64')) });
   };
 }
@@ -66,14 +65,14 @@ it('finishes a broken download, and a running server then identifies', async () 
   const identify = await identifyAs('ana');
   await expect(run('install-model')).rejects.toThrow(/Could not download .*text_model\.onnx/);
   expect(isInstalled(dataDir)).toBe(false);
-  await expect(identify('green')).rejects.toMatchObject({ code: 'model-missing' });
+  await expect(identify('lime')).rejects.toMatchObject({ code: 'model-missing' });
 
   cutOff = undefined;
   await run('install-model');
   expect(downloads).toEqual([...SIGLIP_FILES, 'onnx/text_model.onnx']);
 
-  expect(await identify('green')).toEqual({ species: 'Ocimum basilicum', score: expect.closeTo(1) });
-  expect(await identify('green', 'red', 'red')).toMatchObject({ species: 'Ruta graveolens' });
+  expect(await identify('lime')).toEqual({ species: 'Ocimum basilicum', score: expect.closeTo(1) });
+  expect(await identify('lime', 'red', 'red')).toMatchObject({ species: 'Ruta graveolens' });
   expect((await identify('blue')).score).toBeLessThan(0.01);
   expect(process.report.getReport().sharedObjects.join()).not.toContain('onnxruntime');
 });
@@ -84,7 +83,7 @@ it('encodes a name that an update of the catalogue added', async () => {
   delete installation.vectors[basil];
   await writeInstallation(dataDir, installation);
 
-  expect(await (await identifyAs('ben'))('green')).toMatchObject({ species: 'Ocimum basilicum' });
+  expect(await (await identifyAs('ben'))('lime')).toMatchObject({ species: 'Ocimum basilicum' });
   expect((await readInstallation(dataDir)).vectors[basil]).toHaveLength(3);
 });
 
@@ -92,16 +91,16 @@ it('uses a model in a folder, and is unavailable only while that folder is away'
   await run('install-model', '--from', modelFolder);
   const identify = await identifyAs('cleo');
   renameSync(modelFolder, `${modelFolder}-away`);
-  await expect(identify('green')).rejects.toMatchObject({ code: 'unavailable' });
+  await expect(identify('lime')).rejects.toMatchObject({ code: 'unavailable' });
   renameSync(`${modelFolder}-away`, modelFolder);
-  expect(await identify('green')).toMatchObject({ species: 'Ocimum basilicum' });
+  expect(await identify('lime')).toMatchObject({ species: 'Ocimum basilicum' });
 });
 
 it('evaluates a folder of photos', async () => {
   const photos = join(root, 'photos');
   for (const species of ['Ocimum_basilicum', 'Lilium_longiflorum']) {
     mkdirSync(join(photos, species), { recursive: true });
-    await plainPicture(COLOURS.green).toFile(join(photos, species, '1.jpg'));
+    await plainPicture('lime').toFile(join(photos, species, '1.jpg'));
   }
   const { stdout } = await run('evaluate-model', photos);
   expect(stdout).toContain('| Right genus | 1 |');
