@@ -38,9 +38,9 @@ const SIGNED_IN_ROUTES = [
 /** For routes that set no limit of their own. */
 export const BODY_LIMIT = 200_000;
 
-export const createApp = ({ log, trustProxy }: ServerOptions) =>
+export const createApp = ({ log, logLevel, trustProxy }: ServerOptions) =>
   Fastify({
-    logger: loggerFor(log),
+    logger: loggerFor(log, logLevel),
     trustProxy,
     bodyLimit: BODY_LIMIT,
     requestTimeout: minutes(5),

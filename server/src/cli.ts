@@ -11,6 +11,7 @@ import { openExistingDatabase } from './database/open-database';
 import { evaluateModel } from './identify/evaluate-model';
 import { installModel } from './identify/install-model';
 import { startServer } from './index';
+import { DEFAULT_PORT } from './options';
 
 // The same from server/src in a checkout and from server/dist in the installed package.
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
@@ -30,7 +31,7 @@ const program = new Command('household-care')
   .addOption(
     new Option('--port <number>', 'port to listen on')
       .env('PORT')
-      .default(4280)
+      .default(DEFAULT_PORT)
       .argParser(parsedBy(portSchema, 'a number from 0 to 65535')),
   )
   .option('--host <address>', 'address to listen on; 0.0.0.0 admits other devices', '127.0.0.1')

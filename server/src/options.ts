@@ -2,6 +2,8 @@ import type { DatabaseLocation } from './database/open-database';
 import type { LogDestination } from './http/logging';
 import type { PlantIdentifier } from './identify/plant-identifier';
 
+export const DEFAULT_PORT = 4280;
+
 /** Requests a minute, counted by each server process. */
 export const DEFAULT_RATE_LIMITS = {
   /** For each network address: signing in, signing up and recovery. */
@@ -38,4 +40,6 @@ export interface ServerOptions extends DatabaseLocation {
   now?: () => number;
   /** Receives JSON lines. Nothing is logged without it. */
   log?: LogDestination;
+  /** `info`, the default, has a line for each request. */
+  logLevel?: 'info' | 'warn';
 }

@@ -55,3 +55,10 @@ export function signInFlow(url: string, overrides: Fields = {}) {
       visit(page, { method: 'POST', body: new URLSearchParams(fields) }),
   };
 }
+
+/** Creates an account through the pages, and returns its session token. */
+export async function signUp(url: string, username: string) {
+  const flow = signInFlow(url);
+  const { code } = await flow.submit('sign-up', { username, password: 'a sample password' });
+  return (await flow.exchange(code)).token;
+}

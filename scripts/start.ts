@@ -1,0 +1,74 @@
+import { execSync, spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import QRCode from 'qrcode';
+import { startServer } from '../server/src';
+import { lanAddress } from '../server/src/lan-address';
+import { DEFAULT_PORT } from '../server/src/options';
+
+const { values: options } = parseArgs({
+  options: {
+    port: { type: 'string', default: process.env.PORT ?? String(DEFAULT_PORT) },
+    'expo-port': { type: 'string', default: '8081' },
+    address: { type: 'string', default: lanAddress() ?? 'localhost' },
+    data: { type: 'string', default: 'data' },
+  },
+});
+
+const serverUrl = `http://${options.address}:${options.port}`;
+const expoUrl = `exp://${options.address}:${options['expo-port']}`;
+
+console.log('Building the web app. The first time takes a minute or two.');
+execSync('npm run --silent build:web', { stdio: ['ignore', 'ignore', 'inherit'] });
+
+const server = await startServer({
+  port: Number(options.port),
+  host: '0.0.0.0',
+  publicUrl: serverUrl,
+  dataDir: resolve(options.data),
+  databaseUrl: process.env.DATABASE_URL,
+  webRoot: resolve('mobile/dist'),
+  developmentRedirects: [`${expoUrl}/--/signed-in`],
+  log: process.stderr,
+  logLevel: 'warn',
+}).catch((error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EADDRINUSE') throw error;
+  console.error(`Port ${options.port} is in use. Choose another: npm start -- --port NUMBER`);
+  process.exit(1);
+});
+
+const expoCli = createRequire(resolve('mobile/package.json')).resolve('expo/bin/cli');
+const metro = spawn(process.execPath, [expoCli, 'start', '--go', '--port', options['expo-port']], {
+  cwd: 'mobile',
+  stdio: ['ignore', 'ignore', 'inherit'],
+  env: {
+    ...process.env,
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: options.address,
+  },
+});
+metro.on('exit', () => {
+  if (!metro.killed)
+    console.error('Expo has stopped, but the browser app still runs. Is --expo-port in use?');
+});
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.on(signal, () => {
+    metro.kill();
+    void server.close();
+  });
+}
+
+const qrCode = (text: string) => QRCode.toString(text, { type: 'terminal', small: true });
+
+console.log(`
+On a phone on this network, in Expo Go: ${expoUrl}
+${await qrCode(expoUrl)}
+On a phone on this network, in its browser: ${serverUrl}
+${await qrCode(serverUrl)}
+On this computer: ${server.url}
+
+Press Ctrl+C to stop.`);
