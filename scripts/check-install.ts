@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 import { apiClient } from '../server/src/testing/api-client';
 import { startProcess } from '../server/src/testing/server-process';
 import { completeFirstTask, shareCatPlan, tasksOn } from '../server/src/testing/shared-plan';
-import { signInFlow } from '../server/src/testing/sign-in-flow';
+import { signUp } from '../server/src/testing/sign-in-flow';
 
 const scratch = mkdtempSync(join(tmpdir(), 'household-care-install-'));
 const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => name !== 'DATABASE_URL'));
@@ -27,11 +27,7 @@ function install(source: string, folder: string, scope: 'global' | 'local') {
   return join(folder, scope === 'global' ? 'bin' : 'node_modules/.bin', 'household-care');
 }
 
-async function signUp(url: string, username: string) {
-  const flow = signInFlow(url);
-  const { code } = await flow.submit('sign-up', { username, password: 'a sample password' });
-  return apiClient(url, (await flow.exchange(code)).token);
-}
+const clientOf = async (url: string, username: string) => apiClient(url, await signUp(url, username));
 
 async function checkWebApp(url: string) {
   const page = await (await fetch(`${url}/join`, { headers: { accept: 'text/html' } })).text();
@@ -50,8 +46,8 @@ async function check(command: string, folder: string) {
   try {
     await checkWebApp(server.url);
     const { owner, carer } = await shareCatPlan(
-      await signUp(server.url, 'ana'),
-      await signUp(server.url, 'ben'),
+      await clientOf(server.url, 'ana'),
+      await clientOf(server.url, 'ben'),
       Date.now,
     );
     await completeFirstTask(carer);

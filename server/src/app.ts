@@ -1,9 +1,7 @@
 import compress from '@fastify/compress';
 import formbody from '@fastify/formbody';
-import rateLimit from '@fastify/rate-limit';
 import { BackendError } from '@household-care/core/sync';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/account-routes';
 import { signInRoutes } from './accounts/sign-in-routes';
 import { tokenRoute } from './accounts/token-route';
@@ -16,8 +14,10 @@ import { registerBrowserPolicy } from './http/browser-policy';
 import { sendError } from './http/errors';
 import { loggerFor } from './http/logging';
 import { registerOpenApi } from './http/openapi';
+import { registerRateLimit } from './http/rate-limits';
 import { drainOnClose } from './http/shutdown';
 import { statusRoutes } from './http/status-routes';
+import { validatorCompiler } from './http/validation';
 import { registerWebApp, wantsPage } from './http/web-app';
 import { identifyRoutes } from './identify/identify-routes';
 import { mediaRoutes } from './media/media-routes';
@@ -63,11 +63,7 @@ export async function registerRoutes(app: FastifyInstance, services: Services) {
 
   app.decorateRequest('session', null);
   app.addHook('onRequest', (request) => identify(services, request));
-  await app.register(rateLimit, {
-    max: rateLimits.api,
-    timeWindow: minutes(1),
-    keyGenerator: (request) => request.session?.accountId ?? request.ip,
-  });
+  await registerRateLimit(app, rateLimits.api);
 
   for (const routes of OPEN_ROUTES) await app.register(routes, services);
   await app.register(async (signedIn) => {

@@ -9,7 +9,9 @@ import { hashRecoveryCode, randomRecoveryCode } from './secrets';
 const MAX_GUESSES = 10;
 const GUESS_PAUSE = minutes(15);
 
-export async function createAccount({ db, now }: Storage, typed: Credentials) {
+/** No two accounts share an `admission`, so one invite lets one person sign up. */
+export async function createAccount(storage: Storage, typed: Credentials, admission: string | null = null) {
+  const { db, now } = storage;
   const { username, password } = parseOrThrow(credentialsSchema, typed);
   const recoveryCode = randomRecoveryCode();
   const created = await db
@@ -21,18 +23,18 @@ export async function createAccount({ db, now }: Storage, typed: Credentials) {
       password_hash: await hash(password),
       recovery_hash: hashRecoveryCode(recoveryCode),
       created_at: now(),
+      admission,
       guesses: 0,
       last_guess_at: 0,
     })
-    .onConflict((conflict) => conflict.column('username_key').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) throw new CareError('usernameTaken', 'username');
-  return { accountId: created.id, recoveryCode };
+  if (created) return { accountId: created.id, recoveryCode };
+  throw (await findAccount(storage, username))
+    ? new CareError('usernameTaken', 'username')
+    : new CareError('invitedOnly');
 }
-
-export const hasAccounts = async ({ db }: Storage) =>
-  Boolean(await db.selectFrom('accounts').select('id').limit(1).executeTakeFirst());
 
 function findAccount({ db }: Storage, typed: string) {
   const { username } = parseOrThrow(credentialsSchema.pick({ username: true }), { username: typed });

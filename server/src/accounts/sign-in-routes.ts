@@ -3,26 +3,28 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { minutes } from '../durations';
-import { inviteStateOf } from '../households/invite-state';
 import { allowedRedirects } from '../http/addresses';
+import { limitedByAddress } from '../http/rate-limits';
 import { appearanceSchema } from '../pages/appearance';
 import { type Page, sendPage } from '../pages/layout';
 import type { Messages } from '../pages/messages/en';
 import {
   type FormState,
-  invitedOnlyPage,
   recoverPage,
   recoveryCodePage,
   signInPage,
   signUpPage,
 } from '../pages/sign-in-pages';
 import type { Services } from '../services';
-import { checkPassword, createAccount, hasAccounts, replacePassword } from './accounts';
+import { checkPassword, createAccount, replacePassword } from './accounts';
+import { admissionFor } from './admission';
 import { authorizationSchema, issueCode } from './oauth';
 
 const CODE_LIFETIME = minutes(1);
 /** Someone is copying their recovery code onto paper. */
 const SLOW_CODE_LIFETIME = minutes(30);
+
+const STATUS_BY_ERROR: Partial<Record<string, number>> = { invitedOnly: 403, tooManyGuesses: 429 };
 
 const querystring = authorizationSchema.extend({
   ...appearanceSchema.shape,
@@ -42,7 +44,7 @@ const queryOf = (query: Query) =>
   new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined)).toString();
 
 export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
-  const { options, rateLimits, hub } = services;
+  const { options, rateLimits } = services;
 
   app.addHook<{ Querystring: Query }>('preHandler', async (request) => {
     if (!allowedRedirects(request, options).includes(request.query.redirect_uri)) {
@@ -56,18 +58,16 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, service
     summary: string,
     render: (text: Messages, state: FormState) => Page,
     submit: (request: FormRequest, reply: FastifyReply) => Promise<unknown>,
-    preHandler: ((request: FormRequest, reply: FastifyReply) => Promise<unknown>)[] = [],
   ) {
     const schema = { tags: ['Sign-in'], summary, querystring, security: [] };
-    app.get(path, { schema, preHandler }, (request, reply) =>
+    app.get(path, { schema }, (request, reply) =>
       sendPage(reply, (text) => render(text, { query: queryOf(request.query) })),
     );
     app.post(
       path,
       {
         schema: { ...schema, body, consumes: ['application/x-www-form-urlencoded'] },
-        config: { rateLimit: { max: rateLimits.signIn } },
-        preHandler,
+        config: limitedByAddress(rateLimits.signIn),
       },
       async (request, reply) => {
         try {
@@ -79,7 +79,7 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, service
             typed: { ...request.body, password: '' },
             error: { code: error.code as keyof Messages['errors'], field: error.field },
           };
-          reply.code(error.code === 'tooManyGuesses' ? 429 : 400);
+          reply.code(STATUS_BY_ERROR[error.code] ?? 400);
           return sendPage(reply, (text) => render(text, state));
         }
       },
@@ -95,24 +95,15 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, service
     return sendPage(reply, (text) => recoveryCodePage(text, recoveryCode, appAddress));
   }
 
-  async function turnAwayUninvited({ query }: FormRequest, reply: FastifyReply) {
-    if (!options.inviteOnly || !(await hasAccounts(services))) return;
-    if (query.invite && (await inviteStateOf(hub, query.invite)).state === 'open') return;
-    return sendPage(reply.code(403), (text) => invitedOnlyPage(text, { query: queryOf(query) }));
-  }
-
   form('/auth/authorize', 'The sign-in page', signInPage, async (request, reply) => {
     const accountId = await checkPassword(services, request.body);
     return reply.redirect(await issueCode(services, request.query, accountId, CODE_LIFETIME), 303);
   });
 
-  form(
-    '/auth/sign-up',
-    'The page that creates an account',
-    signUpPage,
-    async (request, reply) => showRecoveryCode(request, reply, await createAccount(services, request.body)),
-    [turnAwayUninvited],
-  );
+  form('/auth/sign-up', 'The page that creates an account', signUpPage, async (request, reply) => {
+    const admission = options.inviteOnly ? await admissionFor(services, request.query.invite) : null;
+    return showRecoveryCode(request, reply, await createAccount(services, request.body, admission));
+  });
 
   form('/auth/recover', 'The page that sets a new password', recoverPage, async (request, reply) => {
     const recovered = await replacePassword(services, request.body, request.body.recoveryCode);

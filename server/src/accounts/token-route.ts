@@ -2,6 +2,7 @@ import OAuth2Server from '@node-oauth/oauth2-server';
 import Bowser from 'bowser';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { limitedByAddress } from '../http/rate-limits';
 import type { Services } from '../services';
 import { exchangeCode } from './oauth';
 
@@ -30,7 +31,7 @@ export const tokenRoute: FastifyPluginAsyncZod<Services> = async (app, services)
   app.post(
     '/auth/session',
     {
-      config: { rateLimit: { max: services.rateLimits.signIn } },
+      config: limitedByAddress(services.rateLimits.signIn),
       schema: {
         tags: ['Sign-in'],
         summary: 'Exchange a code and its PKCE verifier for a session token',

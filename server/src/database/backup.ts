@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { chmod, copyFile, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { sql, type Transaction } from 'kysely';
@@ -39,9 +39,9 @@ async function inTemporaryFolder(parent: string, work: (file: string) => Promise
   }
 }
 
-async function using(db: Database, work: (db: Database) => Promise<void>) {
+async function using<Result>(db: Database, work: (db: Database) => Promise<Result>) {
   try {
-    await work(db);
+    return await work(db);
   } finally {
     await db.destroy();
   }
@@ -52,7 +52,6 @@ export async function backUp(location: DatabaseLocation, file: string) {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose a new name.`);
   await inTemporaryFolder(dirname(file), async (partial) => {
     await using(await openExistingDatabase(location), async (live) => {
-      await writeFile(partial, '', { mode: 0o600 });
       await using(connectSqlite(partial), async (backup) => {
         await migrate(backup);
         const snapshot = live.transaction().setIsolationLevel('repeatable read');
@@ -64,20 +63,27 @@ export async function backUp(location: DatabaseLocation, file: string) {
   });
 }
 
-async function checkBackup(backup: Database) {
-  const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(backup);
-  if (rows[0]?.integrity_check !== 'ok') throw new Error('It is damaged.');
-  const tables = await backup.introspection.getTables();
-  if (!tables.some(({ name }) => name === 'accounts')) throw new Error('It is not a Household Care backup.');
-  await migrate(backup);
+async function isWholeBackup(file: string) {
+  try {
+    return await using(connectSqlite(file), async (backup) => {
+      await backup.selectFrom('accounts').select('id').limit(1).execute();
+      const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(backup);
+      return rows[0]?.integrity_check === 'ok';
+    });
+  } catch {
+    return false;
+  }
 }
 
 /** All or nothing. The backup itself is never written to: an older one is upgraded in a copy. */
 export async function restore(location: DatabaseLocation, file: string, { replace = false } = {}) {
   await inTemporaryFolder(tmpdir(), async (copy) => {
     await copyFile(file, copy);
+    // A backup is often kept read-only, and its copy would be too.
+    await chmod(copy, 0o600);
+    if (!(await isWholeBackup(copy))) throw new Error(`${file} is not a whole Household Care backup.`);
     await using(connectSqlite(copy), async (backup) => {
-      await checkBackup(backup);
+      await migrate(backup);
       await using(await openDatabase(location), (live) =>
         live.transaction().execute(async (to) => {
           if (!replace && (await to.selectFrom('accounts').select('id').limit(1).executeTakeFirst())) {

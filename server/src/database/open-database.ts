@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -31,6 +31,8 @@ class AtomicMigrationDialect extends SqliteDialect {
 }
 
 export function connectSqlite(file: string): Database {
+  // Made first to keep it private. SQLite gives its journal files the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // WAL defaults to NORMAL, where a power cut can take back a confirmed write.

@@ -8,6 +8,8 @@ export interface Tables {
     password_hash: string;
     recovery_hash: string;
     created_at: number;
+    /** What let it sign up on an invite-only server. */
+    admission: string | null;
     guesses: number;
     last_guess_at: number;
   };

@@ -2,6 +2,7 @@ import { CareError } from '@household-care/core/model';
 import { BACKEND_STATUS, type BackendCode, BackendError } from '@household-care/core/sync';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { sendPage } from '../pages/layout';
+import { InvalidRequestError } from './validation';
 import { wantsPage } from './web-app';
 
 const CODE_BY_STATUS: Partial<Record<number, BackendCode>> = {
@@ -28,6 +29,6 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     const problem = code === 'rate-limited' ? 'rate' : code === 'server-error' ? 'server' : 'request';
     return sendPage(reply, (text) => text.problems[problem]);
   }
-  const field = error.validation?.[0]?.instancePath.slice(1, 200).replaceAll('/', '.');
+  const field = error instanceof InvalidRequestError && error.field;
   return reply.send({ code, field: field || undefined });
 }

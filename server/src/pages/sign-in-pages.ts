@@ -70,12 +70,6 @@ export const signUpPage = (text: Messages, state: FormState): Page => ({
   ${backToSignIn(text.signUp.other, state)}`,
 });
 
-export const invitedOnlyPage = (text: Messages, state: FormState): Page => ({
-  title: text.signUp.title,
-  lead: text.signUp.invitedOnly,
-  body: backToSignIn(text.signUp.other, state),
-});
-
 export const recoverPage = (text: Messages, state: FormState): Page => ({
   ...text.recover,
   body: html`${form(text, state, text.recover.submit, [

@@ -9,6 +9,7 @@ export async function up({ schema }: Kysely<unknown>) {
     .addColumn('password_hash', 'text', (column) => column.notNull())
     .addColumn('recovery_hash', 'text', (column) => column.notNull())
     .addColumn('created_at', 'bigint', (column) => column.notNull())
+    .addColumn('admission', 'text', (column) => column.unique())
     .addColumn('guesses', 'integer', (column) => column.notNull())
     .addColumn('last_guess_at', 'bigint', (column) => column.notNull())
     .execute();

@@ -17,8 +17,6 @@ export const de: Messages = {
     lead: 'Benutzername und Passwort genügen. Eine E-Mail-Adresse ist nicht nötig.',
     submit: 'Konto erstellen',
     other: 'Ich habe schon ein Konto',
-    invitedOnly:
-      'Dieser Server ist nur für Eingeladene. Bitte die Person, die deinen Haushalt verwaltet, um einen Link.',
   },
   recover: {
     title: 'Neues Passwort festlegen',
@@ -74,6 +72,8 @@ export const de: Messages = {
     },
   },
   errors: {
+    invitedOnly:
+      'Dieser Server ist nur für Eingeladene. Bitte die Person, die deinen Haushalt verwaltet, um einen Link.',
     usernameRequired: 'Gib einen Benutzernamen ein.',
     usernameTooLong: 'Verwende höchstens 60 Zeichen.',
     usernameCharacters: 'Verwende nur Buchstaben, Ziffern, Leerzeichen und . _ - + @',

@@ -15,7 +15,6 @@ export const en = {
     lead: 'A user name and a password are all you need. There is no e-mail.',
     submit: 'Create account',
     other: 'I already have an account',
-    invitedOnly: 'This server is for invited people. Ask the owner of your household for an invite link.',
   },
   recover: {
     title: 'Set a new password',
@@ -59,6 +58,7 @@ export const en = {
     server: { title: 'Something went wrong', lead: 'The server had a problem. Go back and try again.' },
   },
   errors: {
+    invitedOnly: 'This server is for invited people. Ask the owner of your household for an invite link.',
     usernameRequired: 'Enter a user name.',
     usernameTooLong: 'Use at most 60 characters.',
     usernameCharacters: 'Use only letters, digits, spaces and . _ - + @',

@@ -17,7 +17,6 @@ export const es: Messages = {
     lead: 'Solo necesitas un nombre de usuario y una contraseña. No hace falta correo.',
     submit: 'Crear cuenta',
     other: 'Ya tengo una cuenta',
-    invitedOnly: 'Este servidor es solo para personas invitadas. Pide un enlace a quien administra tu hogar.',
   },
   recover: {
     title: 'Elige una contraseña nueva',
@@ -70,6 +69,7 @@ export const es: Messages = {
     },
   },
   errors: {
+    invitedOnly: 'Este servidor es solo para personas invitadas. Pide un enlace a quien administra tu hogar.',
     usernameRequired: 'Escribe un nombre de usuario.',
     usernameTooLong: 'Usa 60 caracteres como máximo.',
     usernameCharacters: 'Usa solo letras, cifras, espacios y . _ - + @',
