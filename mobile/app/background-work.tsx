@@ -1,5 +1,6 @@
 import type { Replica } from '@household-care/core/replica';
 import { useQuery } from '@tanstack/react-query';
+import { useFeedbackDeleteRetry } from '@/hooks/use-feedback';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
 import { useSignInRetry } from '@/services/sign-in';
@@ -20,6 +21,7 @@ function StoredHousehold({ replica }: { replica: Replica }) {
 
 function Account({ session }: { session: Session }) {
   useQuery({ queryKey: ['account-households', session.token], queryFn: () => addAccountHouseholds(session) });
+  useFeedbackDeleteRetry(session);
   return null;
 }
 

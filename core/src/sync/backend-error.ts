@@ -21,6 +21,7 @@ export const BACKEND_STATUS = {
   'already-member': 409,
   'owner-must-hand-over': 409,
   'limit-reached': 409,
+  'feedback-full': 409,
   'invite-used': 410,
   'invite-expired': 410,
   'invite-revoked': 410,

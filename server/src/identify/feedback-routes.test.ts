@@ -77,7 +77,7 @@ describe.each(ENGINES)('feedback on %s', (engine) => {
   it('is limited for each account', async () => {
     const { ana, ben } = await setUp();
     for (let count = 0; count < MAX_FEEDBACK_PER_ACCOUNT; count++) await ana.share({ id: `n${count}` });
-    await expect(ana.share()).rejects.toMatchObject({ code: 'limit-reached' });
+    await expect(ana.share()).rejects.toMatchObject({ code: 'feedback-full' });
     await expect(ben.share()).resolves.toHaveProperty('cloudRecordId');
   });
 });

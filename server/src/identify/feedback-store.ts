@@ -33,7 +33,7 @@ export async function saveFeedback(
   photo: Buffer,
 ) {
   const others = (await listFeedback(services, accountId)).filter((feedback) => feedback.id !== id);
-  if (others.length >= MAX_FEEDBACK_PER_ACCOUNT) throw new BackendError('limit-reached');
+  if (others.length >= MAX_FEEDBACK_PER_ACCOUNT) throw new BackendError('feedback-full');
   const { id: cloudRecordId } = await services.db
     .insertInto('feedback')
     .values({

@@ -68,6 +68,7 @@ export const de: typeof en = {
     deleteLaterHelp: 'Die App versucht es beim nächsten Start erneut.',
   },
   errors: {
+    'feedback-full': 'Dein Konto enthält zu viele Rückmeldungen. Lösche einige in den Einstellungen.',
     cameraDenied: 'Die App braucht Zugriff auf die Kamera, um dein Tier oder deine Pflanze zu fotografieren.',
     galleryDenied:
       'Deine Fotos konnten nicht geöffnet werden. Die App braucht Zugriff auf die, die du auswählst, und liest keine anderen.',

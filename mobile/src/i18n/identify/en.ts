@@ -64,6 +64,7 @@ export const en = {
     deleteLaterHelp: 'The app will try again when it next starts.',
   },
   errors: {
+    'feedback-full': 'Your account holds too many submissions. Delete some in Settings.',
     cameraDenied: 'The app needs access to the camera to take a picture of your animal or plant.',
     galleryDenied:
       'Your photos could not be opened. The app needs access to the ones that you choose, and reads no others.',

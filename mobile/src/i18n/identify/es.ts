@@ -66,6 +66,7 @@ export const es: typeof en = {
     deleteLaterHelp: 'La app lo intentará de nuevo la próxima vez que se abra.',
   },
   errors: {
+    'feedback-full': 'Tu cuenta tiene demasiadas valoraciones. Elimina algunas en Ajustes.',
     cameraDenied: 'La app necesita acceso a la cámara para hacer una foto de tu animal o planta.',
     galleryDenied:
       'No se pudieron abrir tus fotos. La app necesita acceso a las que elijas y no lee ninguna otra.',
