@@ -21,7 +21,7 @@ const config: ExpoConfig = {
     icon: {
       light: './assets/icon.png',
       dark: './assets/icon-dark.png',
-      tinted: './assets/icon-monochrome.png',
+      tinted: './assets/icon-tinted.png',
     },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,

@@ -1,12 +1,18 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Illustration } from '@/components/art';
 import { Button, EmptyState, Screen, Text } from '@/components/ui';
 
 export function ErrorScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   return (
     <Screen footer={<Button label={t('actions.retry')} onPress={onRetry} />}>
-      <EmptyState icon="bandage-outline" level={1} title={t('crash.title')} message={t('crash.message')}>
+      <EmptyState
+        art={<Illustration name="scene-error" size={180} />}
+        level={1}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      >
         <Text variant="caption" color="inkHint" className="text-center" selectable>
           {String(error)}
         </Text>

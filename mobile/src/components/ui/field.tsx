@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme';
 import { classes } from './classes';
 import { fieldBox, FieldFrame, type FieldFrameProps } from './field-frame';
@@ -52,7 +52,9 @@ export function Field({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           keyboardAppearance={scheme}
           placeholderTextColor={palette.inkHint}
-          selectionColor={palette.brandSolid}
+          // Android paints a selection opaque; iOS thins it by itself.
+          selectionColor={Platform.OS === 'android' ? `${palette.brandInk}55` : palette.brandInk}
+          selectionHandleColor={palette.brandInk}
           cursorColor={palette.brandInk}
           onChangeText={(text) => onChange(text)}
           onFocus={(event) => {
