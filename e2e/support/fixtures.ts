@@ -1,0 +1,40 @@
+import { test as base, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { ServerOptions } from '../../server/src';
+import { startBackend, type Backend } from './backend';
+
+let running: Backend;
+
+/** A worker runs one test at a time, so helpers can reach its server without being handed it. */
+export const currentBackend = () => running;
+
+interface Fixtures {
+  serverOptions: Partial<ServerOptions>;
+  backend: Backend;
+  /** A page in a browser context of its own, as another person's phone is. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+  backend: async ({ serverOptions }, provide) => {
+    running = await startBackend(serverOptions);
+    await provide(running);
+    await running.close();
+  },
+  baseURL: ({ backend }, provide) => provide(backend.url),
+  page: async ({ page }, provide) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await provide(page);
+    base.expect(errors).toEqual([]);
+  },
+  newDevice: async ({ browser, baseURL }, provide) => {
+    const pages: Page[] = [];
+    await provide(async (options) => {
+      const page = await browser.newPage({ baseURL, reducedMotion: 'reduce', ...options });
+      pages.push(page);
+      return page;
+    });
+    for (const page of pages) await page.close();
+  },
+});

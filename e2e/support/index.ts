@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export * from './backend';
+export * from './devices';
+export * from './fixtures';
+export * from './journeys';
