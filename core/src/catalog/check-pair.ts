@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import { hazardsCausedBy } from './animal-hazards';
 import type { PlantRecord } from './data/schema';
 import { compareHazards } from './levels';
-import { plantVerdict } from './plant-verdict';
+import { NOT_REVIEWED, plantVerdict } from './plant-verdict';
 import { animals, animalsIn, plants } from './records';
 import type { AnimalGroup } from './text';
 import type { GroupVerdict, Hazard, PairCheck } from './types';
@@ -17,10 +17,23 @@ const GROUPS: readonly AnimalGroup[] = [
   'reptile',
   'small-pet',
 ];
-const NOT_REVIEWED: PairCheck = { status: 'not-reviewed', hazards: [], sources: [] };
 
 const verdictsFor = memoize((group: AnimalGroup) =>
   memoize((plant: PlantRecord) => plantVerdict(plant, group)),
+);
+
+/** An animal does the same to every plant, so all plants share one cached verdict. */
+const ANY_PLANT = 'any plant';
+
+const verdictsOn = memoize((affected: string) =>
+  memoize((animalId: string): PairCheck => {
+    const hazards = hazardsCausedBy(animalId).filter((hazard) =>
+      hazard.plantLocation ? affected === ANY_PLANT : hazard.affectedSpeciesIds.includes(affected),
+    );
+    return hazards.length > 0
+      ? { status: 'hazard', hazards: hazards.sort(compareHazards), sources: [] }
+      : NOT_REVIEWED;
+  }),
 );
 
 /** What one species can do to another. It is one-way: call it again for the other direction. */
@@ -30,16 +43,10 @@ export function checkPair(sourceSpeciesId: string, affectedSpeciesId: string): P
     const group = animals().get(affectedSpeciesId)?.group;
     return group ? verdictsFor(group)(plant) : NOT_REVIEWED;
   }
-  if (!animals().has(sourceSpeciesId)) return NOT_REVIEWED;
-
-  const hazards = hazardsCausedBy(sourceSpeciesId).filter((hazard) =>
-    hazard.plantLocation
-      ? plants().has(affectedSpeciesId)
-      : hazard.affectedSpeciesIds.includes(affectedSpeciesId),
-  );
-  return hazards.length > 0
-    ? { status: 'hazard', hazards: hazards.sort(compareHazards), sources: [] }
-    : NOT_REVIEWED;
+  const known = animals().has(affectedSpeciesId)
+    ? affectedSpeciesId
+    : plants().has(affectedSpeciesId) && ANY_PLANT;
+  return known && animals().has(sourceSpeciesId) ? verdictsOn(known)(sourceSpeciesId) : NOT_REVIEWED;
 }
 
 /** A plant's verdict for each group of animals. Anything else has none. */

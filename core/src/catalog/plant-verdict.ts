@@ -1,102 +1,99 @@
-import { partition, uniq, uniqBy } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import type { Severity } from '../model';
 import type { Finding, PlantRecord } from './data/schema';
 import { evidenceOf, severityOf } from './levels';
 import { publisherOf, urlOf } from './links';
-import { animalsIn, broaderThan, genusOf, plantId, relativesOf } from './records';
-import type { Action, AnimalGroup, Basis } from './text';
+import { factsAbout } from './plant-facts';
+import { animalsIn, genusOf, plantId } from './records';
+import type { Action, AnimalGroup, Basis, Sign } from './text';
 import type { Hazard, PairCheck } from './types';
+
+export const NOT_REVIEWED: PairCheck = { status: 'not-reviewed', hazards: [], sources: [] };
 
 const ACTIONS: Record<Severity, Action> = { mild: 'watch', moderate: 'call', severe: 'emergency' };
 const KIDNEY_LILIES = ['Lilium', 'Hemerocallis'];
 
-const findingsOf = (plants: PlantRecord[]) => plants.flatMap((plant) => plant.findings ?? []);
-const signsOf = (findings: Finding[]) => uniq(findings.flatMap((finding) => finding.signs ?? []));
-const publisher = (finding: Finding) => publisherOf(urlOf(finding.link));
-const firstFilled = <Item>(...lists: Item[][]) => lists.find((list) => list.length > 0) ?? [];
+const pageAt = memoize((link: string) => ({ url: urlOf(link), publisher: publisherOf(urlOf(link)) }));
+const publisher = (finding: Finding) => pageAt(finding.link).publisher;
+const hasStanding = (finding: Finding) => publisher(finding).standing !== undefined;
+
+function signsOf(findings: Finding[]): Sign[] {
+  const signs = new Set<Sign>();
+  for (const finding of findings) for (const sign of finding.signs ?? []) signs.add(sign);
+  return [...signs];
+}
 
 /** One link for each publisher, with poison centres and vets ahead of general lists. */
-function onePerPublisher(findings: Finding[]): string[] {
-  const distinct = uniqBy(findings, (finding) => publisher(finding).name);
-  return partition(distinct, (finding) => publisher(finding).standing !== undefined)
-    .flat()
-    .map((finding) => urlOf(finding.link));
+function linksTo(findings: Finding[]): string[] {
+  return findings
+    .filter(
+      (finding, at) =>
+        findings.findIndex((other) => publisher(other).name === publisher(finding).name) === at,
+    )
+    .sort((a, b) => Number(hasStanding(b)) - Number(hasStanding(a)))
+    .map((finding) => pageAt(finding.link).url);
 }
 
-/** Whether a page calls the plant toxic to the group, or to a wider class that holds it. */
-function warns({ toxic = [] }: Finding, group: AnimalGroup): boolean {
-  return (
-    toxic.includes(group) ||
-    (toxic.includes('pet') && group !== 'horse') ||
-    (toxic.includes('small-pet') && (group === 'rabbit' || group === 'guinea-pig'))
+function weigh(plant: PlantRecord, group: AnimalGroup): Pick<Hazard, 'evidence' | 'basis'> {
+  const { own, lineage, relatives } = factsAbout(plant);
+  if (lineage.clearances[group]) return { evidence: 'possible', basis: 'disputed' };
+
+  const naming = (findings: Finding[] = []) => findings.filter(({ toxic }) => toxic?.includes(group));
+  const evidence = evidenceOf(
+    group,
+    naming(lineage.warnings[group]).map(publisher),
+    naming(relatives.warnings[group]).map(publisher),
   );
-}
-
-/** What the sources say about one plant and one group of animals. */
-function gather(plant: PlantRecord, group: AnimalGroup) {
-  const lineage = [plant, ...broaderThan(plant)];
-  const relatives = relativesOf(plant);
-  const warnings = (plants: PlantRecord[]) => findingsOf(plants).filter((finding) => warns(finding, group));
-  const clearances = (plants: PlantRecord[]) =>
-    findingsOf(plants).filter((finding) => finding.nonToxic?.includes(group));
-  return {
-    lineage,
-    relatives,
-    isGenus: plant.name === genusOf(plant.name),
-    ownWarnings: warnings([plant]),
-    warnings: warnings(lineage),
-    relativeWarnings: warnings(relatives),
-    ownClearances: clearances([plant]),
-    clearances: clearances(lineage),
-  };
-}
-
-type Facts = ReturnType<typeof gather>;
-
-function weigh(facts: Facts, group: AnimalGroup): Pick<Hazard, 'evidence' | 'basis'> {
-  const naming = (findings: Finding[]) =>
-    findings.filter(({ toxic }) => toxic?.includes(group)).map(publisher);
-  const evidence = evidenceOf(group, naming(facts.warnings), naming(facts.relativeWarnings));
-  if (facts.clearances.length > 0) return { evidence: 'possible', basis: 'disputed' };
   let basis: Basis = 'listed';
-  if (facts.warnings.length === 0) basis = 'relative';
-  else if (facts.ownWarnings.length === 0) basis = 'group';
+  if (!lineage.warnings[group]) basis = 'relative';
+  else if (!own.warnings[group]) basis = 'group';
   else if (evidence === 'confirmed')
-    basis = naming(facts.ownWarnings).some(({ standing }) => standing) ? 'named' : 'group';
+    basis = naming(own.warnings[group]).some(hasStanding) ? 'named' : 'group';
   return { evidence, basis };
 }
 
-function hazardOf(plant: PlantRecord, group: AnimalGroup, facts: Facts): Hazard {
-  const { lineage, relatives, warnings, relativeWarnings, clearances } = facts;
-  // A genus stands for any of its species, so the worst of them counts.
-  const counted = facts.isGenus
-    ? [...warnings, ...relativeWarnings]
-    : firstFilled(warnings, relativeWarnings);
-  const toxins = uniq(
-    firstFilled(...[lineage, relatives].map((plants) => plants.flatMap((each) => each.toxins ?? []))),
-  );
-  const reported = signsOf(warnings);
+/** Signs from other animals, or else from related plants, for a pair whose own sources list none. */
+function borrowedSigns(plant: PlantRecord, group: AnimalGroup): Sign[] {
+  const { lineage, relatives } = factsAbout(plant);
   // Where a source clears this animal, what the plant does to others says nothing about it.
-  const borrowed =
-    clearances.length > 0
-      ? []
-      : firstFilled(signsOf(findingsOf(lineage)), signsOf(relativeWarnings), signsOf(findingsOf(relatives)));
-  const signs = firstFilled(reported, borrowed).filter((sign) => sign !== 'laminitis' || group === 'horse');
+  if (lineage.clearances[group]) return [];
+  const nearestFirst = [lineage.findings, relatives.warnings[group] ?? [], relatives.findings];
+  return signsOf(nearestFirst.find((findings) => findings.some((finding) => finding.signs)) ?? []);
+}
+
+function hazardOf(plant: PlantRecord, group: AnimalGroup): Hazard {
+  const { lineage, relatives, isGenus } = factsAbout(plant);
+  const warnings = lineage.warnings[group] ?? [];
+  const related = relatives.warnings[group] ?? [];
+  const toxins = uniq(lineage.toxins.length > 0 ? lineage.toxins : relatives.toxins);
+  const reported = signsOf(warnings);
+  const signs = (reported.length > 0 ? reported : borrowedSigns(plant, group)).filter(
+    (sign) => sign !== 'laminitis' || group === 'horse',
+  );
+  // A genus stands for any of its species, so the worst of them counts.
+  const counted = isGenus || warnings.length === 0 ? [...warnings, ...related] : warnings;
   const severity = severityOf(
-    counted.flatMap((finding) => finding.rating ?? []),
+    counted.map((finding) => finding.rating ?? 'mild'),
     [...toxins, ...signs, ...signsOf(counted)],
   );
+  // A relative's page is cited only where the verdict or its evidence level leans on it.
+  const support = warnings.some(hasStanding)
+    ? []
+    : related.filter((each) => warnings.length === 0 || hasStanding(each));
   const killsByPollen = group === 'cat' && KIDNEY_LILIES.includes(genusOf(plant.name));
+  const sourceSpeciesId = plantId(plant.name);
+  const { evidence, basis } = weigh(plant, group);
 
   return {
-    id: `${plantId(plant.name)}:${group}`,
-    sourceSpeciesId: plantId(plant.name),
+    id: `${sourceSpeciesId}:${group}`,
+    sourceSpeciesId,
     affectedSpeciesIds: animalsIn(group),
     route: 'ingestion',
     severity,
-    ...weigh(facts, group),
-    sources: onePerPublisher([...warnings, ...relativeWarnings.filter(backsEvidence(warnings))]),
-    disputedBy: onePerPublisher(clearances),
+    evidence,
+    basis,
+    sources: linksTo([...warnings, ...support]),
+    disputedBy: linksTo(lineage.clearances[group] ?? []),
     reason: killsByPollen ? 'lily-poisoning' : 'poisoning',
     toxins,
     signs,
@@ -107,23 +104,12 @@ function hazardOf(plant: PlantRecord, group: AnimalGroup, facts: Facts): Hazard 
   };
 }
 
-/** A relative's page is cited only where the evidence level leans on it. */
-function backsEvidence(warnings: Finding[]) {
-  const standsAlone = warnings.some((finding) => publisher(finding).standing);
-  return (finding: Finding) => warnings.length === 0 || (!standsAlone && publisher(finding).standing);
-}
-
 export function plantVerdict(plant: PlantRecord, group: AnimalGroup): PairCheck {
-  const facts = gather(plant, group);
+  const { own, lineage, relatives, isGenus } = factsAbout(plant);
+  const clearances = own.clearances[group];
   // A species' own "non-toxic" outweighs a sister species, but never a warning about the plant or its genus.
-  const cleared = facts.ownClearances.length > 0;
-  const inferred = facts.relativeWarnings.length > 0 && (facts.isGenus || !cleared);
-  if (facts.warnings.length > 0 || inferred) {
-    return { status: 'hazard', hazards: [hazardOf(plant, group, facts)], sources: [] };
+  if (lineage.warnings[group] || (relatives.warnings[group] && (isGenus || !clearances))) {
+    return { status: 'hazard', hazards: [hazardOf(plant, group)], sources: [] };
   }
-  return {
-    status: cleared ? 'none-known' : 'not-reviewed',
-    hazards: [],
-    sources: onePerPublisher(facts.ownClearances),
-  };
+  return clearances ? { status: 'none-known', hazards: [], sources: linksTo(clearances) } : NOT_REVIEWED;
 }

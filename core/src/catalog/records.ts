@@ -1,4 +1,4 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, memoize, once } from 'es-toolkit';
 import { animalRecords } from './data/animals';
 import { plantRecords } from './data/plants';
 import type { AnimalRecord, PlantRecord } from './data/schema';
@@ -22,18 +22,17 @@ export const animals = once(
 
 const plantsByGenus = once(() => groupBy([...plants().values()], (plant) => genusOf(plant.name)));
 
-export const animalsIn = (group: AnimalGroup): string[] =>
-  [...animals().values()].filter((animal) => animal.group === group).map((animal) => animal.id);
+export const animalsIn = memoize((group: AnimalGroup): string[] =>
+  [...animals().values()].filter((animal) => animal.group === group).map((animal) => animal.id),
+);
 
-/** The entries whose hazards cover a plant, narrowest first: its species if a cultivar, genus and family. */
+/** The entries whose hazards cover a plant: its genus, then the family or older genus that it is filed under. */
 export function broaderThan(plant: PlantRecord): PlantRecord[] {
-  return [...new Set([plant.name.replace(/ '.*/, ''), genusOf(plant.name), plant.within])]
-    .flatMap((name) => (name && plants().get(plantId(name))) || [])
-    .filter((broader) => broader !== plant);
+  const genus = plantsOfGenus(genusOf(plant.name)).find(({ name }) => !name.includes(' '));
+  const within = plant.within ? plants().get(plantId(plant.within)) : undefined;
+  return [genus, within].filter(
+    (broader): broader is PlantRecord => broader !== undefined && broader !== plant,
+  );
 }
 
-/** The other species of a plant's genus. For a genus these are its members. */
-export function relativesOf(plant: PlantRecord): PlantRecord[] {
-  const genus = genusOf(plant.name);
-  return (plantsByGenus()[genus] ?? []).filter((other) => other !== plant && other.name !== genus);
-}
+export const plantsOfGenus = (genus: string): PlantRecord[] => plantsByGenus()[genus] ?? [];

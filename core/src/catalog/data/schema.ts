@@ -10,8 +10,6 @@ const names = z.array(z.string().regex(/^\S(.*\S)?$/));
 /** A full address, or `prefix:rest` with a prefix from `link-prefixes.ts`. */
 const link = z.string().regex(/^\w+:\S*$/);
 const signs = z.array(keyOf(en.signs));
-/** `pet` is a source that speaks of pets without naming one. */
-const subjects = z.array(z.union([keyOf(en.groups), z.literal('pet')])).min(1);
 const routines = z.array(keyOf(en.routines));
 
 const plantForm = z.enum([
@@ -65,8 +63,12 @@ const plantForm = z.enum([
 const findingSchema = z
   .strictObject({
     link,
-    toxic: subjects.optional(),
-    nonToxic: subjects.optional(),
+    /** `pet` is a source that speaks of pets without naming one. */
+    toxic: z
+      .array(z.union([keyOf(en.groups), z.literal('pet')]))
+      .min(1)
+      .optional(),
+    nonToxic: z.array(keyOf(en.groups)).min(1).optional(),
     rating: severitySchema.optional(),
     signs: signs.optional(),
   })

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import SearchableMap from 'minisearch/SearchableMap';
 import type { MemberKind } from '../../model';
 import type { AnimalRecord, PlantRecord } from '../data/schema';
@@ -34,6 +34,8 @@ export interface Place {
 
 export const nameIndex = once(() => {
   const index = new SearchableMap<Place[]>();
+  // Most words recur, and finding a term in the tree is the slow part.
+  const placesOf = memoize((word: string) => index.fetch(termOf(word), () => []));
 
   function addName(entry: Entry, text: string, language: Language | null, primary: boolean) {
     const words = wordsOf(text);
@@ -46,9 +48,9 @@ export const nameIndex = once(() => {
       weights: words.map(weightOf),
     };
     words.forEach((word, start) => {
-      index.fetch(termOf(word), () => []).push({ name, start, span: 1 });
+      placesOf(word).push({ name, start, span: 1 });
       const next = words[start + 1];
-      if (next && language) index.fetch(termOf(word + next), () => []).push({ name, start, span: 2 });
+      if (next && language) placesOf(word + next).push({ name, start, span: 2 });
     });
   }
 

@@ -79,10 +79,10 @@ export function contests(rival: Candidate, leader: Candidate): boolean {
 function outranksForSafety(rival: Candidate, leader: Candidate): boolean {
   if (!contests(rival, leader) || dangerOf(rival.entry) <= dangerOf(leader.entry)) return false;
   if (dangerOf(leader.entry) <= HARMS_ONLY_HORSES) return true;
-  // Between two toxic plants that fit equally ("lirio", "palm"), a widely sold deadly one leads.
-  const fitsEqually =
-    leader.exact !== 0 && rival.exact === leader.exact && rival.name.language === leader.name.language;
-  return fitsEqually && isDeadly(rival);
+  // Between two toxic plants the deadly one leads, if it fits equally ("lirio") or is named too (a bouquet).
+  const fitsEqually = rival.exact === leader.exact && rival.name.language === leader.name.language;
+  const namedToo = (rival.exact & leader.exact) === 0 && !leader.opensWithGenus;
+  return leader.exact !== 0 && (fitsEqually || namedToo) && isDeadly(rival);
 }
 
 /** Best first, except that a harmless plant never leads while the same query also names a toxic one. */

@@ -150,7 +150,7 @@ export const fromCitrus = (): PlantRecord[] => [
   {
     name: 'Clivia',
     form: 'flower-cluster',
-    en: ['Clivias', 'Clivia lily', 'Clivies', 'Caffre lily', 'Cape clivia', 'Klivia'],
+    en: ['Clivias', 'Clivia lily', 'Kaffir lily', 'Clivies', 'Caffre lily', 'Cape clivia', 'Klivia'],
     toxins: ['lycorine'],
     findings: [
       {
@@ -171,7 +171,7 @@ export const fromCitrus = (): PlantRecord[] => [
   {
     name: 'Clivia miniata',
     form: 'flower-cluster',
-    en: ['Bush lily', 'Natal lily', 'Clivia', 'Clivia lily'],
+    en: ['Bush lily', 'Natal lily', 'Clivia', 'Kaffir lily', 'Clivia lily', 'Kafir lily'],
     es: ['Clivia'],
     de: ['Klivie', 'Riemenblatt'],
     synonyms: ["Clivia miniata 'Grandiflora'"],

@@ -26,6 +26,7 @@ export const fromMonstera = (): PlantRecord[] => [
       'Swiss cheese plant',
       'Monstera',
       'Cheese plant',
+      'Fruit salad plant',
       'Ceriman',
       'Cutleaf philodendron',
       'Hurricane plant',

@@ -4,7 +4,14 @@ export const fromPhilodendron = (): PlantRecord[] => [
   {
     name: 'Philodendron',
     form: 'broad-leaf',
-    en: ['Philodendron', 'Philodendron pertusum', 'Fiddle-leaf philodendron', 'Emerald queen'],
+    en: [
+      'Philodendron',
+      'Red Princess philodendron',
+      'Red Emerald philodendron',
+      'Philodendron pertusum',
+      'Fiddle-leaf philodendron',
+      'Emerald queen',
+    ],
     es: ['Filodendro'],
     de: ['Philodendron', 'Baumfreund'],
     synonyms: ["Philodendron 'Emerald Queen'", "Philodendron 'Florida'"],

@@ -6,7 +6,7 @@ import { fromAmbrosia } from './from-ambrosia';
 import { fromAralia } from './from-aralia';
 import { fromAstragalus } from './from-astragalus';
 import { fromBorago } from './from-borago';
-import { fromCalibrachoa } from './from-calibrachoa';
+import { fromCalendula } from './from-calendula';
 import { fromCatharanthus } from './from-catharanthus';
 import { fromChenopodium } from './from-chenopodium';
 import { fromCitrus } from './from-citrus';
@@ -41,7 +41,7 @@ import { fromSmilax } from './from-smilax';
 import { fromSpathiphyllum } from './from-spathiphyllum';
 import { fromTaxus } from './from-taxus';
 import { fromTradescantia } from './from-tradescantia';
-import { fromZamia } from './from-zamia';
+import { fromYucca } from './from-yucca';
 
 /**
  * In alphabetical order; each file is named after its first genus. The records sit inside functions so that
@@ -56,7 +56,7 @@ export const plantRecords = (): PlantRecord[] =>
     fromAralia,
     fromAstragalus,
     fromBorago,
-    fromCalibrachoa,
+    fromCalendula,
     fromCatharanthus,
     fromChenopodium,
     fromCitrus,
@@ -91,5 +91,5 @@ export const plantRecords = (): PlantRecord[] =>
     fromSpathiphyllum,
     fromTaxus,
     fromTradescantia,
-    fromZamia,
+    fromYucca,
   ].flatMap((part) => part());

@@ -1,6 +1,16 @@
 import type { PlantRecord } from '../schema';
 
-export const fromCalibrachoa = (): PlantRecord[] => [
+export const fromCalendula = (): PlantRecord[] => [
+  {
+    name: 'Calendula officinalis',
+    form: 'daisy',
+    en: ['Pot marigold', 'Gold bloom', 'Holligold', 'Mary-bud', 'Garden marigold', 'Marigold'],
+    es: ['Caléndula'],
+    de: ['Ringelblume'],
+    common: true,
+    findings: [{ link: 'aspca:pot-marigold', nonToxic: ['cat', 'dog'] }],
+    waterDays: 4,
+  },
   {
     name: 'Calibrachoa',
     form: 'flowering-pot',
