@@ -1,0 +1,1 @@
+export { SuggestedRoutines } from './suggested-routines';

@@ -1,0 +1,63 @@
+import type { Weekday } from '@household-care/core/plan';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Bound, ChipGroup, FormField, PickerField } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { weekdayIndex, weekdaysInOrder } from './describe-schedule';
+import type { RepeatKind, RoutineForm } from './routine-form';
+
+const FIXED_KINDS = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+
+export const isFixed = (kind: RepeatKind) => kind !== 'after-done' && kind !== 'soil';
+
+export function RepeatFields({ form, extraKind }: { form: RoutineForm; extraKind?: 'soil' | 'as-needed' }) {
+  const { t } = useTranslation('routines');
+  const format = useFormat();
+  const [kind, every] = useWatch({ control: form.control, name: ['kind', 'every'] });
+  const kinds = [...(extraKind ? [extraKind] : []), ...FIXED_KINDS, 'after-done' as const];
+
+  return (
+    <>
+      <Bound form={form} name="kind">
+        {(input) => (
+          <PickerField<RepeatKind>
+            label={t('fields.repeat')}
+            hint={kind === null ? t('fields.unreadableHint') : undefined}
+            options={kinds.map((value) => ({
+              value,
+              label: t(`kinds.${value}`),
+              description: t(`kindHints.${value}`),
+            }))}
+            {...input}
+          />
+        )}
+      </Bound>
+      {kind !== null && kind !== 'soil' && kind !== 'as-needed' && (
+        <FormField
+          form={form}
+          name="every"
+          label={t(kind === 'after-done' ? 'fields.after' : 'fields.every')}
+          suffix={t(`units.${kind === 'after-done' ? 'daily' : kind}`, { count: Number(every) || 0 })}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      {kind === 'weekly' && (
+        <Bound form={form} name="weekdays">
+          {(input) => (
+            <ChipGroup<Weekday>
+              multiple
+              label={t('fields.weekdays')}
+              options={weekdaysInOrder().map((value) => ({
+                value,
+                label: format.weekday(weekdayIndex(value)),
+                description: format.weekday(weekdayIndex(value), 'long'),
+              }))}
+              {...input}
+            />
+          )}
+        </Bound>
+      )}
+    </>
+  );
+}
