@@ -13,6 +13,7 @@ export {
   memberKindSchema,
   potSetupSchema,
   severitySchema,
+  waterDaysSchema,
   type Evidence,
   type LifeStage,
   type MemberIdentity,

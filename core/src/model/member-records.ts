@@ -38,12 +38,14 @@ export const potSetupSchema = z.object({
   location: z.enum(['indoor', 'outdoor']),
 });
 
+export const waterDaysSchema = z.number('amountInvalid').min(1, 'waterDaysRange').max(60, 'waterDaysRange');
+
 /** Its id is the member's id. `baseWaterDays` starts as the species' estimate. */
 export const plantSetup = defineRecord({
   fixed: { memberId: idSchema },
   editable: {
     ...potSetupSchema.shape,
-    baseWaterDays: orNull(z.number('amountInvalid').min(1, 'waterDaysRange').max(60, 'waterDaysRange')),
+    baseWaterDays: orNull(waterDaysSchema),
   },
 });
 

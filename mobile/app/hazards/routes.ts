@@ -1,8 +1,13 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { CheckPlantScreen } from './check-plant-screen';
+import { HazardOverviewScreen } from './hazard-overview-screen';
 
 export type HazardsParams = {
   CheckPlant: undefined;
   HazardOverview: undefined;
 };
 
-export const hazardsRoutes: AreaRoutes<HazardsParams> = {};
+export const hazardsRoutes: AreaRoutes<HazardsParams> = {
+  CheckPlant: { screen: CheckPlantScreen, path: 'check-plant' },
+  HazardOverview: { screen: HazardOverviewScreen, path: 'hazards' },
+};

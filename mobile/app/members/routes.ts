@@ -1,10 +1,25 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { AddMemberScreen } from './add-member-screen';
+import { EditMemberScreen } from './edit-member-screen';
+import { SpeciesProfileScreen } from './species-profile-screen';
 
 export type MembersParams = {
   AddMember: { kind?: 'animal' | 'plant'; speciesId?: string; fromPhoto?: boolean } | undefined;
-  EditMember: { memberId: string };
+  EditMember: { memberId: string; speciesId?: string };
   MemberDetail: { memberId: string; tab?: string };
   SpeciesProfile: { speciesId: string };
 };
 
-export const membersRoutes: AreaRoutes<MembersParams> = {};
+export const membersRoutes: AreaRoutes<MembersParams> = {
+  AddMember: {
+    screen: AddMemberScreen,
+    path: 'add-member',
+    modal: true,
+    parse: {
+      kind: (text) => (text === 'animal' || text === 'plant' ? text : undefined),
+      fromPhoto: (text) => text === 'true',
+    },
+  },
+  EditMember: { screen: EditMemberScreen, path: 'members/:memberId/edit', modal: true },
+  SpeciesProfile: { screen: SpeciesProfileScreen, path: 'species/:speciesId' },
+};

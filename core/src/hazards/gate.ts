@@ -1,0 +1,71 @@
+import { CareError, create, logActivity, type Change, type Command, type CommandContext } from '../model';
+import { unacknowledgedPart } from './acknowledgments';
+import { needsAcknowledgment, type HazardCard } from './cards';
+import { NEWCOMER_ID } from './member-check';
+import type { Resident } from './residents';
+
+const describe = (residents: Resident[]) =>
+  residents.map(({ id, identity }) => `${id}=${identity.speciesId}`).sort();
+
+/**
+ * Names exactly what a person saw when ticking a card's box. Another species, a higher level or a
+ * kitten that arrives by sync while the sheet is open all make it a different tick.
+ */
+export const tickOf = ({ hazard, sources, affected }: HazardCard) =>
+  [hazard.id, hazard.severity, hazard.evidence, ...describe(sources), '>', ...describe(affected)].join(' ');
+
+/** The cards that keep Save disabled. */
+export function untickedCards(cards: readonly HazardCard[], ticks: readonly string[]) {
+  const ticked = new Set(ticks);
+  return cards.filter((card) => needsAcknowledgment(card) && !ticked.has(tickOf(card)));
+}
+
+/** One acknowledgment for each confirmed pair, or a refusal if any box is not ticked. */
+export function passGate(
+  { view, now, newId }: CommandContext,
+  cards: readonly HazardCard[],
+  ticks: readonly string[],
+  newcomerId = NEWCOMER_ID,
+): Change[] {
+  if (untickedCards(cards, ticks).length > 0) throw new CareError('hazardsUnacknowledged');
+  const savedId = ({ id }: Resident) => (id === NEWCOMER_ID ? newcomerId : id);
+  return cards.filter(needsAcknowledgment).flatMap(({ hazard, sources, affected }) =>
+    sources.flatMap((source) =>
+      affected.map((member) =>
+        create('hazardAck', newId(), {
+          hazardId: hazard.id,
+          memberId: savedId(source),
+          affectedMemberId: savedId(member),
+          severity: hazard.severity,
+          evidence: hazard.evidence,
+          personId: view.meId,
+          ackAt: now,
+        }),
+      ),
+    ),
+  );
+}
+
+const NAMES_IN_FEED = 3;
+
+function namesForFeed(residents: Resident[]) {
+  const names = residents.slice(0, NAMES_IN_FEED).map(({ name }) => name);
+  return [...names, ...(residents.length > names.length ? ['…'] : [])].join(', ');
+}
+
+/** For members already in the home. It covers only the pairs on the cards that the person was shown. */
+export const acknowledgeHazards =
+  (shown: readonly HazardCard[], ticks: readonly string[]): Command =>
+  (context) => {
+    if (untickedCards(shown, ticks).length > 0) throw new CareError('hazardsUnacknowledged');
+    const open = shown.flatMap((card) => unacknowledgedPart(context.view, card) ?? []);
+    return [
+      ...passGate(context, open, open.map(tickOf)),
+      ...open.map(({ sources, affected }) =>
+        logActivity(context, 'hazards.acknowledged', {
+          memberId: affected[0]?.id,
+          params: { source: namesForFeed(sources), affected: namesForFeed(affected) },
+        }),
+      ),
+    ];
+  };

@@ -1,0 +1,80 @@
+import { checkMember, NEWCOMER_ID, passGate, type MemberCheck } from '../hazards';
+import {
+  CareError,
+  create,
+  logActivity,
+  type Change,
+  type Command,
+  type CommandContext,
+  type HouseholdView,
+  type LifeStage,
+  type MemberKind,
+  type PotSetup,
+} from '../model';
+import { dayOf, instantAt, routinesFromSuggestions, timeZoneOf, type RoutineSuggestion } from '../plan';
+import { assertNotInFuture, DEFAULT_POT, estimatedWaterDays, identityOf } from './details';
+
+export interface NewMember {
+  id?: string;
+  kind: MemberKind;
+  name: string;
+  speciesId: string | null;
+  fromPhoto?: boolean;
+  lifeStage?: LifeStage | null;
+  birthDate?: string | null;
+  /** Cut flowers have no pot, watering or routines. */
+  cutFlowers?: boolean;
+  pot?: Partial<PotSetup>;
+  /** Needed only where the species has no estimate. */
+  baseWaterDays?: number | null;
+  lastWateredOn?: string | null;
+  routines?: readonly RoutineSuggestion[];
+}
+
+const isCutFlowers = ({ kind, cutFlowers = false }: NewMember) => kind === 'plant' && cutFlowers;
+
+/** What the hazard sheet shows, and what `addMember` checks again as it saves. */
+export function checkNewMember(view: HouseholdView, input: NewMember): MemberCheck {
+  const identity = identityOf(input.kind, input.speciesId, input.fromPhoto);
+  const location = (isCutFlowers(input) ? undefined : input.pot?.location) ?? DEFAULT_POT.location;
+  return checkMember(view, { id: input.id ?? NEWCOMER_ID, name: input.name.trim(), identity, location });
+}
+
+function potChanges(context: CommandContext, memberId: string, input: NewMember): Change[] {
+  const { view, now, newId } = context;
+  const { lastWateredOn } = input;
+  const baseWaterDays = input.baseWaterDays ?? estimatedWaterDays(input.speciesId);
+  if (baseWaterDays === null) throw new CareError('waterDaysRequired', 'baseWaterDays');
+  const setup = create('plantSetup', memberId, { memberId, ...DEFAULT_POT, ...input.pot, baseWaterDays });
+  if (!lastWateredOn) return [setup];
+
+  assertNotInFuture(context, 'lastWateredOn', lastWateredOn);
+  const timeZone = timeZoneOf(view);
+  const at = lastWateredOn === dayOf(now, timeZone) ? now : instantAt(lastWateredOn, '12:00', timeZone);
+  return [
+    setup,
+    create('logEntry', newId(), { memberId, type: 'watering', personId: view.meId, createdAt: now, at }),
+  ];
+}
+
+/** `ticks` holds `tickOf(card)` for each confirmed card of `checkNewMember`. */
+export const addMember =
+  (input: NewMember, ticks: readonly string[] = []): Command =>
+  (context) => {
+    const { view, now, newId } = context;
+    const { id = newId(), kind, name, lifeStage, birthDate, routines = [] } = input;
+    // A second press of Save names the same id.
+    if (view.get('member', id)) return [];
+    assertNotInFuture(context, 'birthDate', birthDate);
+    const { subject, cards } = checkNewMember(view, input);
+    const cutFlowers = isCutFlowers(input);
+    const ofKind = kind === 'animal' ? { lifeStage, birthDate } : { cutFlowers };
+
+    return [
+      create('member', id, { name, identity: subject.identity, createdAt: now, ...ofKind }),
+      ...(kind === 'plant' && !cutFlowers ? potChanges(context, id, input) : []),
+      ...passGate(context, cards, ticks, id),
+      ...routinesFromSuggestions(context, id, cutFlowers ? [] : routines),
+      logActivity(context, 'members.added', { memberId: id, params: { name: subject.name } }),
+    ];
+  };

@@ -1,0 +1,44 @@
+import { lifeStageAt, speciesById } from '../catalog';
+import {
+  CareError,
+  dateSchema,
+  type CommandContext,
+  type Entity,
+  type LifeStage,
+  type MemberIdentity,
+  type MemberKind,
+  type PotSetup,
+} from '../model';
+import { dayOf, timeZoneOf } from '../plan';
+
+export const DEFAULT_POT: PotSetup = {
+  potMaterial: 'plastic',
+  drainage: true,
+  potDiameterCm: null,
+  soilMix: 'standard',
+  light: 'medium',
+  location: 'indoor',
+};
+
+/** `speciesId` is null for a species that the catalogue lacks. */
+export function identityOf(kind: MemberKind, speciesId: string | null, fromPhoto = false): MemberIdentity {
+  const species = speciesId === null ? null : speciesById(speciesId);
+  // A lily saved as an animal, or under a mistyped id, would escape the check.
+  if (species !== null && species?.kind !== kind) throw new CareError('speciesUnknown', 'speciesId');
+  return { kind, speciesId, illustration: species?.illustration ?? null, fromPhoto };
+}
+
+export const estimatedWaterDays = (speciesId: string | null) =>
+  (speciesId === null ? undefined : speciesById(speciesId)?.baseWaterDays) ?? null;
+
+/** A birth date outranks the chosen stage, which would go stale. */
+export const lifeStageOf = (
+  { identity, birthDate, lifeStage }: Pick<Entity<'member'>, 'identity' | 'birthDate' | 'lifeStage'>,
+  today: string,
+): LifeStage | null => (birthDate ? lifeStageAt(identity.speciesId, birthDate, today) : null) ?? lifeStage;
+
+export function assertNotInFuture({ view, now }: CommandContext, field: string, date?: string | null) {
+  if (!date) return;
+  if (!dateSchema.safeParse(date).success) throw new CareError('dateInvalid', field);
+  if (date > dayOf(now, timeZoneOf(view))) throw new CareError('dateInFuture', field);
+}

@@ -1,0 +1,3 @@
+export * from './add-member';
+export * from './change-member';
+export { DEFAULT_POT, estimatedWaterDays, identityOf, lifeStageOf } from './details';

@@ -1,0 +1,199 @@
+import { describe, expect, it } from 'vitest';
+import { suggestedRoutines } from '../catalog';
+import { tickOf, unacknowledgedHazards } from '../hazards';
+import { buildToday, lastWateredAt } from '../plan';
+import { TestWorld } from '../testing';
+import {
+  addMember,
+  archiveMember,
+  checkEdit,
+  checkNewMember,
+  checkSavedMember,
+  deleteMember,
+  editMember,
+  lifeStageOf,
+  unarchiveMember,
+} from '.';
+
+const cat = { id: 'cat', name: 'Miso', kind: 'animal', speciesId: 'cat' };
+const fern = { id: 'fern', name: 'Fern', kind: 'plant', speciesId: 'nephrolepis-exaltata' };
+const lily = { id: 'lily', name: 'Lily', kind: 'plant', speciesId: 'lilium', baseWaterDays: 5 };
+const routinesOf = ({ speciesId }) => suggestedRoutines(speciesId, null, 'en');
+const refused = { code: 'hazardsUnacknowledged' };
+const lastLine = (phone) => phone.view.all('activity').at(-1);
+
+async function homeWith(...members) {
+  const world = new TestWorld();
+  const phone = await world.startHousehold();
+  for (const member of members) {
+    await phone.run(addMember(member, checkNewMember(phone.view, member).cards.map(tickOf)));
+  }
+  return { world, phone };
+}
+
+describe('adding', () => {
+  it('saves the member, pot, watering, acknowledgment and routines together, or not at all', async () => {
+    const { phone } = await homeWith(cat);
+    const input = {
+      ...lily,
+      lastWateredOn: '2027-01-04',
+      pot: { potMaterial: 'terracotta' },
+      routines: routinesOf(lily),
+    };
+    const command = addMember(input, checkNewMember(phone.view, input).cards.map(tickOf));
+    phone.device.storage.beforeWrite = () => {
+      throw new Error('Disk full');
+    };
+    await expect(phone.run(command)).rejects.toThrow();
+    expect(phone.view.get('member', 'lily')).toBeUndefined();
+
+    phone.device.storage.beforeWrite = () => {};
+    const changes = await phone.run(command);
+    expect(changes.map(({ type }) => type)).toEqual([
+      'member',
+      'plantSetup',
+      'logEntry',
+      'hazardAck',
+      'routine',
+      'scheduleVersion',
+      'activity',
+    ]);
+    expect(phone.view.get('plantSetup', 'lily')).toMatchObject({
+      potMaterial: 'terracotta',
+      drainage: true,
+      baseWaterDays: 5,
+    });
+    expect(lastWateredAt(phone.view, 'lily')).toBe('2027-01-04T11:00:00.000Z');
+    expect(await phone.run(command)).toEqual([]);
+  });
+
+  it('copies the picture and the watering estimate from the species', async () => {
+    const { phone } = await homeWith({ ...fern, name: '  Fern ' });
+    expect(phone.view.get('member', 'fern')).toMatchObject({
+      name: 'Fern',
+      identity: { illustration: 'fern' },
+    });
+    expect(phone.view.get('plantSetup', 'fern').baseWaterDays).toBe(7);
+  });
+
+  it('never dates a watering of today in the future', async () => {
+    const { world, phone } = await homeWith();
+    world.setTime('2027-01-06T23:30:00Z');
+    await phone.run(addMember({ ...fern, lastWateredOn: '2027-01-07' }));
+    expect(lastWateredAt(phone.view, 'fern')).toBe(world.now);
+  });
+
+  it('gives cut flowers the gate, but no pot or routines', async () => {
+    const bouquet = { ...lily, baseWaterDays: null, cutFlowers: true, routines: routinesOf(lily) };
+    const { phone } = await homeWith(cat, bouquet);
+    expect([phone.view.all('plantSetup'), phone.view.all('routine')]).toEqual([[], []]);
+    expect(phone.view.all('hazardAck')).toHaveLength(1);
+  });
+
+  it.each([
+    [{ ...cat, name: '   ' }, 'nameRequired', 'name'],
+    [{ ...cat, birthDate: '2027-01-07' }, 'dateInFuture', 'birthDate'],
+    [{ ...cat, speciesId: 'lilium' }, 'speciesUnknown', 'speciesId'],
+    [{ ...fern, speciesId: 'lillium' }, 'speciesUnknown', 'speciesId'],
+    [{ ...fern, speciesId: null }, 'waterDaysRequired', 'baseWaterDays'],
+    [{ ...fern, baseWaterDays: 0 }, 'waterDaysRange', 'baseWaterDays'],
+    [{ ...fern, lastWateredOn: '2027-02-30' }, 'dateInvalid', 'lastWateredOn'],
+    [{ ...fern, lastWateredOn: '2027-01-07' }, 'dateInFuture', 'lastWateredOn'],
+  ])('refuses %j with %s', async (input, code, field) => {
+    const { phone } = await homeWith();
+    await expect(phone.run(addMember(input))).rejects.toMatchObject({ code, field });
+    expect(phone.view.all('member')).toEqual([]);
+  });
+
+  it('lets the life stage follow the birth date', async () => {
+    const { phone } = await homeWith({ ...cat, lifeStage: 'young', birthDate: '2026-11-01' });
+    const member = phone.view.get('member', 'cat');
+    expect([lifeStageOf(member, '2027-01-06'), lifeStageOf(member, '2030-01-06')]).toEqual([
+      'young',
+      'adult',
+    ]);
+  });
+});
+
+describe('editing', () => {
+  it('guards a species change with the gate', async () => {
+    const { phone } = await homeWith(cat, fern);
+    const edits = { speciesId: 'aloe-vera' };
+    await expect(phone.run(editMember('fern', edits))).rejects.toMatchObject(refused);
+    const { cards } = checkEdit(phone.view, phone.view.get('member', 'fern'), edits);
+    await phone.run(editMember('fern', edits, cards.map(tickOf)));
+    expect(phone.view.all('hazardAck')).toMatchObject([{ hazardId: 'aloe-vera:cat', memberId: 'fern' }]);
+    expect(phone.view.get('member', 'fern').identity.illustration).not.toBe('fern');
+    expect(phone.view.get('plantSetup', 'fern').baseWaterDays).toBe(14);
+  });
+
+  it('guards an unlisted animal that turns out to be a cat', async () => {
+    const { phone } = await homeWith(lily, { ...cat, speciesId: null });
+    await expect(phone.run(editMember('cat', { speciesId: 'cat' }))).rejects.toMatchObject(refused);
+  });
+
+  it('does not check a member against its former self', async () => {
+    const { phone } = await homeWith(cat);
+    const check = checkEdit(phone.view, phone.view.get('member', 'cat'), { speciesId: 'rabbit' });
+    expect([check.cards, check.notReviewed]).toEqual([[], []]);
+  });
+
+  it('keeps days that someone chose when the species changes', async () => {
+    const { phone } = await homeWith({ ...fern, baseWaterDays: 3 });
+    await phone.run(editMember('fern', { speciesId: 'aloe-vera' }));
+    expect(phone.view.get('plantSetup', 'fern').baseWaterDays).toBe(3);
+  });
+
+  it('renames without the gate, and writes nothing when nothing changed', async () => {
+    const { phone } = await homeWith(cat, lily);
+    await phone.run(editMember('lily', { name: 'Gertrude', speciesId: 'lilium' }));
+    expect(lastLine(phone)).toMatchObject({
+      actionKey: 'members.renamed',
+      params: { before: 'Lily', name: 'Gertrude' },
+    });
+    expect(await phone.run(editMember('lily', { name: 'Gertrude ', pot: { drainage: true } }))).toEqual([]);
+  });
+
+  it('keeps both people’s edits to one plant', async () => {
+    const { world, phone: a } = await homeWith(fern);
+    const b = await world.invite(a, 'Carer');
+    await a.run(editMember('fern', { pot: { light: 'low' } }));
+    await b.run(editMember('fern', { name: 'Fernando', pot: { drainage: false } }));
+    for (const phone of [a, b, a]) await phone.sync();
+    expect(a.view.get('plantSetup', 'fern')).toMatchObject({ light: 'low', drainage: false });
+    expect(a.view.get('member', 'fern').name).toBe('Fernando');
+  });
+});
+
+describe('archiving and deleting', () => {
+  it('stops the tasks, keeps the history, and guards the return', async () => {
+    const { world, phone } = await homeWith(cat, { ...lily, routines: routinesOf(lily) });
+    expect(buildToday(phone.view, world.now).plants).toHaveLength(1);
+    await phone.run(archiveMember('lily'));
+    expect(buildToday(phone.view, world.now).plants).toEqual([]);
+    expect(phone.view.ofMember('routine', 'lily')).toHaveLength(1);
+
+    await expect(phone.run(unarchiveMember('lily'))).rejects.toMatchObject(refused);
+    const { cards } = checkSavedMember(phone.view, phone.view.get('member', 'lily'));
+    await phone.run(unarchiveMember('lily', cards.map(tickOf)));
+    expect(phone.view.get('member', 'lily')).toMatchObject({ archived: false, unarchivedAt: world.now });
+    expect(unacknowledgedHazards(phone.view)).toEqual([]);
+  });
+
+  it('cannot be used to slip a species change past the gate', async () => {
+    const { phone } = await homeWith(cat, fern);
+    await phone.run(archiveMember('fern'));
+    await phone.run(editMember('fern', { speciesId: 'lilium' }));
+    await expect(phone.run(unarchiveMember('fern'))).rejects.toMatchObject(refused);
+  });
+
+  it('deletes once, keeps the name in the feed and refuses later edits', async () => {
+    const { phone } = await homeWith(cat);
+    await phone.run(deleteMember('cat'));
+    expect(lastLine(phone)).toMatchObject({ actionKey: 'members.deleted', params: { name: 'Miso' } });
+    expect(await phone.run(deleteMember('cat'))).toEqual([]);
+    await expect(phone.run(editMember('cat', { name: 'M' }))).rejects.toMatchObject({
+      code: 'noLongerExists',
+    });
+  });
+});

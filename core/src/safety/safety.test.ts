@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { householdOf } from '../model';
+import { TestWorld } from '../testing';
+import { dialable, setVet } from '.';
+
+it.each([
+  ['+44 (0)20 7946 0000', '+442079460000'],
+  ['(020) 7946-0000', '02079460000'],
+  ['+1 (202) 555.0100', '+12025550100'],
+])('dials %s as %s', (phone, digits) => expect(dialable(phone)).toBe(digits));
+
+it('lets a carer set the vet for everyone, and refuses a number with no digits', async () => {
+  const world = new TestWorld();
+  const owner = await world.startHousehold();
+  const carer = await world.invite(owner, 'Carer');
+  for (const phone of ['', '(-)']) {
+    await expect(carer.run(setVet({ name: 'Sample vet', phone }))).rejects.toMatchObject({
+      code: 'phoneInvalid',
+      field: 'phone',
+    });
+  }
+  await carer.run(setVet({ name: ' Sample vet ', phone: '020 7946 0000' }));
+  for (const phone of [carer, owner]) await phone.sync();
+  expect(householdOf(owner.view).vet).toEqual({ name: 'Sample vet', phone: '020 7946 0000' });
+});

@@ -1,0 +1,64 @@
+import { speciesById, speciesName } from '@household-care/core/catalog';
+import { needsAcknowledgment, type HazardCard as Card } from '@household-care/core/hazards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MemberPicture } from '@/components/art';
+import { Icon, Text } from '@/components/ui';
+import { HazardFrame } from './hazard-frame';
+import { useNames } from './use-names';
+
+const NAMES_SHOWN = 4;
+const PICTURES_SHOWN = 3;
+const SHORT_LIST = 2;
+
+/** In a long list only the worst hazard starts open, so that it stands out. */
+export const startsFolded = (index: number, count: number) => count > SHORT_LIST && index > 0;
+
+interface HazardCardProps {
+  card: Card;
+  folded?: boolean;
+  children?: ReactNode;
+}
+
+export function HazardCard({ card, folded, children }: HazardCardProps) {
+  const { t, i18n } = useTranslation('hazards');
+  const names = useNames();
+  const { hazard, sources, affected } = card;
+  const species = speciesById(hazard.sourceSpeciesId);
+  const kind = species && speciesName(species, i18n.language);
+  // A lily called Gertrude must still be called a lily.
+  const unclear = kind && !sources.some(({ name }) => name.toLowerCase().includes(kind.toLowerCase()));
+  const source = unclear ? `${names(sources, NAMES_SHOWN)} (${kind})` : names(sources, NAMES_SHOWN);
+  const who = names(affected, NAMES_SHOWN);
+  const risk = t(needsAcknowledgment(card) ? 'card.atRisk' : 'card.maybeAtRisk', { source });
+  const shortened = [affected, sources].filter((members) => names(members) !== names(members, NAMES_SHOWN));
+
+  const header = (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View className="flex-row items-center gap-1">
+        {affected.slice(0, PICTURES_SHOWN).map((member) => (
+          <MemberPicture key={member.id} member={member} size={48} />
+        ))}
+        <Icon name="arrow-back" size={14} color="inkHint" />
+        {sources[0] && <MemberPicture member={sources[0]} size={36} />}
+      </View>
+      <View className="shrink grow basis-36">
+        <Text variant="heading" level={3}>
+          {who}
+        </Text>
+        <Text variant="strong" color="inkQuiet">
+          {risk}
+        </Text>
+      </View>
+    </View>
+  );
+
+  return (
+    <HazardFrame
+      {...{ hazard, header, folded, children }}
+      label={`${who}: ${risk}`}
+      everyone={shortened.length > 0 ? names(shortened.flat()) : undefined}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { catalogNotice } from '@household-care/core/catalog';
+import {
+  needsAcknowledgment,
+  tickOf,
+  untickedCards,
+  type HazardCard as Card,
+} from '@household-care/core/hazards';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, Checkbox, Sheet, Text } from '@/components/ui';
+import { errorText } from '@/i18n';
+import { haptics } from '@/services/haptics';
+import { HazardCard, startsFolded } from './hazard-card';
+import { useNames } from './use-names';
+
+export interface GateActions {
+  /** Runs the command. A refusal shows in the sheet, and the ticks stay. */
+  onSave: (ticks: string[]) => Promise<unknown>;
+  onClose: () => void;
+  /** Gives up more than the sheet, such as the whole add. */
+  onCancel?: () => void;
+}
+
+interface HazardSheetProps extends GateActions {
+  cards: readonly Card[];
+  subtitle?: string;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+/** Open while it is rendered, so closing it forgets the ticks. */
+export function HazardSheet({ cards, subtitle, before, after, onSave, onClose, onCancel }: HazardSheetProps) {
+  const { t, i18n } = useTranslation(['hazards', 'common']);
+  const names = useNames();
+  const [ticks, setTicks] = useState<string[]>([]);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const confirmed = cards.some(needsAcknowledgment);
+  const unticked = untickedCards(cards, ticks);
+
+  useEffect(() => {
+    if (confirmed) haptics.warn();
+  }, [confirmed]);
+
+  const save = () => {
+    setBusy(true);
+    setFailure(undefined);
+    onSave(ticks)
+      .catch((error: unknown) => setFailure(errorText(error)))
+      .finally(() => setBusy(false));
+  };
+
+  const [next] = unticked;
+  const reason = next && t('sheet.whyDisabled', { count: unticked.length, next: names(next.sources, 1) });
+  const footer = (
+    <>
+      {failure ? <Banner alert tone="danger" message={failure} /> : null}
+      {cards.length > 0 && (
+        <Text variant="small" color="inkQuiet" aria-live="polite" numberOfLines={3} className="text-center">
+          {reason ?? t(confirmed ? 'sheet.allTicked' : 'sheet.warningOnly')}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="outline"
+          label={t('common:actions.cancel')}
+          onPress={onCancel ?? onClose}
+          className="grow"
+        />
+        <Button
+          label={t('common:actions.save')}
+          accessibilityHint={reason}
+          disabled={unticked.length > 0}
+          busy={busy}
+          onPress={save}
+          className="grow"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet open title={t('sheet.title')} {...{ subtitle, footer, onClose }}>
+      {before}
+      {cards.map((card, index) => {
+        const tick = tickOf(card);
+        return (
+          <HazardCard key={tick} card={card} folded={startsFolded(index, cards.length)}>
+            {needsAcknowledgment(card) && (
+              <Checkbox
+                card
+                label={t('sheet.acknowledge', {
+                  source: names(card.sources, 2),
+                  affected: names(card.affected, 4),
+                  count: card.sources.length,
+                })}
+                value={ticks.includes(tick)}
+                onChange={(on) =>
+                  setTicks((before) => (on ? [...before, tick] : before.filter((other) => other !== tick)))
+                }
+              />
+            )}
+          </HazardCard>
+        );
+      })}
+      {after}
+      {cards.length > 0 && (
+        <Text variant="small" color="inkHint">
+          {catalogNotice(i18n.language)}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

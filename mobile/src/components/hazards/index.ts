@@ -1,0 +1,2 @@
+export { MemberHazards } from './member-hazards';
+export { UnacknowledgedHazardsCard } from './unacknowledged-hazards-card';

@@ -1,0 +1,57 @@
+import { catalogNotice } from '@household-care/core/catalog';
+import { checkSavedMember } from '@household-care/core/members';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, SectionTitle, Text } from '@/components/ui';
+import { useRole, useView } from '@/hooks/use-household';
+import { IdentityNotes, PairNotes } from './check-notes';
+import { ExposedRow } from './exposed-row';
+import { startsFolded } from './hazard-card';
+import { StandingHazard } from './standing-hazard';
+
+const FIRST_CARDS = 3;
+
+/** The hazards section of a member's profile, in both directions. */
+export function MemberHazards({ memberId }: { memberId: string }) {
+  const { t, i18n } = useTranslation('hazards');
+  const navigation = useNavigation();
+  const view = useView();
+  const isSitter = useRole() === 'sitter';
+  const [showAll, setShowAll] = useState(false);
+  const member = view.get('member', memberId);
+  if (!member) return null;
+  if (member.archived) return <Banner icon="archive-outline" message={t('profile.archived')} />;
+
+  const check = checkSavedMember(view, member);
+  const cards = showAll ? check.cards : check.cards.slice(0, FIRST_CARDS);
+  const setSpecies = (speciesId: string) => navigation.navigate('EditMember', { memberId, speciesId });
+
+  return (
+    <View className="gap-3">
+      <SectionTitle title={t('profile.title')} />
+      <IdentityNotes check={check} onMatch={isSitter ? undefined : setSpecies} />
+      {cards.map((card, index) => (
+        <StandingHazard key={card.hazard.id} card={card} folded={startsFolded(index, check.cards.length)} />
+      ))}
+      {cards.length < check.cards.length && (
+        <Button
+          compact
+          variant="outline"
+          label={t('profile.showAll', { count: check.cards.length })}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+      {isSitter ? <Banner message={t('profile.sitter')} /> : <PairNotes check={check} />}
+      {cards.length > 0 && (
+        <>
+          <ExposedRow />
+          <Text variant="small" color="inkHint">
+            {catalogNotice(i18n.language)}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}

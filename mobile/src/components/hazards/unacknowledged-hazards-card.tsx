@@ -1,0 +1,55 @@
+import { unacknowledgedHazards, type HazardCard } from '@household-care/core/hazards';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Text } from '@/components/ui';
+import { useFromView, useRole } from '@/hooks/use-household';
+import { AcknowledgeSheet } from './acknowledge-sheet';
+import { useNames } from './use-names';
+
+const LINES = 2;
+
+export function PinnedHazards() {
+  const { t } = useTranslation('hazards');
+  const navigation = useNavigation();
+  const names = useNames();
+  const cards = useFromView(unacknowledgedHazards);
+  const isSitter = useRole() === 'sitter';
+  const [shown, setShown] = useState<readonly HazardCard[]>();
+  const review = () => (isSitter ? navigation.navigate('HazardOverview') : setShown(cards));
+
+  return (
+    <>
+      {cards.length > 0 && (
+        <Banner
+          tone="danger"
+          title={t('pinned.title', { count: cards.length })}
+          action={{ label: t('pinned.review'), onPress: review }}
+        >
+          {cards.slice(0, LINES).map(({ hazard, sources, affected }) => (
+            <Text key={hazard.id} variant="small">
+              {t('pinned.line', { affected: names(affected, 2), source: names(sources, 2) })}
+            </Text>
+          ))}
+        </Banner>
+      )}
+      {shown && <AcknowledgeSheet cards={shown} onClose={() => setShown(undefined)} />}
+    </>
+  );
+}
+
+/** Pinned on Today. It waits for the first frame, so that reading the catalogue never delays Today. */
+export function UnacknowledgedHazardsCard() {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => setPainted(true));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return painted ? <PinnedHazards /> : null;
+}

@@ -1,0 +1,143 @@
+import { speciesById } from '@household-care/core/catalog';
+import {
+  checkEdit,
+  DEFAULT_POT,
+  editMember,
+  type MemberEdits,
+  type NewMember,
+} from '@household-care/core/members';
+import { potSetupSchema, type Entity, type HouseholdView } from '@household-care/core/model';
+import { pick, pickBy } from 'es-toolkit';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { MemberCheckSheet } from '@/components/hazards/member-check-sheet';
+import { Button, DetailHeader, FormField, Screen, Sheet, useDiscardGuard } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
+import { useRun } from '@/hooks/use-run';
+import { useFormat } from '@/i18n';
+import { AnimalFields } from './animal-fields';
+import { ChosenSpecies } from './chosen-species';
+import { hasPot, useMemberForm } from './member-form';
+import { MemberRemoval } from './member-removal';
+import { PotFields } from './pot-fields';
+import { SpeciesSearch } from './species-search';
+import { useChooseSpecies } from './use-choose-species';
+
+type Member = Entity<'member'>;
+
+function savedValues(view: HouseholdView, { id, name, identity, lifeStage, birthDate }: Member) {
+  const setup = view.get('plantSetup', id);
+  return {
+    name,
+    lifeStage,
+    birthDate,
+    speciesId: identity.speciesId,
+    pot: setup ? potSetupSchema.parse(setup) : DEFAULT_POT,
+    baseWaterDays: setup?.baseWaterDays ?? null,
+  };
+}
+
+/** Compared with the form as it opened, so an edit that a housemate made meanwhile stands. */
+function editsSince(opened: ReturnType<typeof savedValues>, input: NewMember): MemberEdits {
+  const plain = pick(input, ['name', 'lifeStage', 'birthDate', 'speciesId', 'baseWaterDays']);
+  const edits = pickBy(plain, (value, field) => value !== opened[field]);
+  return {
+    ...edits,
+    // The days on screen stand, where core would otherwise follow the new species' estimate.
+    ...('speciesId' in edits && { baseWaterDays: input.baseWaterDays }),
+    pot: pickBy(input.pot ?? {}, (value, field) => value !== opened.pot[field]),
+  };
+}
+
+interface EditMemberFormProps {
+  member: Member;
+  /** A species to start with instead of the saved one. */
+  proposedSpeciesId?: string;
+}
+
+export function EditMemberForm({ member, proposedSpeciesId }: EditMemberFormProps) {
+  const { t } = useTranslation(['members', 'common']);
+  const format = useFormat();
+  const view = useView();
+  const run = useRun();
+  const [opened] = useState(() => savedValues(view, member));
+  const { kind, fromPhoto } = member.identity;
+  const asText = (amount: number | null) => (amount === null ? '' : format.inputNumber(amount));
+  const form = useMemberForm({
+    ...opened,
+    kind,
+    fromPhoto,
+    cutFlowers: member.cutFlowers,
+    lastWateredOn: null,
+    pot: { ...opened.pot, potDiameterCm: asText(opened.pot.potDiameterCm) },
+    baseWaterDays: asText(opened.baseWaterDays),
+  });
+  const setSpecies = useChooseSpecies(form);
+  const guard = useDiscardGuard(form.dirty);
+  const [searching, setSearching] = useState(false);
+  const [gated, setGated] = useState<MemberEdits>();
+  const check = gated && checkEdit(view, member, gated);
+
+  const propose = useEffectEvent((speciesId: string) => {
+    if (speciesById(speciesId)?.kind === kind) setSpecies(speciesId);
+  });
+  useEffect(() => {
+    if (proposedSpeciesId) propose(proposedSpeciesId);
+  }, [proposedSpeciesId]);
+
+  const commit = async (edits: MemberEdits, ticks?: string[]) => {
+    await run(editMember(member.id, edits, ticks));
+    setGated(undefined);
+    guard.leave();
+  };
+  const save = form.submit((input) => {
+    const edits = editsSince(opened, input);
+    Keyboard.dismiss();
+    return checkEdit(view, member, edits) ? setGated(edits) : commit(edits);
+  });
+  const pickSpecies = (speciesId: string | null) => {
+    setSpecies(speciesId);
+    setSearching(false);
+  };
+
+  return (
+    <Screen
+      header={<DetailHeader modal title={t('edit.title', { name: member.name })} />}
+      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
+    >
+      <ChosenSpecies
+        form={form}
+        memberId={member.id}
+        onChange={() => setSearching(true)}
+        onMatch={setSpecies}
+      />
+      <FormField
+        form={form}
+        name="name"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {kind === 'animal' && <AnimalFields form={form} />}
+      {hasPot({ kind, cutFlowers: member.cutFlowers }) && <PotFields form={form} />}
+      <MemberRemoval member={member} leave={guard.leave} />
+      <Sheet tall open={searching} onClose={() => setSearching(false)} title={t('fields.changeSpecies')}>
+        <SpeciesSearch
+          kind={kind}
+          exceptMemberId={member.id}
+          onPick={({ species }) => pickSpecies(species.id)}
+          onUnlisted={() => pickSpecies(null)}
+        />
+      </Sheet>
+      {check && (
+        <MemberCheckSheet
+          check={check}
+          onSave={(ticks) => commit(gated, ticks)}
+          onClose={() => setGated(undefined)}
+        />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { archiveMember, deleteMember } from '@household-care/core/members';
+import type { Command, Entity } from '@household-care/core/model';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, Row, Section, toast } from '@/components/ui';
+import { useRunOrToast } from '@/hooks/use-run';
+import { UnarchiveSheet } from './unarchive-sheet';
+
+type Member = Entity<'member'>;
+type Leave = (navigate: () => void) => void;
+
+function useRemoval({ id, name }: Member, leave?: Leave) {
+  const { t } = useTranslation('members');
+  const navigation = useNavigation();
+  const run = useRunOrToast();
+  const toMembers = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Members' }));
+
+  const finish = async (command: Command, message: string) => {
+    if (!(await run(command))) return;
+    toast(message);
+    if (leave) leave(toMembers);
+    else toMembers();
+  };
+  return {
+    archive: () => void finish(archiveMember(id), t('archive.archived', { name })),
+    remove: () => void finish(deleteMember(id), t('delete.deleted', { name })),
+  };
+}
+
+interface RemovalProps {
+  member: Member;
+  /** A form's way past its own question about unsaved changes. */
+  leave?: Leave;
+}
+
+/** Open while it is rendered. Archiving or deleting ends on the Members tab. */
+export function DeleteMemberDialog({ member, leave, onClose }: RemovalProps & { onClose: () => void }) {
+  const { t } = useTranslation(['members', 'common']);
+  const { archive, remove } = useRemoval(member, leave);
+  const closing = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+  return (
+    <ConfirmDialog
+      open
+      destructive
+      title={t('delete.title', { name: member.name })}
+      message={t(member.archived ? 'delete.message' : 'delete.messageOrArchive')}
+      confirmLabel={t('common:actions.delete')}
+      onConfirm={closing(remove)}
+      onCancel={onClose}
+    >
+      {!member.archived && (
+        <Button
+          variant="outline"
+          icon="archive-outline"
+          label={t('delete.archiveInstead')}
+          onPress={closing(archive)}
+          className="-mb-3 mt-3"
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
+
+export function MemberRemoval({ member, leave }: RemovalProps) {
+  const { t } = useTranslation(['members', 'common']);
+  const { archive } = useRemoval(member, leave);
+  const [asking, setAsking] = useState<'delete' | 'restore'>();
+  const close = () => setAsking(undefined);
+
+  return (
+    <>
+      <Section>
+        <Row
+          chevron={false}
+          tone="neutral"
+          icon={member.archived ? 'arrow-undo-outline' : 'archive-outline'}
+          title={t(member.archived ? 'archive.restore' : 'archive.action')}
+          subtitle={t(member.archived ? 'archive.restoreNote' : 'archive.note')}
+          onPress={member.archived ? () => setAsking('restore') : archive}
+        />
+        <Row
+          chevron={false}
+          tone="danger"
+          icon="trash-outline"
+          title={t('common:actions.delete')}
+          onPress={() => setAsking('delete')}
+        />
+      </Section>
+      {asking === 'delete' && <DeleteMemberDialog member={member} leave={leave} onClose={close} />}
+      {asking === 'restore' && <UnarchiveSheet member={member} onClose={close} />}
+    </>
+  );
+}

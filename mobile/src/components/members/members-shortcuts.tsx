@@ -1,0 +1,35 @@
+import { householdHazards, unacknowledgedHazards } from '@household-care/core/hazards';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Row, Section } from '@/components/ui';
+import { useFromView } from '@/hooks/use-household';
+
+export function MembersShortcuts() {
+  const { t } = useTranslation(['members', 'hazards']);
+  const navigation = useNavigation();
+  const hazards = useFromView(householdHazards);
+  const open = useFromView(unacknowledgedHazards).length;
+  const [worst] = hazards;
+  const summary = [
+    worst ? t('hazards:count.hazards', { count: hazards.length }) : t('hazards:overview.emptyTitle'),
+    open > 0 && t('list.toAcknowledge', { count: open }),
+  ];
+
+  return (
+    <Section>
+      <Row
+        icon="search"
+        title={t('hazards:checkPlant.title')}
+        subtitle={t('list.checkPlantNote')}
+        onPress={() => navigation.navigate('CheckPlant')}
+      />
+      <Row
+        icon={worst ? 'warning' : 'list'}
+        tone={worst?.hazard.severity ?? 'neutral'}
+        title={t('hazards:overview.title')}
+        subtitle={summary.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('HazardOverview')}
+      />
+    </Section>
+  );
+}

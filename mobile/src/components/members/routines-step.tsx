@@ -1,0 +1,71 @@
+import { suggestedRoutines } from '@household-care/core/catalog';
+import { lifeStageOf } from '@household-care/core/members';
+import type { Entity } from '@household-care/core/model';
+import { addSuggestedRoutines } from '@household-care/core/plan';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MemberPicture } from '@/components/art';
+import { Button, Row, Section, StepShell, useDiscardGuard } from '@/components/ui';
+import { useRunOrToast } from '@/hooks/use-run';
+import { useFormat } from '@/i18n';
+import { useHomeDate } from './use-home-date';
+
+export const ADD_STEPS = 4;
+
+interface RoutinesStepProps {
+  member: Entity<'member'>;
+  onAnother: () => void;
+}
+
+/** The last step. The hazard sheet has saved the member, and leaving here keeps it without routines. */
+export function RoutinesStep({ member, onAnother }: RoutinesStepProps) {
+  const { t, i18n } = useTranslation(['members', 'common']);
+  const format = useFormat();
+  const run = useRunOrToast();
+  const stage = lifeStageOf(member, useHomeDate());
+  const { kind, speciesId } = member.identity;
+  const chosen = member.cutFlowers ? [] : suggestedRoutines(speciesId, stage, i18n.language, kind);
+  const [busy, setBusy] = useState(false);
+  const guard = useDiscardGuard(chosen.length > 0);
+
+  const finish = (next: () => void) => async () => {
+    setBusy(true);
+    const saved = chosen.length === 0 || (await run(addSuggestedRoutines(member.id, chosen)));
+    setBusy(false);
+    if (saved) next();
+  };
+
+  return (
+    <StepShell
+      step={ADD_STEPS}
+      steps={ADD_STEPS}
+      title={t('add.saved', { name: member.name })}
+      helper={t(member.cutFlowers ? 'add.cutFlowersHelper' : 'add.routinesHelper')}
+      footer={
+        <>
+          <Button label={t('common:actions.done')} busy={busy} onPress={finish(guard.leave)} />
+          <Button
+            variant="text"
+            label={t(`add.another.${kind}`)}
+            disabled={busy}
+            onPress={finish(onAnother)}
+          />
+        </>
+      }
+    >
+      {member.cutFlowers ? (
+        <View className="grow items-center justify-center">
+          <MemberPicture member={member} size={160} />
+        </View>
+      ) : (
+        <Section>
+          {chosen.map(({ key, title, timeOfDay }) => (
+            <Row key={key} icon="repeat" title={title} subtitle={format.time(timeOfDay)} />
+          ))}
+        </Section>
+      )}
+      {guard.dialog}
+    </StepShell>
+  );
+}
