@@ -95,7 +95,13 @@ export const attempt = defineRecord({
 
 export const medication = defineRecord({
   fixed: { memberId: idSchema, createdAt: instantSchema },
-  editable: { name: nameSchema, dose: nameSchema, dates: openDateRangeSchema },
+  editable: {
+    name: nameSchema,
+    dose: nameSchema,
+    dates: openDateRangeSchema,
+    /** Kept apart from the schedules, so that an offline change of time cannot restart the course. */
+    stoppedAt: orNull(instantSchema),
+  },
 });
 
 /** Someone's answer to two completions of one dose. */

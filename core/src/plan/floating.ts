@@ -1,7 +1,7 @@
 import { takeRightWhile } from 'es-toolkit';
 import { CareError, type HouseholdView, type Schedule } from '../model';
 import { recentAttempts, settles } from './attempts';
-import { lastDayOf, timeZoneOf, type Routine, type Slot } from './schedules';
+import { lastDayOf, stoppedAtOf, timeZoneOf, type Routine, type Slot } from './schedules';
 import { STILL_MOIST_DAYS, type SoilInterval } from './soil';
 import { lastWateredAt, soilIntervalFrom } from './waterings';
 import { addDays, dayOf, instantAt, laterOf } from './zone';
@@ -73,6 +73,7 @@ export function floatingSlot(view: HouseholdView, routine: Routine, now: string)
   }
 
   const current = versions.at(-1)?.schedule;
-  if (!slot || !current || slot.date > lastDayOf(view, routine, current)) return null;
+  if (!slot || !current || stoppedAtOf(view, routine) || slot.date > lastDayOf(view, routine, current))
+    return null;
   return { ...slot, attempts: attempts.filter((attempt) => !settles(attempt) && attempt.at > lastDoneAt) };
 }

@@ -26,17 +26,11 @@ export const medicationRoutines = (view: HouseholdView, medicationId: string) =>
   routinesOfMedication(view, medicationId).filter(({ deletedAt }) => !deletedAt);
 
 /** Stopped by hand or past its last day. */
-export function isMedicationOver(
+export const isMedicationOver = (
   view: HouseholdView,
-  medication: Entity<'medication'>,
+  { stoppedAt, dates }: Entity<'medication'>,
   now: string,
-): boolean {
-  const { end } = medication.dates;
-  if (end === null) return false;
-  const today = dayOf(now, timeZoneOf(view));
-  const hasTasks = medicationRoutines(view, medication.id).some(({ id }) => scheduleOf(view, id)?.active);
-  return end < today || (end === today && !hasTasks);
-}
+) => stoppedAt !== null || (dates.end !== null && dates.end < dayOf(now, timeZoneOf(view)));
 
 function logMedication(
   context: CommandContext,
@@ -65,7 +59,7 @@ export const saveMedication =
       before !== undefined && isMedicationOver(view, before, now) && dates.end !== before.dates.end;
     const changes = [
       ...(before
-        ? edit('medication', before, { name, dose, dates })
+        ? edit('medication', before, { name, dose, dates, stoppedAt: resume ? null : undefined })
         : [create('medication', medicationId, { memberId, name, dose, dates, createdAt: now })]),
       ...(times.length > 0
         ? arrangeRoutines(context, routines, details, schedule, { resume })
@@ -86,7 +80,7 @@ export const stopMedication =
     const today = dayOf(now, timeZoneOf(view));
     const dates = { start: earlierOf(medication.dates.start, today), end: today };
     return [
-      ...edit('medication', medication, { dates }),
+      ...edit('medication', medication, { dates, stoppedAt: now }),
       ...medicationRoutines(view, medicationId).flatMap((routine) => {
         const schedule = scheduleOf(view, routine.id);
         return schedule ? reschedule(context, routine, { ...schedule, dates, active: false }) : [];

@@ -1,13 +1,16 @@
-import { CareError, type HouseholdView } from '../model';
+import { uniq } from 'es-toolkit';
+import { CareError, type HouseholdView, type Values } from '../model';
 import { settles } from './attempts';
 import { neighbouringDose } from './dose-gaps';
 import { routinesOfMedication } from './doses';
-import { recentAttemptsByDate, scheduleOf, type Routine } from './schedules';
+import { recentAttemptsByDate, scheduleOf, stoppedAtOf, type Routine } from './schedules';
 import { isOpen, type TaskInstance } from './task';
 
 /** A routine that cannot be planned. `code` is a message key. */
 export interface PlanProblem {
-  routine: Routine;
+  routineId: string;
+  memberId: string;
+  title: string;
   code: string;
 }
 
@@ -25,11 +28,27 @@ export function planMember<Item extends TaskInstance>(
       return plan(routine);
     } catch (error) {
       if (!(error instanceof CareError)) throw error;
-      problems.push({ routine, code: error.code });
+      problems.push({ routineId: routine.id, memberId, title: routine.title, code: error.code });
       return [];
     }
   });
   return withoutTwins(view, tasks);
+}
+
+/** Routines, or their latest schedules, that a newer version of the app wrote in a form this one rejects. */
+export function unreadableRoutines(view: HouseholdView): PlanProblem[] {
+  const outdated = view.unreadable('scheduleVersion').flatMap(({ routineId, effectiveAt }) => {
+    const latest = view.ofRoutine('scheduleVersion', String(routineId)).at(-1);
+    return latest && String(effectiveAt) > latest.effectiveAt
+      ? (view.get('routine', latest.routineId) ?? [])
+      : [];
+  });
+  const routines: Values[] = [...uniq(outdated), ...view.unreadable('routine')];
+  return routines.flatMap(({ id = '', memberId, title, deletedAt }) => {
+    const member = view.get('member', String(memberId));
+    if (deletedAt || !member || member.deletedAt || member.archived) return [];
+    return [{ routineId: String(id), memberId: member.id, title: String(title), code: 'ruleUnreadable' }];
+  });
 }
 
 /** Two phones can each add the same time to a medication. That is one dose, whichever routine answers it. */
@@ -54,7 +73,7 @@ function answeredByTwin(view: HouseholdView, medicationId: string, task: TaskIns
 
 /** True once the next dose is due, or the course has been paused or stopped. */
 export function isPastGiving(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
-  if (!scheduleOf(view, routine.id)?.active) return true;
+  if (!scheduleOf(view, routine.id)?.active || stoppedAtOf(view, routine)) return true;
   const next = dueAt < now ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
   return next !== undefined && next <= now;
 }

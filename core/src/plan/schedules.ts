@@ -27,6 +27,15 @@ export function lastDayOf(view: HouseholdView, routine: Routine, schedule: Sched
   return earlierOf(schedule.dates.end ?? '9999-12-31', medication?.dates.end ?? '9999-12-31');
 }
 
+export const stoppedAtOf = (view: HouseholdView, routine: Routine) =>
+  view.get('medication', routine.medicationId ?? '')?.stoppedAt ?? null;
+
+/** No task falls while its member is archived or after its medication is stopped. */
+function isInCare(view: HouseholdView, routine: Routine, dueAt: string): boolean {
+  const unarchivedAt = view.get('member', routine.memberId)?.unarchivedAt;
+  return dueAt >= (unarchivedAt ?? '') && dueAt <= (stoppedAtOf(view, routine) ?? dueAt);
+}
+
 function groupByDate(attempts: readonly Attempt[], timeZone: string) {
   const byDate = new Map<string, Attempt[]>();
   for (const attempt of attempts) cached(byDate, dueDateOf(attempt, timeZone), () => []).push(attempt);
@@ -76,8 +85,7 @@ export function fixedSlots(
     }
   });
 
-  const unarchivedAt = view.get('member', routine.memberId)?.unarchivedAt;
-  if (unarchivedAt) for (const slot of slots.values()) if (slot.dueAt < unarchivedAt) slots.delete(slot.date);
+  for (const { date, dueAt } of slots.values()) if (!isInCare(view, routine, dueAt)) slots.delete(date);
 
   for (const [date, attempts] of attemptsByDate) {
     if (date < fromDate || date > toDate) continue;

@@ -199,8 +199,8 @@ export const snoozeTask =
     return [recordAttempt(context, task, { outcome: 'snoozed', snoozedUntil, note })];
   };
 
-/** A sitter may take back or annotate only their own. */
-export const mayChangeAttempt = (view: HouseholdView, attempt: Attempt) =>
+/** A sitter may take back only their own. */
+export const mayUndo = (view: HouseholdView, attempt: Attempt) =>
   attempt.personId === view.meId || !isSitter(view);
 
 export const undoAttempts =
@@ -209,7 +209,7 @@ export const undoAttempts =
     attemptIds.flatMap((id) => {
       const attempt = context.view.get('attempt', id);
       if (!attempt || attempt.deletedAt) return [];
-      if (!mayChangeAttempt(context.view, attempt)) throw new CareError('notYourAttempt');
+      if (!mayUndo(context.view, attempt)) throw new CareError('notYourAttempt');
       return [remove(context, 'attempt', id)];
     });
 
@@ -217,7 +217,7 @@ export const noteAttempt =
   (attemptId: string, note: string): Command =>
   ({ view }) => {
     const attempt = existing(view, 'attempt', attemptId);
-    if (!mayChangeAttempt(view, attempt)) throw new CareError('notYourAttempt');
+    if (attempt.personId !== view.meId) throw new CareError('notYourAttempt');
     return edit('attempt', attempt, { note: note.trim() || null });
   };
 

@@ -2,7 +2,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { activeMembers, type Entity, type HouseholdView } from '../model';
 import { loggedAtOf } from './attempts';
 import { doseSafety, type DoseSafety, type DoubleDose } from './doses';
-import { isPastGiving, planMember, type PlanProblem } from './member-tasks';
+import { isPastGiving, planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
 import { routineToday } from './routine-today';
 import { timeZoneOf } from './schedules';
 import { isMine, isOpen, type Task } from './task';
@@ -41,7 +41,7 @@ export interface TodayOptions {
   previous?: Today;
 }
 
-const isLateDose = (task: Task) => task.medication !== null && task.isLate;
+const isLateDose = (task: Task) => task.isLate && task.medication?.recordOnly === false;
 
 function isOnTop(task: Task, now: string): boolean {
   if (isLateDose(task)) return true;
@@ -81,7 +81,7 @@ export function buildToday(view: HouseholdView, now: string, options: TodayOptio
   const date = dayOf(now, timeZone);
   const earlier = [...(previous?.animals ?? []), ...(previous?.plants ?? [])];
   const earlierGroups = new Map(earlier.map((group) => [group.member.id, group]));
-  const problems: PlanProblem[] = [];
+  const problems = unreadableRoutines(view);
   const doubles: DoubleDose[] = [];
 
   const groups = activeMembers(view).flatMap((member) => {

@@ -3,3 +3,4 @@ export * from './seeded';
 export * from './stand-in-backend';
 export * from './memory-storage';
 export * from './test-world';
+export * from './test-home';
