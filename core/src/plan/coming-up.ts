@@ -3,9 +3,9 @@ import { activeMembers, type HouseholdView } from '../model';
 import { DAYS_AHEAD } from './attempts';
 import { taskInstances } from './instances';
 import { planMember } from './member-tasks';
-import { scheduleOf, timeZoneOf } from './schedules';
+import { followsSoil, timeZoneOf } from './schedules';
 import { MAX_SOIL_DAYS } from './soil';
-import { isMine, type TaskInstance } from './task';
+import { isMine, isOpen, type TaskInstance } from './task';
 import { addDays, dayOf } from './zone';
 
 export interface UpcomingDay {
@@ -19,11 +19,24 @@ export function comingUp(view: HouseholdView, now: string, { onlyMine = false } 
   const tasks = activeMembers(view)
     .flatMap((member) =>
       planMember(view, member.id, (routine) => {
-        const days = scheduleOf(view, routine.id)?.repeat.kind === 'soil' ? MAX_SOIL_DAYS : DAYS_AHEAD;
+        const days = followsSoil(view, routine.id) ? MAX_SOIL_DAYS : DAYS_AHEAD;
         return taskInstances(view, routine, addDays(today, 1), addDays(today, days), now);
       }),
     )
     .filter((task) => !onlyMine || isMine(view, task));
   const byDate = groupBy(sortBy(tasks, ['date', 'dueAt']), (task) => task.date);
   return Object.entries(byDate).map(([date, ofDay]) => ({ date, tasks: ofDay }));
+}
+
+/** The nearest soil check after today. */
+export function nextSoilCheck(view: HouseholdView, now: string): TaskInstance | undefined {
+  const today = dayOf(now, timeZoneOf(view));
+  const checks = activeMembers(view).flatMap((member) =>
+    planMember(view, member.id, (routine) =>
+      followsSoil(view, routine.id)
+        ? taskInstances(view, routine, addDays(today, 1), addDays(today, MAX_SOIL_DAYS), now)
+        : [],
+    ),
+  );
+  return sortBy(checks.filter(isOpen), ['date'])[0];
 }

@@ -9,6 +9,8 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from './zone';
 const RECENT_DAYS = 30;
 const LATEST_PER_SERIES = 3;
 
+const STALE_AFTER_MS = 5 * MINUTE_MS;
+
 /** For doses outside any schedule. */
 const DEFAULT_MIN_GAP_MINUTES = 60;
 
@@ -151,3 +153,7 @@ export function doseSafety(view: HouseholdView, medication: Entity<'medication'>
   }
   return { lastGiven: doses.findLast((dose) => !loggedTwice.has(dose)) ?? null, unanswered };
 }
+
+/** In a shared home, a phone that has not synced lately may not know of a dose that was just given. */
+export const mayLackDoses = (view: HouseholdView, syncedAt: string | null, now: string) =>
+  view.access.people.length > 1 && (syncedAt === null || addMilliseconds(syncedAt, STALE_AFTER_MS) < now);

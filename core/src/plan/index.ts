@@ -1,6 +1,6 @@
 export { DAYS_AHEAD, doerOf, loggedAtOf, type Attempt } from './attempts';
 export * from './coming-up';
-export { doseSafety, type DoseSafety, type DoubleDose } from './doses';
+export { doseSafety, mayLackDoses, type DoseSafety, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';
 export { taskInstances } from './instances';
 export * from './medication-commands';
@@ -29,7 +29,7 @@ export {
   type RoutineSuggestion,
   type ScheduleInput,
 } from './routine-commands';
-export { scheduleOf, timeZoneOf } from './schedules';
+export { followsSoil, scheduleOf, timeZoneOf } from './schedules';
 export * from './soil';
 export {
   isMine,

@@ -122,15 +122,12 @@ export const logDose =
     const { view, now, newId } = context;
     const { at = now, note, confirmed = false } = options;
     const medication = existing(view, 'medication', medicationId);
-    const { memberId, name } = medication;
+    const { memberId } = medication;
     const dose = options.dose ?? medication.dose;
     if (at > now) throw new CareError('timeInFuture', 'at');
     if (!confirmed && doseTooCloseTo(view, medication, at, now)) throw new CareError('doseTooSoon');
     const entry = { memberId, medicationId, dose, at, text: note, personId: view.meId, createdAt: now };
-    return [
-      create('logEntry', newId(), { ...entry, type: 'medication-dose' }),
-      logMedication(context, 'doseLogged', { memberId, name, dose }),
-    ];
+    return [create('logEntry', newId(), { ...entry, type: 'medication-dose' })];
   };
 
 export const answerDouble =

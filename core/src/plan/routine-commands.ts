@@ -21,7 +21,7 @@ import {
 } from '../model';
 import { assertReadable } from './occurrences';
 import { scheduleOf, timeZoneOf, type Routine } from './schedules';
-import { addMilliseconds, dayOf, laterOf } from './zone';
+import { dayOf } from './zone';
 
 export const MAX_TIMES_A_DAY = 12;
 
@@ -73,15 +73,19 @@ function schedulesFrom({ repeat, times, dates, rota }: ScheduleInput): Schedule[
 
 /** Nothing if the schedule is already so. */
 export function reschedule(
-  { view, now, newId }: CommandContext,
+  context: CommandContext,
   { id: routineId, memberId }: Pick<Routine, 'id' | 'memberId'>,
   schedule: Schedule,
 ): Change[] {
-  const latest = view.ofRoutine('scheduleVersion', routineId).at(-1);
-  if (isEqual(latest?.schedule, schedule)) return [];
-  // It must sort last even when another phone's clock runs ahead of this one.
-  const effectiveAt = latest ? laterOf(now, addMilliseconds(latest.effectiveAt, 1)) : now;
-  return [create('scheduleVersion', newId(), { routineId, memberId, effectiveAt, schedule })];
+  const { view, now, newId } = context;
+  const versions = view.ofRoutine('scheduleVersion', routineId);
+  // Written by a clock that ran ahead, these would outlast this edit.
+  const stillToCome = versions.filter(({ effectiveAt }) => effectiveAt > now);
+  if (stillToCome.length === 0 && isEqual(versions.at(-1)?.schedule, schedule)) return [];
+  return [
+    create('scheduleVersion', newId(), { routineId, memberId, effectiveAt: now, schedule }),
+    ...stillToCome.map(({ id }) => remove(context, 'scheduleVersion', id)),
+  ];
 }
 
 function addRoutine(context: CommandContext, details: RoutineDetails, schedule: Schedule): Change[] {

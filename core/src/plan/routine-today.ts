@@ -5,6 +5,7 @@ import { floatingSlot } from './floating';
 import { answeredSlots, isFixed } from './instances';
 import { fixedSlots, timeZoneOf, type Routine, type Slot } from './schedules';
 import { taskRef, toInstance, type Task } from './task';
+import { lastWateredAt } from './waterings';
 import { addDays, dayOf, earlierOf, laterOf, startOfDay } from './zone';
 
 /** A missed dose stays until it is answered, or until later doses have been given for this long. */
@@ -19,6 +20,8 @@ function toTask(view: HouseholdView, routine: Routine, slot: Slot, missed: Slot[
     missedCount: missed.length,
     lastMissed: lastMissed ? taskRef({ ...lastMissed, routineId: routine.id }) : null,
     isLate: status === 'overdue' || (status === 'due' && !isSoilCheck && showsAt <= now),
+    nextDate: null,
+    lastWateredAt: isSoilCheck ? lastWateredAt(view, routine.memberId) : null,
     medication: null,
   };
 }
@@ -76,6 +79,7 @@ function floatingTasks(view: HouseholdView, routine: Routine, now: string): Task
   const answered = answeredSlots(view, routine, answeredToday).filter(({ date }) => date !== due[0]?.date);
   return [...answered, ...due].map((slot) => {
     const task = toTask(view, routine, slot, [], now);
+    if (slot !== open) return { ...task, nextDate: open?.date ?? null };
     return task.status === 'overdue' ? { ...task, missedCount: 1, lastMissed: taskRef(task) } : task;
   });
 }

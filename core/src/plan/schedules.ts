@@ -19,6 +19,9 @@ export interface Slot {
 export const scheduleOf = (view: HouseholdView, routineId: string): Schedule | undefined =>
   view.ofRoutine('scheduleVersion', routineId).at(-1)?.schedule;
 
+export const followsSoil = (view: HouseholdView, routineId: string) =>
+  scheduleOf(view, routineId)?.repeat.kind === 'soil';
+
 export const timeZoneOf = (view: HouseholdView) => householdOf(view).timeZone;
 
 /** A medication's own end also binds its routines, whichever phone's schedule was written last. */

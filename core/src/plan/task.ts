@@ -1,7 +1,7 @@
 import { membershipOf, type Dose, type HouseholdView } from '../model';
 import { decidingAttempt, doerOf, settles, taskId, type Attempt } from './attempts';
 import { positionOf } from './recurrence';
-import { scheduleOf, timeZoneOf, type Routine, type Slot } from './schedules';
+import { followsSoil, timeZoneOf, type Routine, type Slot } from './schedules';
 import { dayOf } from './zone';
 
 export type TaskStatus = 'due' | 'done' | 'skipped' | 'snoozed' | 'overdue';
@@ -37,6 +37,10 @@ export interface Task extends TaskInstance {
   /** The latest of them. */
   lastMissed: TaskRef | null;
   isLate: boolean;
+  /** Set on an answered task whose next date follows from the answer. */
+  nextDate: string | null;
+  /** Soil checks only. */
+  lastWateredAt: string | null;
   medication: {
     dose: string;
     lastGiven: Dose | null;
@@ -83,7 +87,7 @@ export function toInstance(view: HouseholdView, routine: Routine, slot: Slot, no
     status: status(),
     showsAt: snoozedUntil ?? slot.dueAt,
     assigneeId: assigneeOf(view, slot),
-    isSoilCheck: routine.type === 'soil-check' || scheduleOf(view, routine.id)?.repeat.kind === 'soil',
+    isSoilCheck: routine.type === 'soil-check' || followsSoil(view, routine.id),
     attempt,
     completedBy: done && doerOf(done),
     completedAt: done && done.at,

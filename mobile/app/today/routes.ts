@@ -1,7 +1,10 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { ComingUpScreen } from './coming-up-screen';
 
 export type TodayParams = {
   ComingUp: undefined;
 };
 
-export const todayRoutes: AreaRoutes<TodayParams> = {};
+export const todayRoutes: AreaRoutes<TodayParams> = {
+  ComingUp: { screen: ComingUpScreen, path: 'coming-up' },
+};

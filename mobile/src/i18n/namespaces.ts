@@ -6,6 +6,7 @@ import * as household from './household';
 import * as identify from './identify';
 import * as lists from './lists';
 import * as members from './members';
+import * as plan from './plan';
 import * as records from './records';
 import * as routines from './routines';
 import * as safety from './safety';
@@ -15,6 +16,7 @@ import * as today from './today';
 export const namespaces = {
   common,
   today,
+  plan,
   routines,
   members,
   hazards,

@@ -1,0 +1,54 @@
+import { dayOf, instantAt, timeOf, type CompleteOptions, type TaskInstance } from '@household-care/core/plan';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChipGroup, DateField, TimeField } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
+import { usePersonName } from '@/hooks/use-person-name';
+import { errorText } from '@/i18n';
+import type { Day } from './use-day';
+import { doneVerb } from './use-task-text';
+
+interface DoneEarlierProps {
+  task: TaskInstance;
+  bySomeoneElse: boolean;
+  day: Day;
+  onSave: (options: CompleteOptions) => void;
+}
+
+export function DoneEarlierForm({ task, bySomeoneElse, day, onSave }: DoneEarlierProps) {
+  const { t } = useTranslation('today');
+  const { access, meId } = useView();
+  const personName = usePersonName();
+  const people = access.people.map(({ personId }) => personId);
+  const suggested = bySomeoneElse || task.dueAt > day.minute ? day.minute : task.dueAt;
+  const [date, setDate] = useState(dayOf(suggested, day.homeZone));
+  const [time, setTime] = useState(timeOf(suggested, day.homeZone));
+  const [doneBy, setDoneBy] = useState((bySomeoneElse && people.find((id) => id !== meId)) || meId);
+  const at = instantAt(date, time, day.homeZone);
+  const inFuture = at > day.minute;
+
+  return (
+    <>
+      {people.length > 1 && (
+        <ChipGroup
+          label={t('earlier.who')}
+          value={doneBy}
+          onChange={setDoneBy}
+          options={people.map((id) => ({ value: id, label: personName(id) }))}
+        />
+      )}
+      <DateField label={t('earlier.day')} value={date} onChange={setDate} today={day.date} max={day.date} />
+      <TimeField
+        label={t(day.isAway ? 'earlier.homeTime' : 'earlier.time')}
+        value={time}
+        onChange={setTime}
+        error={inFuture ? errorText('timeInFuture') : undefined}
+      />
+      <Button
+        label={t(`earlier.save.${doneVerb(task)}`)}
+        disabled={inFuture}
+        onPress={() => onSave({ at, doneBy })}
+      />
+    </>
+  );
+}

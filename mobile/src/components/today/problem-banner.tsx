@@ -1,0 +1,25 @@
+import { isSitter, type PlanProblem } from '@household-care/core/plan';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useFromView } from '@/hooks/use-household';
+import { errorText } from '@/i18n';
+
+export function ProblemBanner({ problem: { routineId, memberId, title, code } }: { problem: PlanProblem }) {
+  const { t } = useTranslation('today');
+  const navigation = useNavigation();
+  const member = useFromView((view) => view.get('member', memberId)?.name);
+  const fixable = useFromView((view) => code === 'waterDaysRequired' && !isSitter(view));
+  const edit = {
+    label: t('sheet.editRoutine'),
+    onPress: () => navigation.navigate('RoutineEditor', { memberId, routineId }),
+  };
+  return (
+    <Banner
+      tone="moderate"
+      title={t('problem', { title, member })}
+      message={errorText(code)}
+      action={fixable ? edit : undefined}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { RoutineType } from '@household-care/core/model';
+import type { Task } from '@household-care/core/plan';
+import { View } from 'react-native';
+import { classes, Icon, type IconName } from '@/components/ui';
+import type { ColorToken } from '@/theme';
+
+const typeIcons: Record<RoutineType, IconName> = {
+  feed: 'restaurant-outline',
+  water: 'water-outline',
+  'soil-check': 'leaf-outline',
+  medicate: 'medkit-outline',
+  groom: 'brush-outline',
+  clean: 'sparkles-outline',
+  other: 'heart-outline',
+};
+
+function lookOf({ status, isLate, medication, routine }: Task): {
+  icon: IconName;
+  ink: ColorToken;
+  frame: string;
+} {
+  const icon = typeIcons[routine.type];
+  if (status === 'done')
+    return { icon: 'checkmark-sharp', ink: 'onDone', frame: 'border-transparent bg-done-solid' };
+  if (status === 'skipped') return { icon: 'remove', ink: 'inkQuiet', frame: 'border-transparent bg-well' };
+  if (medication?.recordOnly) return { icon: 'help', ink: 'lateInk', frame: 'border-dashed border-late-ink' };
+  if (isLate) return { icon, ink: 'brandInk', frame: 'border-brand-ink bg-brand-wash' };
+  return { icon, ink: 'inkQuiet', frame: 'border-control-edge' };
+}
+
+/** A ring to be ticked: crimson once it is time, green when done. */
+export function TaskMark({ task, size = 40 }: { task: Task; size?: number }) {
+  const { icon, ink, frame } = lookOf(task);
+  return (
+    <View
+      className={classes('items-center justify-center rounded-full border-control', frame)}
+      style={{ width: size, height: size }}
+    >
+      <Icon name={icon} size={Math.round(size / 2)} color={ink} />
+    </View>
+  );
+}

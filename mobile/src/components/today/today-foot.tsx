@@ -1,0 +1,54 @@
+import { DAYS_AHEAD, isSitter, nextSoilCheck } from '@household-care/core/plan';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Illustration } from '@/components/art';
+import { EmptyState, Row, Section } from '@/components/ui';
+import { useFromView, useView } from '@/hooks/use-household';
+import type { Day } from './use-day';
+import { useTaskText } from './use-task-text';
+import { useOnlyMine } from './whose-tasks';
+
+export function NothingDue() {
+  const { t } = useTranslation('today');
+  const navigation = useNavigation();
+  const onlyMine = useOnlyMine();
+  const sitting = useFromView(isSitter);
+  const isNew = useFromView((view) => view.all('member').length === 0);
+  const add = {
+    label: t('empty.add'),
+    icon: 'add',
+    onPress: () => navigation.navigate('AddMember'),
+  } as const;
+  return (
+    <EmptyState
+      art={<Illustration name={isNew ? 'scene-welcome' : 'scene-all-done'} size={176} />}
+      title={t(onlyMine ? 'empty.mine' : 'empty.title')}
+      message={t(onlyMine ? 'empty.mineHelp' : isNew ? 'empty.newHelp' : 'empty.help')}
+      action={sitting || onlyMine ? undefined : add}
+    />
+  );
+}
+
+export function ComingUpLink({ day }: { day: Day }) {
+  const { t } = useTranslation('today');
+  const navigation = useNavigation();
+  const text = useTaskText(day);
+  const view = useView();
+  if (view.all('routine').length === 0) return null;
+  const check = nextSoilCheck(view, day.minute);
+  const member = check && view.get('member', check.routine.memberId)?.name;
+  return (
+    <Section>
+      <Row
+        icon="calendar-outline"
+        title={t('comingUp.title')}
+        subtitle={
+          check
+            ? t('comingUp.nextCheck', { member, inDays: text.inDays(check.date) })
+            : t('comingUp.span', { count: DAYS_AHEAD })
+        }
+        onPress={() => navigation.navigate('ComingUp')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { daysBetween, type TaskInstance, type UpcomingDay } from '@household-care/core/plan';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MemberPicture } from '@/components/art';
+import { Badge, Row, Section } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
+import { useFormat } from '@/i18n';
+import type { Day } from './use-day';
+import { joinDetails, useTaskText } from './use-task-text';
+
+interface UpcomingDayProps {
+  upcoming: UpcomingDay;
+  day: Day;
+  onChoose: (task: TaskInstance) => void;
+}
+
+export function UpcomingDayCard({ upcoming: { date, tasks }, day, onChoose }: UpcomingDayProps) {
+  const { t } = useTranslation('today');
+  const format = useFormat();
+  const text = useTaskText(day);
+  const view = useView();
+  const title = joinDetails(
+    format.relativeDay(date, day.date),
+    daysBetween(day.date, date) > 1 && text.inDays(date),
+  );
+
+  return (
+    <View role="group" aria-label={title} className="pt-2.5">
+      <Section title={title}>
+        {tasks.map((task) => {
+          const { id, routine, status } = task;
+          const member = view.get('member', routine.memberId);
+          const dose = view.get('medication', routine.medicationId ?? '')?.dose;
+          const answered = status === 'done' || status === 'skipped';
+          return (
+            <Row
+              key={`${id} ${status}`}
+              leading={member && <MemberPicture member={member} size={40} />}
+              title={joinDetails(member?.name, routine.title, dose)}
+              subtitle={joinDetails(text.time(task.dueAt), text.assignee(task))}
+              trailing={
+                answered && (
+                  <Badge tone={status === 'done' ? 'done' : 'neutral'} label={t(`comingUp.${status}`)} />
+                )
+              }
+              onPress={() => onChoose(task)}
+            />
+          );
+        })}
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { dayOf, mayLackDoses, timeOf } from '@household-care/core/plan';
+import { useMemo } from 'react';
+import { useFromView, useHousehold, useSyncStatus } from '@/hooks/use-household';
+import { deviceTimeZone } from '@/services/device';
+import { useNow } from '@/stores/clock';
+
+/** What every row needs besides its task. It changes once a minute, so a tap redraws no other row. */
+export interface Day {
+  minute: string;
+  /** Today in the home zone. */
+  date: string;
+  homeZone: string;
+  deviceZone: string;
+  isAway: boolean;
+  isShared: boolean;
+  /** Set while this phone may not know of a dose: when it last synced, if ever. */
+  stale: { syncedAt: string | null } | null;
+}
+
+export function useDay(): Day {
+  const minute = `${useNow().slice(0, 16)}:00.000Z`;
+  const homeZone = useHousehold().timeZone;
+  const { syncedAt } = useSyncStatus();
+  const isShared = useFromView((view) => view.access.people.length > 1);
+  const staleSince = useFromView((view) => mayLackDoses(view, syncedAt, minute) && syncedAt);
+
+  return useMemo(() => {
+    const deviceZone = deviceTimeZone();
+    return {
+      minute,
+      date: dayOf(minute, homeZone),
+      homeZone,
+      deviceZone,
+      isAway: timeOf(minute, homeZone) !== timeOf(minute, deviceZone),
+      isShared,
+      stale: staleSince === false ? null : { syncedAt: staleSince },
+    };
+  }, [minute, homeZone, isShared, staleSince]);
+}

@@ -1,0 +1,113 @@
+import type { Dose } from '@household-care/core/model';
+import {
+  dayOf,
+  daysBetween,
+  doerOf,
+  isOpen,
+  timeOf,
+  weekdayOf,
+  WEEKDAYS,
+  type Task,
+  type TaskInstance,
+} from '@household-care/core/plan';
+import { useTranslation } from 'react-i18next';
+import type { IconName, Tone } from '@/components/ui';
+import { usePersonName } from '@/hooks/use-person-name';
+import { useFormat } from '@/i18n';
+import type { Day } from './use-day';
+
+const MINUTE = 60_000;
+const ON_TIME_MINUTES = 5;
+
+export const joinDetails = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** The word for having done it. */
+export function doneVerb({ routine, isSoilCheck }: TaskInstance) {
+  if (routine.medicationId) return 'given';
+  return isSoilCheck || routine.type === 'water' ? 'watered' : 'done';
+}
+
+export function useTaskText(day: Day) {
+  const { t } = useTranslation('today');
+  const format = useFormat();
+  const personName = usePersonName();
+
+  /** Home time, followed by the phone's own where that differs. */
+  function time(instant: string) {
+    const [home, here] = [timeOf(instant, day.homeZone), timeOf(instant, day.deviceZone)];
+    if (home === here) return format.time(home);
+    const dateHere = dayOf(instant, day.deviceZone);
+    const weekday =
+      dateHere !== dayOf(instant, day.homeZone) && format.weekday(WEEKDAYS.indexOf(weekdayOf(dateHere)) + 1);
+    return t('bothTimes', {
+      home: format.time(home),
+      here: [weekday, format.time(here)].filter(Boolean).join(' '),
+    });
+  }
+
+  function when(instant: string) {
+    const date = dayOf(instant, day.homeZone);
+    const offset = daysBetween(day.date, date);
+    if (offset === 0) return time(instant);
+    const key = offset === -1 ? 'yesterday' : offset === 1 ? 'tomorrow' : 'onDay';
+    return t(`when.${key}`, { day: format.day(date), time: time(instant) });
+  }
+
+  const assignee = ({ assigneeId }: TaskInstance) =>
+    day.isShared && (assigneeId ? personName(assigneeId) : t('anyone'));
+
+  function outcome(task: TaskInstance) {
+    const { attempt } = task;
+    if (!attempt || attempt.outcome === 'snoozed') return null;
+    const key = attempt.outcome === 'done' ? doneVerb(task) : attempt.outcome;
+    const details = { when: when(attempt.at), name: personName(doerOf(attempt)) };
+    return attempt.clears && attempt.clears > 1
+      ? t('outcome.cleared', { ...details, count: attempt.clears })
+      : t(`outcome.${key}`, details);
+  }
+
+  function lateness({ showsAt }: Task) {
+    const minutes = Math.round((Date.parse(day.minute) - Date.parse(showsAt)) / MINUTE);
+    if (minutes < ON_TIME_MINUTES) return { label: t('badge.now'), tone: 'brand', icon: 'time' } as const;
+    const label =
+      minutes < 60
+        ? t('badge.minutesLate', { minutes })
+        : t('badge.hoursLate', { hours: Math.floor(minutes / 60) });
+    return { label, tone: 'late' } as const;
+  }
+
+  function badges(task: Task): { label: string; tone: Tone; icon?: IconName }[] {
+    if (!isOpen(task)) return [];
+    const { status, missedCount, medication, isLate } = task;
+    const missed = (label: string) => ({ label, tone: 'late' }) as const;
+    if (medication?.recordOnly) return [missed(t('badge.notRecorded', { count: Math.max(missedCount, 1) }))];
+    if (status === 'overdue')
+      return [missed(missedCount > 1 ? t('badge.overdueTimes', { count: missedCount }) : t('badge.overdue'))];
+    const snoozed = {
+      label: t('badge.snoozed', { when: when(task.showsAt) }),
+      tone: 'neutral',
+      icon: 'alarm-outline',
+    } as const;
+    return [
+      ...(status === 'snoozed' ? [snoozed] : isLate ? [lateness(task)] : []),
+      ...(missedCount > 0 ? [missed(t('badge.missed', { count: missedCount }))] : []),
+    ];
+  }
+
+  const lastGiven = (dose: Dose | null) =>
+    dose ? t('lastGiven', { when: when(dose.at), name: personName(dose.givenBy) }) : t('neverGiven');
+
+  function lastWatered(wateredAt: string | null) {
+    if (!wateredAt) return t('soil.neverWatered');
+    const count = daysBetween(dayOf(wateredAt, day.homeZone), day.date);
+    return count > 0 ? t('soil.wateredAgo', { count }) : t('soil.wateredToday');
+  }
+
+  const staleWarning = () =>
+    day.stale?.syncedAt ? t('stale.since', { when: when(day.stale.syncedAt) }) : t('stale.never');
+
+  const inDays = (date: string) => t('inDays', { count: daysBetween(day.date, date) });
+
+  return { time, when, assignee, outcome, badges, lastGiven, lastWatered, staleWarning, inDays };
+}

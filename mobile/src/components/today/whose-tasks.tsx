@@ -1,0 +1,30 @@
+import { isSitter } from '@household-care/core/plan';
+import { useTranslation } from 'react-i18next';
+import { Segmented } from '@/components/ui';
+import { useFromView } from '@/hooks/use-household';
+import { useTodayOptions } from '@/stores/today-options';
+
+const useHasChoice = () => useFromView((view) => view.access.people.length > 1 && !isSitter(view));
+
+export function useOnlyMine() {
+  const onlyMine = useTodayOptions((options) => options.onlyMine);
+  return useHasChoice() && onlyMine;
+}
+
+export function WhoseTasks() {
+  const { t } = useTranslation('today');
+  const onlyMine = useOnlyMine();
+  if (!useHasChoice()) return null;
+  return (
+    <Segmented
+      hideLabel
+      label={t('whose.label')}
+      value={onlyMine}
+      onChange={(value) => useTodayOptions.setState({ onlyMine: value })}
+      options={[
+        { value: true, label: t('whose.mine') },
+        { value: false, label: t('whose.everyone') },
+      ]}
+    />
+  );
+}
