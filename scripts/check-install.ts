@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { apiClient } from '../server/src/testing/api-client';
 import { startProcess } from '../server/src/testing/server-process';
-import { completeFirstTask, shareCatPlan, tasksOn } from '../server/src/testing/shared-plan';
+import { completeFirstTask, noonYesterday, shareCatPlan, tasksOn } from '../server/src/testing/shared-plan';
 import { signUp } from '../server/src/testing/sign-in-flow';
 
 const scratch = mkdtempSync(join(tmpdir(), 'household-care-install-'));
@@ -31,12 +31,11 @@ const clientOf = async (url: string, username: string) => apiClient(url, await s
 
 async function checkWebApp(url: string) {
   const page = await (await fetch(`${url}/join`, { headers: { accept: 'text/html' } })).text();
-  const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
-  assert.ok(script, 'the page names its script');
-  const code = await (await fetch(url + script)).text();
-  const assets = new Set(code.match(/(?<=")\/assets\/[^"]+/g));
-  assert.ok(assets.size > 0, 'the script names its fonts and pictures');
-  for (const path of [...assets, '/auth/assets/dm-sans.woff2', '/health']) {
+  const scripts = page.match(/(?<=<script[^>]* src=")[^"]+/g) ?? [];
+  const code = await Promise.all(scripts.map(async (path) => (await fetch(url + path)).text()));
+  const assets = new Set(code.join().match(/(?<=")\/assets\/[^"]+/g));
+  assert.ok(assets.size > 0, 'the scripts name their fonts and pictures');
+  for (const path of [...scripts, ...assets, '/auth/assets/dm-sans.woff2', '/health']) {
     assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
   }
 }
@@ -48,7 +47,7 @@ async function check(command: string, folder: string) {
     const { owner, carer } = await shareCatPlan(
       await clientOf(server.url, 'ana'),
       await clientOf(server.url, 'ben'),
-      Date.now,
+      noonYesterday,
     );
     await completeFirstTask(carer);
     await owner.sync();

@@ -4,6 +4,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { minutes } from '../durations';
 import { allowedRedirects } from '../http/addresses';
+import { htmlPage } from '../http/openapi';
 import { limitedByAddress } from '../http/rate-limits';
 import { appearanceSchema } from '../pages/appearance';
 import { type Page, sendPage } from '../pages/layout';
@@ -59,7 +60,7 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, service
     render: (text: Messages, state: FormState) => Page,
     submit: (request: FormRequest, reply: FastifyReply) => Promise<unknown>,
   ) {
-    const schema = { tags: ['Sign-in'], summary, querystring, security: [] };
+    const schema = { tags: ['Sign-in'], summary, querystring, security: [], ...htmlPage };
     app.get(path, { schema }, (request, reply) =>
       sendPage(reply, (text) => render(text, { query: queryOf(request.query) })),
     );

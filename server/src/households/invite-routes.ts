@@ -19,7 +19,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { publicOrigin } from '../http/addresses';
 import { accountOf } from '../http/authentication';
-import { noContent } from '../http/openapi';
+import { htmlPage, noContent } from '../http/openapi';
 import { invitePage } from '../pages/invite-page';
 import { sendPage } from '../pages/layout';
 import type { Services } from '../services';
@@ -39,7 +39,7 @@ export const inviteLinkRoutes: FastifyPluginAsyncZod<Services> = async (
 
   app.get(
     '/invites/:token',
-    { config, schema: { ...open, summary: 'The page that an invite link opens' } },
+    { config, schema: { ...open, ...htmlPage, summary: 'The page that an invite link opens' } },
     async (request, reply) => {
       const { token } = request.params;
       const invite = await inviteStateOf(hub, token);

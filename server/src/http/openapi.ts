@@ -1,13 +1,21 @@
 import swagger from '@fastify/swagger';
 import { backendErrorSchema } from '@household-care/core/sync';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../../package.json';
 
 export const noContent = { 204: z.undefined().describe('Done') };
 
-const refusal = { description: 'A refusal', $ref: '#/components/schemas/Refusal' };
+export const htmlPage: FastifySchema = {
+  produces: ['text/html'],
+  response: { '2xx': z.string().describe('A page') },
+};
+
+const refusal = {
+  description: 'A refusal',
+  content: { 'application/json': { schema: { $ref: '#/components/schemas/Refusal' } } },
+};
 const refusalSchema = backendErrorSchema.extend({ field: z.string().optional() });
 
 export async function registerOpenApi(app: FastifyInstance) {

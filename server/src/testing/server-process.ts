@@ -10,14 +10,14 @@ export async function startProcess(command: string, args: string[], options: Spa
   const child = spawn(command, args, options);
   const exited = once(child, 'close');
   let log = '';
-  child.stderr.on('data', (text) => (log += text));
+  child.stderr.on('data', (text) => (log = (log + text).slice(-10_000)));
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.once('data', (text) => resolve(String(/http\S+/.exec(String(text)))));
     exited.then(() => reject(new Error(`The server did not start: ${log}`)), reject);
   });
   return {
     url,
-    log: () => log,
+    pid: child.pid,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;

@@ -4,6 +4,7 @@ import { buildToday, completeTask, saveRoutine } from '@household-care/core/plan
 import { joinHousehold, startHousehold } from '@household-care/core/replica';
 import type { JoinedHousehold, SyncTransport } from '@household-care/core/sync';
 import { MemoryStorage, TestPhone } from '@household-care/core/testing';
+import { days } from '../durations';
 
 export interface SharingClient extends SyncTransport {
   invite(householdId: string): Promise<{ token: string }>;
@@ -11,6 +12,11 @@ export interface SharingClient extends SyncTransport {
 }
 
 export const newId = () => idFromBytes(randomBytes(ID_BYTES));
+
+const NOON_YESTERDAY = new Date(Date.now() - days(1)).setUTCHours(12, 0, 0, 0);
+
+/** A clock for phones whose server reads the real one: never ahead of it, and never near midnight. */
+export const noonYesterday = () => NOON_YESTERDAY + Math.floor(performance.now());
 
 const newDevice = (now: () => number) => ({ storage: new MemoryStorage(), clockErrorMs: 0, newId, now });
 
@@ -32,6 +38,7 @@ export async function shareCatPlan(
   ownerClient: SharingClient,
   carerClient: SharingClient,
   now: () => number,
+  times = ['18:00'],
 ) {
   const device = newDevice(now);
   const replica = await startHousehold(device, { name: 'Sample home', displayName: 'Ana', timeZone: 'UTC' });
@@ -42,10 +49,10 @@ export async function shareCatPlan(
   await owner.run(
     saveRoutine({
       memberId: 'cat',
-      title: 'Supper',
+      title: 'Meal',
       type: 'feed',
       repeat: { kind: 'fixed', rrule: 'FREQ=DAILY' },
-      times: ['23:59'],
+      times,
       dates: { start: new Date(now()).toISOString().slice(0, 10), end: null },
       rota: [],
     }),
