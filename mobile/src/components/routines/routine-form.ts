@@ -2,9 +2,12 @@ import {
   nameSchema,
   openDateRangeSchema,
   parseAmount,
+  potSetupSchema,
+  recordDefinitions,
   routineTypeSchema,
   textSchema,
   timeOfDaySchema,
+  typedAmountSchema,
   type Repeat,
 } from '@household-care/core/model';
 import {
@@ -15,9 +18,12 @@ import {
   WEEKDAYS,
   type Recurrence,
 } from '@household-care/core/plan';
+import { isEqual } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useZodForm } from '@/components/ui';
-import { currentLanguage } from '@/i18n';
+import { currentFormat, currentLanguage } from '@/i18n';
 
 /** Null stands for a rule from a newer version, which has to be replaced before it can be saved. */
 export type RepeatKind = Recurrence['kind'] | 'as-needed' | null;
@@ -33,11 +39,13 @@ const fieldsSchema = z.object({
   times: z.array(timeOfDaySchema),
   dates: openDateRangeSchema,
   rota: z.array(z.string()),
+  /** Plants only. */
+  pot: potSetupSchema.omit({ potDiameterCm: true }).extend({ baseWaterDays: z.string() }).nullable(),
 });
 
 export type RoutineValues = z.input<typeof fieldsSchema>;
 
-export const readRecurrence = ({ kind, every, weekdays }: RoutineValues) =>
+const readRecurrence = ({ kind, every, weekdays }: RoutineValues) =>
   recurrenceSchema.safeParse(
     kind === 'as-needed'
       ? { kind: 'daily', every: 1 }
@@ -45,26 +53,48 @@ export const readRecurrence = ({ kind, every, weekdays }: RoutineValues) =>
     { error: () => 'repeatRequired' },
   );
 
+const readWaterDays = (text: string) =>
+  typedAmountSchema(currentLanguage())
+    .pipe(recordDefinitions.plantSetup.schema.shape.baseWaterDays.unwrap().unwrap())
+    .safeParse(text);
+
 export const routineFormSchema = fieldsSchema
   .superRefine((values, context) => {
-    const dose = values.type === 'medicate' ? nameSchema.safeParse(values.dose).error : undefined;
-    for (const { message } of dose?.issues ?? [])
-      context.addIssue({ code: 'custom', message, path: ['dose'] });
-    for (const { message, path } of readRecurrence(values).error?.issues ?? []) {
-      context.addIssue({ code: 'custom', message, path });
+    const report = (error: z.ZodError | undefined, ...at: string[]) =>
+      error?.issues.forEach(({ message, path }) =>
+        context.addIssue({ code: 'custom', message, path: [...at, ...path] }),
+      );
+    report(readRecurrence(values).error);
+    if (values.type === 'medicate') report(nameSchema.safeParse(values.dose).error, 'dose');
+    if (values.kind === 'soil' && values.pot) {
+      report(readWaterDays(values.pot.baseWaterDays).error, 'pot', 'baseWaterDays');
     }
   })
   .transform((values) => {
-    const { title, type, dose, notes, kind, times, dates, rota } = values;
+    const { title, type, dose, notes, kind, times, dates, rota, pot } = values;
     const repeat = toRepeat(recurrenceSchema.parse(readRecurrence(values).data));
-    return { title, type, dose, notes, repeat, times: kind === 'as-needed' ? [] : times, dates, rota };
+    const soil =
+      kind === 'soil' && pot
+        ? { ...pot, baseWaterDays: readWaterDays(pot.baseWaterDays).data ?? null }
+        : null;
+    return {
+      title,
+      type,
+      dose,
+      notes,
+      repeat,
+      times: kind === 'as-needed' ? [] : times,
+      dates,
+      rota,
+      pot: soil,
+    };
   });
 
 export type RoutineDraft = z.output<typeof routineFormSchema>;
 
 export const DAILY: Repeat = { kind: 'fixed', rrule: 'FREQ=DAILY' };
 
-function valuesOf({ repeat, ...draft }: RoutineDraft): RoutineValues {
+function valuesOf({ repeat, pot, ...draft }: RoutineDraft): RoutineValues {
   const recurrence = toRecurrence(repeat, draft.dates.start);
   const asNeeded = draft.times.length === 0;
   return {
@@ -73,6 +103,10 @@ function valuesOf({ repeat, ...draft }: RoutineDraft): RoutineValues {
     every: String(recurrence && 'every' in recurrence ? recurrence.every : 1),
     weekdays: recurrence?.kind === 'weekly' ? recurrence.weekdays : [weekdayOf(draft.dates.start)],
     times: asNeeded ? ['08:00'] : draft.times,
+    pot: pot && {
+      ...pot,
+      baseWaterDays: pot.baseWaterDays ? currentFormat().inputNumber(pot.baseWaterDays) : '',
+    },
   };
 }
 
@@ -85,9 +119,27 @@ export const newDraft = (today: string): RoutineDraft => ({
   times: ['08:00'],
   dates: { start: today, end: null },
   rota: [],
+  pot: null,
 });
 
 /** Routines, medications and suggestions share this form, and each shows the fields that it needs. */
-export const useRoutineForm = (draft: RoutineDraft) => useZodForm(routineFormSchema, valuesOf(draft));
+export function useRoutineForm(draft: RoutineDraft) {
+  const saved = valuesOf(draft);
+  const form = useZodForm(routineFormSchema, saved);
+  const { defaultValues, dirtyFields } = form.formState;
+
+  // Untouched fields follow other people's edits, so saving a note never brings back an old dose.
+  useEffect(() => {
+    if (!isEqual(saved, defaultValues)) form.reset(saved, { keepDirtyValues: true, keepErrors: true });
+  }, [form, saved, defaultValues, dirtyFields]);
+
+  return form;
+}
 
 export type RoutineForm = ReturnType<typeof useRoutineForm>;
+
+/** What would be saved now, or undefined while the schedule is incomplete. The words may still be missing. */
+export function useTrialDraft({ control }: RoutineForm) {
+  const values = useWatch({ control });
+  return routineFormSchema.safeParse({ ...values, title: '-', dose: '-', notes: '' }).data;
+}

@@ -108,17 +108,26 @@ export const de: typeof en = {
     floating: 'Spätere Termine richten sich danach, wann es erledigt wird.',
   },
   soil: {
-    title: 'Topf und Standort',
     interval_one: 'Einen Tag nach dem Gießen prüfen',
     interval_other: '{{count}} Tage nach dem Gießen prüfen',
     fixedInstead: 'Stattdessen festen Plan verwenden',
+    factors: {
+      terracotta: 'Terrakotta',
+      'no-drainage': 'ohne Abfluss',
+      gritty: 'sandige Erde',
+      'moisture-retentive': 'wasserspeichernde Erde',
+      bright: 'helles Licht',
+      direct: 'direkte Sonne',
+      'low-light': 'wenig Licht',
+      outdoor: 'draußen',
+      winter: 'Winter',
+    },
   },
   list: {
     add: 'Routine hinzufügen',
     emptyTitle: 'Noch keine Routinen',
     emptyMessage: 'Eine Routine setzt ihre Aufgaben für alle im Haushalt auf „Heute“.',
     ended: 'Beendet',
-    next: 'Nächstes Mal: {{day}}',
   },
   suggestions: {
     title: 'Vorschläge',

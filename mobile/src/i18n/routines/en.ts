@@ -105,17 +105,26 @@ export const en = {
     floating: 'Later dates follow from when it is done.',
   },
   soil: {
-    title: 'Pot and place',
     interval_one: 'Check a day after watering',
     interval_other: 'Check {{count}} days after watering',
     fixedInstead: 'Use a fixed schedule instead',
+    factors: {
+      terracotta: 'terracotta',
+      'no-drainage': 'no drainage',
+      gritty: 'gritty soil',
+      'moisture-retentive': 'soil that holds moisture',
+      bright: 'bright light',
+      direct: 'direct sun',
+      'low-light': 'low light',
+      outdoor: 'outdoors',
+      winter: 'winter',
+    },
   },
   list: {
     add: 'Add a routine',
     emptyTitle: 'No routines yet',
     emptyMessage: 'A routine puts its tasks on Today for everyone in the home.',
     ended: 'Ended',
-    next: 'Next: {{day}}',
   },
   suggestions: {
     title: 'Suggestions',

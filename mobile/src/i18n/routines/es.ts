@@ -107,17 +107,26 @@ export const es: typeof en = {
     floating: 'Las fechas siguientes dependen de cuándo se haga.',
   },
   soil: {
-    title: 'Maceta y lugar',
     interval_one: 'Revisar un día después de regar',
     interval_other: 'Revisar {{count}} días después de regar',
     fixedInstead: 'Usar un horario fijo',
+    factors: {
+      terracotta: 'terracota',
+      'no-drainage': 'sin drenaje',
+      gritty: 'tierra arenosa',
+      'moisture-retentive': 'tierra que retiene humedad',
+      bright: 'mucha luz',
+      direct: 'sol directo',
+      'low-light': 'poca luz',
+      outdoor: 'exterior',
+      winter: 'invierno',
+    },
   },
   list: {
     add: 'Añadir una rutina',
     emptyTitle: 'Aún no hay rutinas',
     emptyMessage: 'Una rutina pone sus tareas en Hoy para todo el hogar.',
     ended: 'Terminada',
-    next: 'Próxima: {{day}}',
   },
   suggestions: {
     title: 'Sugerencias',

@@ -1,0 +1,3 @@
+export * from './listing';
+export * from './next-tasks';
+export * from './open-suggestions';

@@ -1,0 +1,39 @@
+import { memoize } from 'es-toolkit';
+import { recordDefinitions, type Change, type Entity, type HouseholdView, type RecordType } from '../model';
+
+/** The view as it would be once `changes` were saved. New records go last. */
+export function viewAfter(view: HouseholdView, changes: readonly Change[]): HouseholdView {
+  const changedOf = memoize((type: RecordType) =>
+    changes
+      .filter((change) => change.type === type)
+      .map(({ id, values }) => ({
+        id,
+        ...recordDefinitions[type].schema.parse({ ...view.get(type, id), ...values }),
+      })),
+  ) as <Type extends RecordType>(type: Type) => Entity<Type>[];
+
+  function over<Type extends RecordType>(
+    type: Type,
+    list: readonly Entity<Type>[],
+    belongs: (record: Record<string, unknown>) => boolean,
+  ) {
+    const changed = changedOf(type);
+    if (changed.length === 0) return list;
+    const byId = new Map([...list, ...changed].map((record) => [record.id, record]));
+    return [...byId.values()].filter(belongs);
+  }
+
+  return {
+    householdId: view.householdId,
+    meId: view.meId,
+    access: view.access,
+    unreadable: (type) => view.unreadable(type),
+    get: (type, id) => changedOf(type).find((record) => record.id === id) ?? view.get(type, id),
+    all: (type) => over(type, view.all(type), ({ deletedAt }) => !deletedAt),
+    allWithDeleted: (type) => over(type, view.allWithDeleted(type), () => true),
+    ofMember: (type, id) =>
+      over(type, view.ofMember(type, id), ({ memberId, deletedAt }) => memberId === id && !deletedAt),
+    ofRoutine: (type, id) =>
+      over(type, view.ofRoutine(type, id), ({ routineId, deletedAt }) => routineId === id && !deletedAt),
+  };
+}

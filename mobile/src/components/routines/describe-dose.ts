@@ -1,0 +1,31 @@
+import type { HouseholdView } from '@household-care/core/model';
+import { dayOf, doseSafety, timeZoneOf } from '@household-care/core/plan';
+import type { ListedMedication } from '@household-care/core/routines';
+import { personName } from '@/hooks/use-person-name';
+import { currentFormat, i18n } from '@/i18n';
+import { describeSchedule } from './describe-schedule';
+import { DAILY } from './routine-form';
+
+/** "Today, 07:04" in the home zone. */
+export function describeMoment(view: HouseholdView, at: string, now: string) {
+  const format = currentFormat();
+  const timeZone = timeZoneOf(view);
+  return `${format.relativeDay(dayOf(at, timeZone), dayOf(now, timeZone))}, ${format.timeAt(at, timeZone)}`;
+}
+
+export const describeDosing = ({ medication, schedule, times }: ListedMedication) =>
+  `${medication.dose} · ${describeSchedule(schedule?.repeat ?? DAILY, medication.dates.start, times)}`;
+
+export function describeLastDose(
+  view: HouseholdView,
+  { medication }: ListedMedication,
+  now: string,
+  describeAt = (at: string) => describeMoment(view, at, now),
+) {
+  const { lastGiven } = doseSafety(view, medication, now);
+  if (!lastGiven) return i18n.t('routines:medication.neverGiven');
+  return i18n.t('routines:medication.lastGiven', {
+    when: describeAt(lastGiven.at),
+    name: personName(view, lastGiven.givenBy),
+  });
+}

@@ -1,0 +1,96 @@
+import { isSitter } from '@household-care/core/plan';
+import { listMedications, type ListedMedication } from '@household-care/core/routines';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Button, Row, Section, Text } from '@/components/ui';
+import { useHomeDate } from '@/hooks/use-home-date';
+import { useView } from '@/hooks/use-household';
+import { usePersonName } from '@/hooks/use-person-name';
+import { useNow } from '@/stores/clock';
+import { describeDosing, describeLastDose } from './describe-dose';
+import { describeDates, describeRota } from './describe-schedule';
+import { DoseSheet } from './dose-sheet';
+import { QuietLines } from './member-routines';
+
+export function MemberMedications({ memberId }: { memberId: string }) {
+  const { t } = useTranslation(['routines', 'common']);
+  const navigation = useNavigation();
+  const view = useView();
+  const medications = listMedications(view, memberId, useNow());
+  const canEdit = !isSitter(view);
+  const openEditor = (medicationId?: string) =>
+    navigation.navigate('MedicationEditor', { memberId, medicationId });
+
+  return (
+    <Section
+      title={t('medication.title')}
+      action={
+        canEdit && (
+          <Button
+            compact
+            variant="text"
+            icon="add"
+            label={t('common:actions.add')}
+            aria-label={t('medication.add')}
+            onPress={() => openEditor()}
+          />
+        )
+      }
+    >
+      {medications.map((listed) => (
+        <MedicationRow
+          key={listed.medication.id}
+          listed={listed}
+          onEdit={canEdit ? () => openEditor(listed.medication.id) : undefined}
+        />
+      ))}
+      {medications.length === 0 && (
+        <Text color="inkQuiet" className="p-4">
+          {t('medication.none')}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+export function MedicationRow({ listed, onEdit }: { listed: ListedMedication; onEdit?: () => void }) {
+  const { t } = useTranslation('routines');
+  const view = useView();
+  const now = useNow();
+  const today = useHomeDate();
+  const nameOf = usePersonName();
+  const [logging, setLogging] = useState(false);
+  const { medication, schedule, times, notes, isOver } = listed;
+  const rota = schedule?.rota ?? [];
+  const details = [rota.length > 0 && describeRota(rota.map(nameOf)), describeDates(medication.dates, today)];
+  const action = t(times.length > 0 ? 'dose.logExtra' : 'dose.log');
+
+  return (
+    <View>
+      <Row
+        icon="medkit-outline"
+        tone={isOver ? 'neutral' : undefined}
+        title={medication.name}
+        subtitle={describeDosing(listed)}
+        trailing={isOver && <Badge label={t('medication.over')} />}
+        onPress={onEdit}
+      >
+        <Text variant="small">{describeLastDose(view, listed, now)}</Text>
+        <QuietLines lines={[details.filter(Boolean).join(' · '), notes]} />
+      </Row>
+      {onEdit && !isOver && (
+        <Button
+          compact
+          variant="text"
+          className="-mt-2 mb-1 ml-[60px] mr-2 shrink self-start"
+          label={action}
+          aria-label={t('dose.logOf', { action, name: medication.name })}
+          onPress={() => setLogging(true)}
+        />
+      )}
+      {logging && <DoseSheet listed={listed} onClose={() => setLogging(false)} />}
+    </View>
+  );
+}

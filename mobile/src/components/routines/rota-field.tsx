@@ -1,0 +1,47 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Bound, ChipGroup } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
+import { usePersonName } from '@/hooks/use-person-name';
+import { describeRota } from './describe-schedule';
+import { isFixed } from './repeat-fields';
+import type { RoutineForm } from './routine-form';
+
+const ANYONE = '';
+
+/** People take turns in the order in which they were ticked. */
+export function RotaField({ form }: { form: RoutineForm }) {
+  const { t } = useTranslation('routines');
+  const nameOf = usePersonName();
+  const { people } = useView().access;
+  const [kind, rota] = useWatch({ control: form.control, name: ['kind', 'rota'] });
+  const carers = people.filter(({ role }) => role !== 'sitter').map(({ personId }) => personId);
+  const personIds = [...new Set([...carers, ...rota])];
+  if (kind === 'as-needed' || personIds.length < 2) return null;
+
+  function rotaFrom(ticked: string[]) {
+    const chosen = ticked.filter((id) => id !== ANYONE);
+    if (ticked.at(-1) === ANYONE) return [];
+    return isFixed(kind) ? chosen : chosen.slice(-1);
+  }
+
+  const hint = rota.length > 1 ? describeRota(rota.map(nameOf)) : t('rota.hint');
+  return (
+    <Bound form={form} name="rota">
+      {({ onChange, error }) => (
+        <ChipGroup<string>
+          multiple
+          label={t('fields.assignee')}
+          hint={isFixed(kind) ? hint : undefined}
+          error={error}
+          options={[
+            { value: ANYONE, label: t('rota.anyone') },
+            ...personIds.map((value) => ({ value, label: nameOf(value) })),
+          ]}
+          value={rota.length > 0 ? rota : [ANYONE]}
+          onChange={(ticked) => onChange(rotaFrom(ticked))}
+        />
+      )}
+    </Bound>
+  );
+}

@@ -1,0 +1,74 @@
+import { potSetupSchema } from '@household-care/core/model';
+import { dayOf, isWinter, lastWateredAt, soilInterval } from '@household-care/core/plan';
+import { useTranslation } from 'react-i18next';
+import { Banner, Bound, ChipGroup, FormField, SectionTitle, SwitchRow } from '@/components/ui';
+import { useFromView, useHousehold } from '@/hooks/use-household';
+import { useFormat } from '@/i18n';
+import { useNow } from '@/stores/clock';
+import { useTrialDraft, type RoutineForm } from './routine-form';
+
+const FACTORS = ['potMaterial', 'soilMix', 'light', 'location'] as const;
+
+export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: string }) {
+  const { t } = useTranslation(['routines', 'members']);
+  const format = useFormat();
+  const household = useHousehold();
+  const now = useNow();
+  const wateredAt = useFromView((view) => lastWateredAt(view, memberId));
+  const pot = useTrialDraft(form)?.pot;
+  const winter = isWinter(dayOf(wateredAt ?? now, household.timeZone), household);
+  const interval = pot?.baseWaterDays ? soilInterval(pot.baseWaterDays, pot, winter) : undefined;
+
+  function switchToFixedDays() {
+    form.setValue('kind', 'daily', { shouldDirty: true });
+    form.setValue('every', String(interval?.days ?? 7), { shouldDirty: true });
+  }
+
+  const sum =
+    interval &&
+    interval.factors.length > 0 &&
+    [
+      format.number(interval.baseDays),
+      ...interval.factors.map(
+        ({ reason, multiplier }) => `× ${format.number(multiplier)} (${t(`soil.factors.${reason}`)})`,
+      ),
+      `= ${format.number(interval.exactDays)}`,
+    ].join(' ');
+
+  return (
+    <>
+      <SectionTitle title={t('members:fields.potSetup')} />
+      <FormField
+        form={form}
+        name="pot.baseWaterDays"
+        label={t('members:fields.baseWaterDays')}
+        suffix={t('members:fields.days')}
+        inputMode="decimal"
+      />
+      {FACTORS.map((factor) => (
+        <Bound key={factor} form={form} name={`pot.${factor}`}>
+          {(input) => (
+            <ChipGroup
+              label={t(`members:fields.${factor}`)}
+              options={potSetupSchema.shape[factor].options.map((value) => ({
+                value,
+                label: t(`members:pot.${value}`),
+              }))}
+              {...input}
+            />
+          )}
+        </Bound>
+      ))}
+      <Bound form={form} name="pot.drainage">
+        {(input) => <SwitchRow flush title={t('members:fields.drainage')} {...input} />}
+      </Bound>
+      <Banner
+        tone="mild"
+        icon="water-outline"
+        title={interval && t('soil.interval', { count: interval.days })}
+        message={sum || undefined}
+        action={{ label: t('soil.fixedInstead'), onPress: switchToFixedDays }}
+      />
+    </>
+  );
+}
