@@ -4,3 +4,4 @@ export * from './stand-in-backend';
 export * from './memory-storage';
 export * from './test-world';
 export * from './test-home';
+export * from './fixed-weather';

@@ -1,7 +1,16 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { CreditsScreen } from './credits-screen';
+import { HomeDetailsScreen } from './home-details-screen';
+import { SettingsScreen } from './settings-screen';
 
 export type SettingsParams = {
   Settings: undefined;
+  HomeDetails: undefined;
+  Credits: undefined;
 };
 
-export const settingsRoutes: AreaRoutes<SettingsParams> = {};
+export const settingsRoutes: AreaRoutes<SettingsParams> = {
+  Settings: { screen: SettingsScreen, path: 'settings' },
+  HomeDetails: { screen: HomeDetailsScreen, path: 'settings/home', modal: true },
+  Credits: { screen: CreditsScreen, path: 'settings/credits' },
+};

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Illustration } from '@/components/art';
+import { useImport } from '@/components/settings/use-archive-work';
 import { Banner, Button, FormField, Screen, StepShell, Text, useZodForm } from '@/components/ui';
 import { linkOf } from '@/services/account-households';
 import { device, deviceCountry, deviceTimeZone } from '@/services/device';
@@ -17,8 +18,9 @@ const setupSchema = z.object({ name: nameSchema, displayName: nameSchema });
 
 /** Two questions, then Today. With `onClose` it adds another household; without, it is the welcome. */
 export function HouseholdSetup({ onClose }: { onClose?: () => void }) {
-  const { t } = useTranslation(['household', 'account', 'common']);
+  const { t } = useTranslation(['household', 'account', 'settings', 'common']);
   const navigation = useNavigation();
+  const importing = useImport();
   const [step, setStep] = useState<1 | 2>(1);
   const form = useZodForm(setupSchema, { name: '', displayName: '' });
   // A later household starts device-only, since the account may be on a friend's server.
@@ -115,7 +117,9 @@ export function HouseholdSetup({ onClose }: { onClose?: () => void }) {
           label={t('account:signIn.title')}
           onPress={() => navigation.navigate('SignIn')}
         />
+<Button compact variant="text" label={t('settings:data.import')} busy={importing.busy} onPress={importing.start} />
       </View>
+{importing.element}
     </Screen>
   );
 }

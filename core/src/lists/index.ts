@@ -1,0 +1,2 @@
+export * from './groceries';
+export * from './supplies';

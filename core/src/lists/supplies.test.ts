@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+import { TestWorld } from '../testing';
+import { checkGrocery, clearCheckedGroceries } from './groceries';
+import { addSupplyToGroceries, adjustStock, saveSupply, stocks } from './supplies';
+
+async function homeWithHay(qty) {
+  const world = new TestWorld();
+  const a = await world.startHousehold();
+  await a.run(saveSupply({ name: 'Hay', unit: 'kg', lowThreshold: 2, qty }));
+  const b = await world.invite(a, 'Carer');
+  const syncBoth = async () => {
+    for (const phone of [a, b, a]) await phone.sync();
+  };
+  return { a, b, id: stocks(a.view)[0].supply.id, syncBoth };
+}
+
+it('leaves exactly 0 of 0.3 after using 0.1 three times', async () => {
+  const { a, id } = await homeWithHay(0.3);
+  for (let n = 0; n < 3; n++) await a.run(adjustStock(id, -0.1));
+  expect(stocks(a.view)[0].qty).toBe(0);
+});
+
+it('leaves 5 of 10 when two people use 2 and 3 offline', async () => {
+  const { a, b, id, syncBoth } = await homeWithHay(10);
+  await a.run(adjustStock(id, -2));
+  await b.run(adjustStock(id, -3));
+  await syncBoth();
+  for (const phone of [a, b]) expect(stocks(phone.view)).toMatchObject([{ qty: 5, low: false, groceryOfferId: null }]);
+});
+
+it('offers a low supply for the grocery list once, until it is restocked', async () => {
+  const { a, b, id, syncBoth } = await homeWithHay(2);
+  await a.run(addSupplyToGroceries(id));
+  await b.run(addSupplyToGroceries(id));
+  await syncBoth();
+  expect(b.view.all('groceryItem')).toMatchObject([{ text: 'Hay' }]);
+
+  await a.run(checkGrocery(a.view.all('groceryItem')[0].id, true));
+  await a.run(clearCheckedGroceries);
+  expect(stocks(a.view)).toMatchObject([{ low: true, groceryOfferId: null }]);
+
+  await a.run(adjustStock(id, 5));
+  await a.run(adjustStock(id, -6));
+  await a.run(addSupplyToGroceries(id));
+  expect(a.view.all('groceryItem')).toMatchObject([{ text: 'Hay', checked: false }]);
+});

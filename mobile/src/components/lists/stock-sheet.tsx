@@ -1,0 +1,26 @@
+import { adjustStock, type Stock } from '@household-care/core/lists';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, FormField, Sheet, useZodForm } from '@/components/ui';
+import { useRun } from '@/hooks/use-run';
+import { useFormat } from '@/i18n';
+import { positiveAmount } from './amount-fields';
+
+export function StockSheet({ stock: { supply, qty }, onClose }: { stock: Stock; onClose: () => void }) {
+  const { t } = useTranslation('lists');
+  const format = useFormat();
+  const run = useRun();
+  const form = useZodForm(z.object({ amount: positiveAmount(format.language) }), { amount: '1' });
+  const adjust = (sign: 1 | -1) => form.submit(({ amount }) => run(adjustStock(supply.id, sign * amount)).then(onClose));
+  const footer = (
+    <>
+      <Button icon="remove" label={t('supplies.use')} disabled={form.busy} onPress={adjust(-1)} />
+      <Button variant="outline" icon="add" label={t('supplies.restock')} disabled={form.busy} onPress={adjust(1)} />
+    </>
+  );
+  return (
+    <Sheet open onClose={onClose} title={supply.name} subtitle={t('supplies.left', { qty: format.number(qty), unit: supply.unit })} footer={footer}>
+      <FormField form={form} name="amount" label={t('supplies.amountIn', { unit: supply.unit })} inputMode="decimal" selectTextOnFocus />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { OnProgress } from '@household-care/core/archive';
+import { useMutation } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
+import { getDocumentAsync } from 'expo-document-picker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ProgressBar, toast } from '@/components/ui';
+import { useReplica } from '@/hooks/use-household';
+import { errorText } from '@/i18n';
+import { exportHousehold, importHousehold } from '@/services/archive';
+import { openHousehold } from '@/services/navigation';
+
+/** `element` shows the progress, or why the work was refused. */
+function useArchiveWork(label: string, work: (onProgress: OnProgress) => Promise<unknown>) {
+  const [share, setShare] = useState<number>();
+  const report = (done: number) => {
+    setShare(done);
+    return delay(0);
+  };
+  const { mutate, error } = useMutation({ mutationFn: () => work(report), onSettled: () => setShare(undefined) });
+  const busy = share !== undefined;
+  const element = busy ? <ProgressBar value={Math.round(share * 100)} max={100} label={label} /> : error && <Banner alert tone="moderate" message={errorText(error)} />;
+  return { start: () => mutate(), busy, element };
+}
+
+export function useExport() {
+  const { t } = useTranslation('settings');
+  const replica = useReplica();
+  return useArchiveWork(t('data.export'), async (onProgress) => {
+    await onProgress(0);
+    const { missingPhotos } = await exportHousehold(replica, onProgress);
+    if (missingPhotos > 0) toast(t('data.photosLeftOut', { count: missingPhotos }), { tone: 'danger' });
+  });
+}
+
+export function useImport() {
+  const { t } = useTranslation('settings');
+  return useArchiveWork(t('data.import'), async (onProgress) => {
+    const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (!picked) return;
+    await onProgress(0);
+    const { householdId } = await importHousehold(picked, onProgress);
+    await openHousehold(householdId);
+    toast(t('data.imported'));
+  });
+}
