@@ -2,6 +2,7 @@ import { addDays, dayOf, instantAt } from '@household-care/core/plan';
 import type { Backend, Home, Person } from '../support/backend';
 import { giveCare } from './care';
 import { addMembers } from './members';
+import { keepRecords } from './records';
 
 const DAYS_LIVED_IN = 9;
 
@@ -32,6 +33,8 @@ export async function seedDemo(backend: Backend, now: string, timeZone: string):
   await addMembers(demo, daysAgo(DAYS_LIVED_IN));
   await syncEveryone();
   await giveCare(demo, backend, DAYS_LIVED_IN);
+
+  await keepRecords(demo);
 
   backend.setTime(now);
   await syncEveryone();

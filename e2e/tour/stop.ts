@@ -22,3 +22,15 @@ export async function loadStops(): Promise<Stop[]> {
   const areas = await Promise.all(files.map((file) => import(`./stops/${file}`)));
   return areas.flatMap((area) => area.stops);
 }
+
+export const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+
+/** Steps that tap these buttons in turn. Each is a message key, or plain text that has no colon. */
+export const taps =
+  (...buttons: (string | [key: string, values: object])[]): NonNullable<Stop['steps']> =>
+  async (page, t) => {
+    for (const button of buttons) {
+      const [key, values] = Array.isArray(button) ? button : [button];
+      await tap(page, key.includes(':') ? t(key, values) : key);
+    }
+  };

@@ -3,6 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useFeedbackDeleteRetry } from '@/hooks/use-feedback';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
+import { usePhotoCleanup, usePhotoUploads } from '@/services/photo-transfer';
+import { useReminders } from '@/services/reminders/use-reminders';
 import { useSignInRetry } from '@/services/sign-in';
 import { useSyncLoop } from '@/services/sync-loop';
 import { useClockTicks } from '@/stores/clock';
@@ -11,11 +13,13 @@ import { useSessions, type Session } from '@/stores/sessions';
 
 function SignedInHousehold({ replica, session }: { replica: Replica; session: Session }) {
   useSyncLoop(replica, session);
+  usePhotoUploads(replica, session);
   return null;
 }
 
 function StoredHousehold({ replica }: { replica: Replica }) {
   const session = useSessionOf(replica);
+  usePhotoCleanup(replica);
   return session ? <SignedInHousehold replica={replica} session={session} /> : null;
 }
 
@@ -31,6 +35,7 @@ export function BackgroundWork() {
   const sessions = useSessions((state) => state.sessions);
   useClockTicks();
   useSignInRetry();
+  useReminders();
   return (
     <>
       {sessions.map((session) => (

@@ -71,6 +71,7 @@ const ROUTES = {
   ],
   'GET /sync': [EVERY_ROLE, { query: '?household=:householdId' }],
   'POST /sync': [EVERY_ROLE, { body: { household: ':householdId', operations: [] } }],
+  'GET /media': [NOT_SITTERS, { query: '?household=:householdId' }],
   'GET /media/:photoId': [EVERY_ROLE, { query: '?household=:householdId' }],
   'PUT /media/:photoId': [NOT_SITTERS, { query: '?household=:householdId', body: picture }],
 };

@@ -3,7 +3,15 @@ import { chunk } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { CareError, membershipOf } from '../model';
 import type { Replica } from '../replica';
-import { ARCHIVE_FORMAT, MANIFEST, MAX_ARCHIVE_BYTES, photoFile, recordsFile, type Manifest, type OnProgress } from './format';
+import {
+  ARCHIVE_FORMAT,
+  MANIFEST,
+  MAX_ARCHIVE_BYTES,
+  photoFile,
+  recordsFile,
+  type Manifest,
+  type OnProgress,
+} from './format';
 
 const RECORDS_PER_FILE = 5000;
 
@@ -42,7 +50,8 @@ export async function exportArchive(replica: Replica, { now, loadPhoto, onProgre
     file.push(bytes, true);
     await onProgress?.(++filesDone / (batches.length + photos.length + 1));
   }
-  const addJson = (name: string, value: unknown) => add(new ZipDeflate(name, { level: 1 }), strToU8(JSON.stringify(value)));
+  const addJson = (name: string, value: unknown) =>
+    add(new ZipDeflate(name, { level: 1 }), strToU8(JSON.stringify(value)));
 
   for (const [position, batch] of batches.entries()) await addJson(recordsFile(position + 1), batch);
   let missingPhotos = 0;
@@ -51,7 +60,13 @@ export async function exportArchive(replica: Replica, { now, loadPhoto, onProgre
     if (bytes) await add(new ZipPassThrough(photoFile(id)), bytes);
     else missingPhotos++;
   }
-  await addJson(MANIFEST, { format: ARCHIVE_FORMAT, exportedAt: now, householdId, meId, checksums } satisfies Manifest);
+  await addJson(MANIFEST, {
+    format: ARCHIVE_FORMAT,
+    exportedAt: now,
+    householdId,
+    meId,
+    checksums,
+  } satisfies Manifest);
   zip.end();
   return { parts, missingPhotos };
 }

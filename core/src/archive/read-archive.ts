@@ -3,7 +3,14 @@ import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 import { CareError, recordDefinitions, type Change } from '../model';
 import { assertValidValues, stampedRecordSchema } from '../sync';
-import { ARCHIVE_FORMAT, MANIFEST, manifestSchema, MAX_ARCHIVE_BYTES, PHOTO_FILE, type OnProgress } from './format';
+import {
+  ARCHIVE_FORMAT,
+  MANIFEST,
+  manifestSchema,
+  MAX_ARCHIVE_BYTES,
+  PHOTO_FILE,
+  type OnProgress,
+} from './format';
 
 const recordsSchema = z.array(stampedRecordSchema.pick({ type: true, id: true, values: true }));
 
@@ -46,7 +53,8 @@ async function read(bytes: Uint8Array, onProgress?: OnProgress) {
   }
 
   const records = batches.flat();
-  const valuesOf = (type: string, id: string) => records.find((record) => record.type === type && record.id === id)?.values;
+  const valuesOf = (type: string, id: string) =>
+    records.find((record) => record.type === type && record.id === id)?.values;
   recordDefinitions.household.schema.parse(valuesOf('household', householdId));
   recordDefinitions.person.schema.parse(valuesOf('person', meId));
   return { meId, records, photos };
@@ -57,7 +65,9 @@ export async function readArchive(bytes: Uint8Array, onProgress?: OnProgress) {
   if (bytes.length > MAX_ARCHIVE_BYTES) throw new CareError('archiveTooLarge');
   if (!isZip(bytes)) throw new CareError('archiveUnknown');
   return read(bytes, onProgress).catch((error: unknown) => {
-    throw error instanceof CareError && error.code.startsWith('archive') ? error : new CareError('archiveDamaged');
+    throw error instanceof CareError && error.code.startsWith('archive')
+      ? error
+      : new CareError('archiveDamaged');
   });
 }
 

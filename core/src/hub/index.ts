@@ -3,7 +3,7 @@ export { setAwayTerms } from './away-terms';
 export { createHousehold, deleteHousehold, householdsOf, upload } from './households';
 export type * from './hub-store';
 export { acceptInvite, createInvite, listInvites, previewInvite, revokeInvite } from './invites';
-export { checkMediaAccess } from './media-access';
+export { checkMediaAccess, checkMediaListing } from './media-access';
 export { changeRole, forgetAccount, removePerson } from './people';
 export { pull } from './pull';
 export { push } from './push';

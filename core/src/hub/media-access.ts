@@ -16,3 +16,9 @@ export async function checkMediaAccess(
   if (!photo || photo.values.deletedAt || !recordAsSeenBy(actor, photo)) throw new BackendError('not-found');
   return { recordsSize: head.size };
 }
+
+/** Listing a household's pictures is for those who may upload them. */
+export async function checkMediaListing(hub: HubContext, accountId: string, householdId: string) {
+  const { actor } = await checkMembership(hub.store.reader(householdId), householdId, accountId, hub.now());
+  if (actor.role === 'sitter') throw new BackendError('forbidden');
+}

@@ -25,7 +25,8 @@ it('leaves 5 of 10 when two people use 2 and 3 offline', async () => {
   await a.run(adjustStock(id, -2));
   await b.run(adjustStock(id, -3));
   await syncBoth();
-  for (const phone of [a, b]) expect(stocks(phone.view)).toMatchObject([{ qty: 5, low: false, groceryOfferId: null }]);
+  for (const phone of [a, b])
+    expect(stocks(phone.view)).toMatchObject([{ qty: 5, low: false, groceryOfferId: null }]);
 });
 
 it('offers a low supply for the grocery list once, until it is restocked', async () => {

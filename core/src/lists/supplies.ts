@@ -29,7 +29,11 @@ export interface SupplyInput {
   qty?: number;
 }
 
-function stockOf(view: HouseholdView, supply: Entity<'supply'>, changes: Entity<'stockChange'>[] = []): Stock {
+function stockOf(
+  view: HouseholdView,
+  supply: Entity<'supply'>,
+  changes: Entity<'stockChange'>[] = [],
+): Stock {
   let thousandths = 0;
   let lastRestockId = 'none';
   for (const change of changes) {
@@ -40,7 +44,8 @@ function stockOf(view: HouseholdView, supply: Entity<'supply'>, changes: Entity<
   const low = thousandths <= supply.lowThousandths;
   // The same id on every phone until the next restock, so two people who tap offline add one item.
   const offerId = `${supply.id}.${lastRestockId}`;
-  const isListed = () => view.all('groceryItem').some(({ supplyId, checked }) => supplyId === supply.id && !checked);
+  const isListed = () =>
+    view.all('groceryItem').some(({ supplyId, checked }) => supplyId === supply.id && !checked);
   const offered = low && !view.get('groceryItem', offerId) && !isListed();
   return { supply, qty: thousandths / 1000, low, groceryOfferId: offered ? offerId : null };
 }
@@ -56,8 +61,19 @@ function stockById(view: HouseholdView, id: string) {
   return stock;
 }
 
-const stockChange = ({ view, now, newId }: CommandContext, supplyId: string, kind: 'recount' | 'change', amount: number) =>
-  create('stockChange', newId(), { supplyId, kind, thousandths: toThousandths(amount), personId: view.meId, at: now });
+const stockChange = (
+  { view, now, newId }: CommandContext,
+  supplyId: string,
+  kind: 'recount' | 'change',
+  amount: number,
+) =>
+  create('stockChange', newId(), {
+    supplyId,
+    kind,
+    thousandths: toThousandths(amount),
+    personId: view.meId,
+    at: now,
+  });
 
 export const saveSupply =
   ({ id, name, unit, lowThreshold, qty }: SupplyInput): Command =>
@@ -66,10 +82,14 @@ export const saveSupply =
     const supplyId = id ?? context.newId();
     const values = { name, unit, lowThousandths: toThousandths(lowThreshold) };
     const changes = [
-      ...(id ? edit('supply', stockById(context.view, id).supply, values) : [create('supply', supplyId, values)]),
+      ...(id
+        ? edit('supply', stockById(context.view, id).supply, values)
+        : [create('supply', supplyId, values)]),
       ...(qty === undefined ? [] : [stockChange(context, supplyId, 'recount', qty)]),
     ];
-    const line = logActivity(context, id ? 'lists.supplyEdited' : 'lists.supplyAdded', { params: { name: name.trim() } });
+    const line = logActivity(context, id ? 'lists.supplyEdited' : 'lists.supplyAdded', {
+      params: { name: name.trim() },
+    });
     return changes.length > 0 ? [...changes, line] : [];
   };
 
@@ -87,7 +107,9 @@ export const removeSupply =
   (id: string): Command =>
   (context) => [
     remove(context, 'supply', id),
-    logActivity(context, 'lists.supplyRemoved', { params: { name: stockById(context.view, id).supply.name } }),
+    logActivity(context, 'lists.supplyRemoved', {
+      params: { name: stockById(context.view, id).supply.name },
+    }),
   ];
 
 export const addSupplyToGroceries =

@@ -1,8 +1,8 @@
 import { checkMember, passGate, residentOf, type MemberCheck } from '../hazards';
 import {
-  CareError,
   create,
   edit,
+  liveRecord,
   logActivity,
   remove,
   type Change,
@@ -20,12 +20,6 @@ type Member = Entity<'member'>;
 export type MemberEdits = Partial<
   Pick<NewMember, 'name' | 'speciesId' | 'lifeStage' | 'birthDate' | 'pot' | 'baseWaterDays'>
 >;
-
-function liveMember(view: HouseholdView, memberId: string): Member {
-  const member = view.get('member', memberId);
-  if (!member || member.deletedAt) throw new CareError('noLongerExists');
-  return member;
-}
 
 const logMember = (context: CommandContext, what: string, { id, name }: Member, params = {}) =>
   logActivity(context, `members.${what}`, { memberId: id, params: { name, ...params } });
@@ -74,7 +68,7 @@ export const editMember =
   (memberId: string, edits: MemberEdits, ticks: readonly string[] = []): Command =>
   (context) => {
     const { view } = context;
-    const member = liveMember(view, memberId);
+    const member = liveRecord(view, 'member', memberId);
     const { name, lifeStage, birthDate } = edits;
     assertNotInFuture(context, 'birthDate', birthDate);
     const identity = newIdentity(member, edits);
@@ -94,7 +88,7 @@ export const editMember =
 export const archiveMember =
   (memberId: string): Command =>
   (context) => {
-    const member = liveMember(context.view, memberId);
+    const member = liveRecord(context.view, 'member', memberId);
     if (member.archived) return [];
     return [...edit('member', member, { archived: true }), logMember(context, 'archived', member)];
   };
@@ -103,7 +97,7 @@ export const archiveMember =
 export const unarchiveMember =
   (memberId: string, ticks: readonly string[] = []): Command =>
   (context) => {
-    const member = liveMember(context.view, memberId);
+    const member = liveRecord(context.view, 'member', memberId);
     if (!member.archived) return [];
     return [
       ...edit('member', member, { archived: false, unarchivedAt: context.now }),
@@ -117,5 +111,6 @@ export const deleteMember =
   (context) => {
     const member = context.view.get('member', memberId);
     if (!member || member.deletedAt) return [];
-    return [remove(context, 'member', memberId), logMember(context, 'deleted', member)];
+    const photos = context.view.ofMember('photo', memberId).map(({ id }) => remove(context, 'photo', id));
+    return [remove(context, 'member', memberId), ...photos, logMember(context, 'deleted', member)];
   };

@@ -11,7 +11,13 @@ export const awayTermsSchema = z.object({
 
 export const awayPlan = defineRecord({
   fixed: { createdAt: instantSchema },
-  editable: { sitterName: nameSchema, instructions: textSchema.default(''), ...awayTermsSchema.shape },
+  editable: {
+    sitterName: nameSchema,
+    instructions: textSchema.default(''),
+    /** What threatens the included members, also from members that the sitter does not receive. */
+    hazardIds: z.array(idSchema).default([]),
+    ...awayTermsSchema.shape,
+  },
 });
 
 export type AwayTerms = z.infer<typeof awayTermsSchema>;

@@ -23,6 +23,7 @@ export const member = defineRecord({
     lifeStage: orNull(lifeStageSchema),
     birthDate: orNull(dateSchema),
     cutFlowers: z.boolean().default(false),
+    pictureId: orNull(idSchema),
     archived: z.boolean().default(false),
     /** When it last came back from the archive: the time away holds no missed tasks. */
     unarchivedAt: orNull(instantSchema),

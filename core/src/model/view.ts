@@ -1,4 +1,5 @@
 import type { Access } from './access';
+import { CareError } from './care-error';
 import type { Entity, RecordType } from './records';
 
 type TypesWith<Field extends string> = {
@@ -33,6 +34,17 @@ export function householdOf(view: HouseholdView): Entity<'household'> {
   const household = view.get('household', view.householdId);
   if (!household) throw new Error('The household was read before its first sync finished.');
   return household;
+}
+
+/** For a command whose record someone else may have deleted while the screen was open. */
+export function liveRecord<Type extends RecordType>(
+  view: HouseholdView,
+  type: Type,
+  id: string,
+): Entity<Type> {
+  const record = view.get(type, id);
+  if (!record || record.deletedAt) throw new CareError('noLongerExists');
+  return record;
 }
 
 export const activeMembers = (view: HouseholdView) => view.all('member').filter((member) => !member.archived);

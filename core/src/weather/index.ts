@@ -16,7 +16,9 @@ export interface WeatherSource {
 }
 
 export const outdoorPlants = (view: HouseholdView) =>
-  activeMembers(view).filter(({ id, cutFlowers }) => !cutFlowers && view.get('plantSetup', id)?.location === 'outdoor');
+  activeMembers(view).filter(
+    ({ id, cutFlowers }) => !cutFlowers && view.get('plantSetup', id)?.location === 'outdoor',
+  );
 
 /** Why outdoor plants deserve a look today. It is only a prompt: no log or due date changes. */
 export const reasonsToObserveSoil = ({ precipitationMm, maxTemperatureC }: DailyWeather) => [

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { currentBackend } from '../../support';
-import type { Stop, Translate } from '../stop';
+import { tap, type Stop, type Translate } from '../stop';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
 const inHousehold = (name: string, steps?: Stop['steps']): Stop => ({
   name,
   route: 'Household',
@@ -12,7 +11,7 @@ const inHousehold = (name: string, steps?: Stop['steps']): Stop => ({
 
 async function nameTheHousehold(page: Page, t: Translate) {
   await page.getByLabel(t('household:setup.householdName')).fill('Sample home');
-  await press(page, t('actions.continue'));
+  await tap(page, t('actions.continue'));
 }
 
 export const stops: Stop[] = [
@@ -40,12 +39,12 @@ export const stops: Stop[] = [
     },
   },
   inHousehold('household'),
-  inHousehold('household-switcher', (page, t) => press(page, t('household:switcher.open'))),
-  inHousehold('household-me', (page) => press(page, 'Alex')),
-  inHousehold('household-person', (page) => press(page, 'Sam')),
+  inHousehold('household-switcher', (page, t) => tap(page, t('household:switcher.open'))),
+  inHousehold('household-me', (page) => tap(page, 'Alex')),
+  inHousehold('household-person', (page) => tap(page, 'Sam')),
   inHousehold('household-invite', async (page, t) => {
-    await press(page, t('household:invite.carer'));
-    await press(page, t('household:invite.create'));
+    await tap(page, t('household:invite.carer'));
+    await tap(page, t('household:invite.create'));
     await page.getByText(t('household:invite.open')).waitFor();
   }),
   { name: 'activity', route: 'Activity', path: '/activity' },

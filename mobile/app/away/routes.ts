@@ -1,8 +1,16 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { AwayEditorScreen } from './away-editor-screen';
+import { AwayPlansScreen } from './away-plans-screen';
+import { HandoffScreen } from './handoff-screen';
 
 export type AwayParams = {
   AwayPlans: undefined;
+  AwayEditor: { planId?: string } | undefined;
   Handoff: { planId: string };
 };
 
-export const awayRoutes: AreaRoutes<AwayParams> = {};
+export const awayRoutes: AreaRoutes<AwayParams> = {
+  AwayPlans: { screen: AwayPlansScreen, path: 'away' },
+  AwayEditor: { screen: AwayEditorScreen, path: 'away-plan', modal: true },
+  Handoff: { screen: HandoffScreen, path: 'away/:planId' },
+};

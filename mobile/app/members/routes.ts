@@ -6,7 +6,6 @@ import { SpeciesProfileScreen } from './species-profile-screen';
 export type MembersParams = {
   AddMember: { kind?: 'animal' | 'plant'; speciesId?: string; fromPhoto?: boolean } | undefined;
   EditMember: { memberId: string; speciesId?: string };
-  MemberDetail: { memberId: string; tab?: string };
   SpeciesProfile: { speciesId: string };
 };
 

@@ -1,5 +1,10 @@
 import type { AreaRoutes } from '../navigation/route-types';
+import { MemberDetailScreen } from './member-detail-screen';
 
-export type RecordsParams = Record<never, never>;
+export type RecordsParams = {
+  MemberDetail: { memberId: string; tab?: string };
+};
 
-export const recordsRoutes: AreaRoutes<RecordsParams> = {};
+export const recordsRoutes: AreaRoutes<RecordsParams> = {
+  MemberDetail: { screen: MemberDetailScreen, path: 'members/:memberId' },
+};

@@ -8,7 +8,14 @@ export function CreditsScreen() {
   const { t } = useTranslation('settings');
   const { language } = useFormat();
   return (
-    <Screen header={<DetailHeader title={t('credits.title')} subtitle={t('credits.version', { version: Constants.expoConfig?.version })} />}>
+    <Screen
+      header={
+        <DetailHeader
+          title={t('credits.title')}
+          subtitle={t('credits.version', { version: Constants.expoConfig?.version })}
+        />
+      }
+    >
       <Banner message={catalogNotice(language)} />
       <Text color="inkQuiet">{t('credits.software')}</Text>
       <SectionTitle title={t('credits.publishers')} />

@@ -4,14 +4,29 @@ import { getAllTimezones } from 'countries-and-timezones';
 import { pickBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bound, Button, DetailHeader, FormField, PickerField, Screen, useDiscardGuard, useZodForm } from '@/components/ui';
+import {
+  Bound,
+  Button,
+  DetailHeader,
+  FormField,
+  PickerField,
+  Screen,
+  useDiscardGuard,
+  useZodForm,
+} from '@/components/ui';
 import { useHousehold } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
 import { countryOptions } from '@/i18n/countries';
 import { deviceTimeZone } from '@/services/device';
 
-const detailsSchema = recordDefinitions.household.editSchema.pick({ name: true, timeZone: true, country: true, hemisphere: true, ownerPhone: true });
+const detailsSchema = recordDefinitions.household.editSchema.pick({
+  name: true,
+  timeZone: true,
+  country: true,
+  hemisphere: true,
+  ownerPhone: true,
+});
 
 export function HomeDetailsScreen() {
   const { t } = useTranslation(['settings', 'common']);
@@ -28,24 +43,55 @@ export function HomeDetailsScreen() {
 
   const countries = useMemo(() => countryOptions(language), [language]);
   const zones = useMemo(
-    () => [...new Set([timeZone, deviceTimeZone(), ...Object.keys(getAllTimezones({ deprecated: true }))])].map((value) => ({ value, label: value.replaceAll('_', ' ') })),
+    () =>
+      [...new Set([timeZone, deviceTimeZone(), ...Object.keys(getAllTimezones({ deprecated: true }))])].map(
+        (value) => ({ value, label: value.replaceAll('_', ' ') }),
+      ),
     [timeZone],
   );
   const hemispheres = [null, 'north', 'south'] as const;
 
   return (
-    <Screen header={<DetailHeader modal title={t('home.title')} />} footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}>
+    <Screen
+      header={<DetailHeader modal title={t('home.title')} />}
+      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
+    >
       <FormField form={form} name="name" label={t('home.name')} />
       <Bound form={form} name="timeZone">
-        {(input) => <PickerField label={t('home.zone')} hint={t('home.zoneHint')} options={zones} {...input} />}
+        {(input) => (
+          <PickerField label={t('home.zone')} hint={t('home.zoneHint')} options={zones} {...input} />
+        )}
       </Bound>
       <Bound form={form} name="country">
-        {(input) => <PickerField<typeof input.value> label={t('home.country')} hint={t('home.countryHint')} options={countries} {...input} />}
+        {(input) => (
+          <PickerField<typeof input.value>
+            label={t('home.country')}
+            hint={t('home.countryHint')}
+            options={countries}
+            {...input}
+          />
+        )}
       </Bound>
       <Bound form={form} name="hemisphere">
-        {(input) => <PickerField<typeof input.value> label={t('home.winter')} options={hemispheres.map((value) => ({ value, label: t(`home.hemisphere.${value ?? 'byCountry'}`) }))} {...input} />}
+        {(input) => (
+          <PickerField<typeof input.value>
+            label={t('home.winter')}
+            options={hemispheres.map((value) => ({
+              value,
+              label: t(`home.hemisphere.${value ?? 'byCountry'}`),
+            }))}
+            {...input}
+          />
+        )}
       </Bound>
-      <FormField form={form} name="ownerPhone" label={t('home.phone')} hint={t('home.phoneHint')} optional inputMode="tel" />
+      <FormField
+        form={form}
+        name="ownerPhone"
+        label={t('home.phone')}
+        hint={t('home.phoneHint')}
+        optional
+        inputMode="tel"
+      />
       {guard.dialog}
     </Screen>
   );

@@ -3,9 +3,7 @@ import type { Replica } from '@household-care/core/replica';
 import { actorIn, sitterAccessEndsAt } from '@household-care/core/sync';
 import { useSyncExternalStore } from 'react';
 import { useNow } from '@/stores/clock';
-import { useHouseholds } from '@/stores/households';
-
-const neverChanges = () => () => undefined;
+import { neverChanges, useHouseholds } from '@/stores/households';
 
 /** A sitter's copy locks at the known end time even offline. It is cleared only when the server says so. */
 export function hasAccessLapsed({ snapshot: { view } }: Replica, now: string) {

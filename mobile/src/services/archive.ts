@@ -1,4 +1,10 @@
-import { exportArchive, importArchive, MAX_ARCHIVE_BYTES, readArchive, type OnProgress } from '@household-care/core/archive';
+import {
+  exportArchive,
+  importArchive,
+  MAX_ARCHIVE_BYTES,
+  readArchive,
+  type OnProgress,
+} from '@household-care/core/archive';
 import { CareError } from '@household-care/core/model';
 import type { Replica } from '@household-care/core/replica';
 import type { DocumentPickerAsset } from 'expo-document-picker';
@@ -10,7 +16,11 @@ import { loadPhotoBytes } from './photo-transfer';
 
 export async function exportHousehold(replica: Replica, onProgress: OnProgress) {
   const loadPhoto = (photoId: string) => loadPhotoBytes(replica, photoId);
-  const { parts, missingPhotos } = await exportArchive(replica, { now: new Date().toISOString(), loadPhoto, onProgress });
+  const { parts, missingPhotos } = await exportArchive(replica, {
+    now: new Date().toISOString(),
+    loadPhoto,
+    onProgress,
+  });
   await offerArchive(parts);
   return { missingPhotos };
 }

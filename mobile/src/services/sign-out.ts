@@ -1,15 +1,27 @@
+import type { Replica } from '@household-care/core/replica';
+import { noop } from 'es-toolkit';
 import { endSession } from '@/api/account';
 import { forgetHousehold, useHouseholds } from '@/stores/households';
 import { findSession, forgetSession, type Session } from '@/stores/sessions';
-import { noop } from 'es-toolkit';
+import { uploadPhotos } from './photo-transfer';
 
-/** The account's households leave this device, apart from any that still hold unsent changes. */
+async function isWhollyOnServer(replica: Replica, session: Session) {
+  const { link, state } = replica.snapshot.status;
+  if (!findSession([session], link) || state !== 'synced') return false;
+  return uploadPhotos(replica, session).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** The account's households leave this device, apart from any that still hold unsent changes or photos. */
 export async function signOut(session: Session) {
-  const synced = useHouseholds.getState().replicas.filter(({ snapshot: { status } }) => {
-    return findSession([session], status.link) && status.state === 'synced';
-  });
+  const leaving: Replica[] = [];
+  for (const replica of useHouseholds.getState().replicas) {
+    if (await isWhollyOnServer(replica, session)) leaving.push(replica);
+  }
   // Signing out works offline too: the token is forgotten here, and can be revoked from another device.
   await endSession(session).catch(noop);
   await forgetSession(session.server);
-  for (const replica of synced) await forgetHousehold(replica);
+  for (const replica of leaving) await forgetHousehold(replica);
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'es-toolkit';
 import { create } from 'zustand';
 import { device } from '@/services/device';
+import { photoFiles } from '@/services/photo-files';
 import { tickClock } from './clock';
 
 const ACTIVE_KEY = 'active-household';
@@ -19,6 +20,9 @@ export const useHouseholds = create<Households>(() => ({
   active: undefined,
   openFailure: undefined,
 }));
+
+/** Stands in for a replica's `subscribe` while there is none. */
+export const neverChanges = () => () => undefined;
 
 const opening = new Mutex();
 
@@ -78,6 +82,7 @@ export async function switchHousehold(householdId: string) {
 export const forgetHousehold = (replica: Replica) =>
   oneAtATime(async () => {
     await replica.retire();
+    await photoFiles.removeHousehold(replica.householdId);
     await removeHousehold(device.storage, replica.householdId);
     setReplicas(useHouseholds.getState().replicas.filter((each) => each !== replica));
   });

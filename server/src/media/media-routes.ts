@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { accountOf } from '../http/authentication';
 import { noContent } from '../http/openapi';
 import type { Services } from '../services';
-import { loadPhoto, savePhoto } from './photo-store';
+import { listPhotos, loadPhoto, savePhoto } from './photo-store';
 
 const JPEG = 'image/jpeg';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -35,6 +35,19 @@ export const mediaRoutes: FastifyPluginAsyncZod<Services> = async (app, services
     JPEG,
     { parseAs: 'buffer', bodyLimit: PHOTO_LIMITS.bytes },
     (_request, body, done) => done(null, body),
+  );
+
+  app.get(
+    '/media',
+    {
+      schema: {
+        tags: photo.tags,
+        querystring: photo.querystring,
+        summary: 'The ids of the pictures that the server holds',
+        response: { 200: z.array(idSchema) },
+      },
+    },
+    (request) => listPhotos(services, accountOf(request), request.query.household),
   );
 
   app.put(

@@ -1,4 +1,4 @@
-import { checkMediaAccess } from '@household-care/core/hub';
+import { checkMediaAccess, checkMediaListing } from '@household-care/core/hub';
 import { BackendError, LIMITS } from '@household-care/core/sync';
 import { sqlHubStore, withHouseholdLocked } from '../households/sql-hub-store';
 import type { Services } from '../services';
@@ -42,4 +42,10 @@ export async function loadPhoto({ db, hub }: Services, accountId: string, key: P
     .executeTakeFirst();
   if (!row) throw new BackendError('not-found');
   return row.content;
+}
+
+export async function listPhotos({ db, hub }: Services, accountId: string, householdId: string) {
+  await checkMediaListing(hub, accountId, householdId);
+  const rows = await db.selectFrom('media').select('id').where('household_id', '=', householdId).execute();
+  return rows.map(({ id }) => id);
 }

@@ -117,9 +117,15 @@ export function HouseholdSetup({ onClose }: { onClose?: () => void }) {
           label={t('account:signIn.title')}
           onPress={() => navigation.navigate('SignIn')}
         />
-<Button compact variant="text" label={t('settings:data.import')} busy={importing.busy} onPress={importing.start} />
+        <Button
+          compact
+          variant="text"
+          label={t('settings:data.import')}
+          busy={importing.busy}
+          onPress={importing.start}
+        />
       </View>
-{importing.element}
+      {importing.element}
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HouseholdApi } from '@/api/households';
+import { datesText } from '@/components/away/plan-text';
 import { ConfirmDialog, Row, Section, toast, type IconName } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useHouseholdApi } from '@/hooks/use-household-api';
-import { useFormat } from '@/i18n';
 
 interface PersonAction {
   key: 'makeCarer' | 'makeSitter' | 'handOver' | 'remove' | 'leave';
@@ -28,7 +28,6 @@ export function PersonActions({
   onDone: () => void;
 }) {
   const { t } = useTranslation('household');
-  const format = useFormat();
   const view = useView();
   const online = useHouseholdApi();
   const [chosen, setChosen] = useState<PersonAction>();
@@ -57,7 +56,7 @@ export function PersonActions({
           ...plans.map(({ id, dates }): PersonAction => ({
             key: 'makeSitter',
             icon: 'airplane-outline',
-            detail: `${format.date(dates.start)} – ${format.date(dates.end)}`,
+            detail: datesText(dates),
             call: (api) => api.changeRole(personId, { role: 'sitter', awayPlanId: id }),
           })),
           {

@@ -8,5 +8,7 @@ const amountMeeting = (language: string, rule: z.ZodType<number, number>) =>
     .pipe(rule)
     .transform((thousandths) => thousandths / 1000);
 
-export const positiveAmount = (language: string) => amountMeeting(language, thousandthsSchema.positive('amountPositive'));
-export const amountFromZero = (language: string) => amountMeeting(language, thousandthsSchema.nonnegative('amountNegative'));
+export const positiveAmount = (language: string) =>
+  amountMeeting(language, thousandthsSchema.positive('amountPositive'));
+export const amountFromZero = (language: string) =>
+  amountMeeting(language, thousandthsSchema.nonnegative('amountNegative'));

@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Illustration } from '@/components/art';
-import { Button, Checkbox, EmptyState, FormField, IconButton, ScreenBody, Section, useZodForm } from '@/components/ui';
+import {
+  Button,
+  Checkbox,
+  EmptyState,
+  FormField,
+  IconButton,
+  ScreenBody,
+  Section,
+  useZodForm,
+} from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 import { useRun, useRunOrToast } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
@@ -34,7 +43,11 @@ export function GroceryList() {
         trailing={<IconButton icon="add" color="brandInk" label={t('common:actions.add')} onPress={add} />}
       />
       {items.length === 0 ? (
-        <EmptyState art={<Illustration name="scene-lists" size={160} />} title={t('groceries.empty')} message={t('groceries.emptyHelp')} />
+        <EmptyState
+          art={<Illustration name="scene-lists" size={160} />}
+          title={t('groceries.empty')}
+          message={t('groceries.emptyHelp')}
+        />
       ) : (
         <Section>
           {items.map((item) => (
@@ -42,16 +55,29 @@ export function GroceryList() {
               <Checkbox
                 className="flex-1"
                 label={item.text}
-                description={item.qtyThousandths === 1000 ? undefined : `× ${format.number(item.qtyThousandths / 1000)}`}
+                description={
+                  item.qtyThousandths === 1000 ? undefined : `× ${format.number(item.qtyThousandths / 1000)}`
+                }
                 value={item.checked}
                 onChange={(checked) => void runOrToast(checkGrocery(item.id, checked))}
               />
-              <IconButton icon="ellipsis-horizontal" color="inkQuiet" label={t('editNamed', { name: item.text })} onPress={() => setEditing(item)} />
+              <IconButton
+                icon="ellipsis-horizontal"
+                color="inkQuiet"
+                label={t('editNamed', { name: item.text })}
+                onPress={() => setEditing(item)}
+              />
             </View>
           ))}
         </Section>
       )}
-      {items.some((item) => item.checked) && <Button variant="text" label={t('groceries.clear')} onPress={() => void runOrToast(clearCheckedGroceries)} />}
+      {items.some((item) => item.checked) && (
+        <Button
+          variant="text"
+          label={t('groceries.clear')}
+          onPress={() => void runOrToast(clearCheckedGroceries)}
+        />
+      )}
       {editing && <GrocerySheet item={editing} onClose={() => setEditing(undefined)} />}
     </ScreenBody>
   );

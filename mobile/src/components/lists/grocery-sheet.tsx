@@ -18,10 +18,21 @@ export function GrocerySheet({ item, onClose }: { item: Entity<'groceryItem'>; o
   });
   const save = form.submit((values) => run(saveGrocery({ id: item.id, ...values })).then(onClose));
   return (
-    <Sheet open onClose={onClose} dirty={form.dirty} title={t('groceries.edit')} footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}>
+    <Sheet
+      open
+      onClose={onClose}
+      dirty={form.dirty}
+      title={t('groceries.edit')}
+      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
+    >
       <FormField form={form} name="text" label={t('groceries.item')} />
       <FormField form={form} name="qty" label={t('quantity')} inputMode="decimal" />
-      <Button variant="danger-text" icon="trash-outline" label={t('common:actions.remove')} onPress={() => void runOrToast(removeGrocery(item.id)).then(onClose)} />
+      <Button
+        variant="danger-text"
+        icon="trash-outline"
+        label={t('common:actions.remove')}
+        onPress={() => void runOrToast(removeGrocery(item.id)).then(onClose)}
+      />
     </Sheet>
   );
 }

@@ -11,16 +11,35 @@ export function StockSheet({ stock: { supply, qty }, onClose }: { stock: Stock; 
   const format = useFormat();
   const run = useRun();
   const form = useZodForm(z.object({ amount: positiveAmount(format.language) }), { amount: '1' });
-  const adjust = (sign: 1 | -1) => form.submit(({ amount }) => run(adjustStock(supply.id, sign * amount)).then(onClose));
+  const adjust = (sign: 1 | -1) =>
+    form.submit(({ amount }) => run(adjustStock(supply.id, sign * amount)).then(onClose));
   const footer = (
     <>
       <Button icon="remove" label={t('supplies.use')} disabled={form.busy} onPress={adjust(-1)} />
-      <Button variant="outline" icon="add" label={t('supplies.restock')} disabled={form.busy} onPress={adjust(1)} />
+      <Button
+        variant="outline"
+        icon="add"
+        label={t('supplies.restock')}
+        disabled={form.busy}
+        onPress={adjust(1)}
+      />
     </>
   );
   return (
-    <Sheet open onClose={onClose} title={supply.name} subtitle={t('supplies.left', { qty: format.number(qty), unit: supply.unit })} footer={footer}>
-      <FormField form={form} name="amount" label={t('supplies.amountIn', { unit: supply.unit })} inputMode="decimal" selectTextOnFocus />
+    <Sheet
+      open
+      onClose={onClose}
+      title={supply.name}
+      subtitle={t('supplies.left', { qty: format.number(qty), unit: supply.unit })}
+      footer={footer}
+    >
+      <FormField
+        form={form}
+        name="amount"
+        label={t('supplies.amountIn', { unit: supply.unit })}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
     </Sheet>
   );
 }

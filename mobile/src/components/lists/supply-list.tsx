@@ -37,15 +37,36 @@ export function SupplyList() {
                   subtitle={t('supplies.left', { qty: format.number(qty), unit: supply.unit })}
                   trailing={low && <Badge tone="moderate" label={t('supplies.low')} />}
                   onPress={() => setSheet({ kind: 'adjust', stock })}
-                  action={<IconButton icon="ellipsis-horizontal" color="inkQuiet" label={t('editNamed', { name: supply.name })} onPress={() => setSheet({ kind: 'edit', stock })} />}
+                  action={
+                    <IconButton
+                      icon="ellipsis-horizontal"
+                      color="inkQuiet"
+                      label={t('editNamed', { name: supply.name })}
+                      onPress={() => setSheet({ kind: 'edit', stock })}
+                    />
+                  }
                 />
-                {groceryOfferId && <Button compact variant="outline" icon="cart-outline" className="mx-4 mb-3 self-start" label={t('supplies.addToGrocery')} onPress={() => void addToGrocery(supply)} />}
+                {groceryOfferId && (
+                  <Button
+                    compact
+                    variant="outline"
+                    icon="cart-outline"
+                    className="mx-4 mb-3 self-start"
+                    label={t('supplies.addToGrocery')}
+                    onPress={() => void addToGrocery(supply)}
+                  />
+                )}
               </View>
             );
           })}
         </Section>
       )}
-      <Button variant="outline" icon="add" label={t('supplies.add')} onPress={() => setSheet({ kind: 'edit' })} />
+      <Button
+        variant="outline"
+        icon="add"
+        label={t('supplies.add')}
+        onPress={() => setSheet({ kind: 'edit' })}
+      />
       {sheet?.kind === 'adjust' && <StockSheet stock={sheet.stock} onClose={close} />}
       {sheet?.kind === 'edit' && <SupplySheet stock={sheet.stock} onClose={close} />}
     </ScreenBody>

@@ -17,27 +17,60 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
   const [deleting, setDeleting] = useState(false);
   const supply = stock?.supply;
   const amount = amountFromZero(format.language);
-  const form = useZodForm(z.object({ name: nameSchema, qty: amount, unit: nameSchema, lowThreshold: amount }), {
-    name: supply?.name ?? '',
-    qty: stock ? format.inputNumber(stock.qty) : '',
-    unit: supply?.unit ?? '',
-    lowThreshold: supply ? format.inputNumber(supply.lowThousandths / 1000) : '',
-  });
+  const form = useZodForm(
+    z.object({ name: nameSchema, qty: amount, unit: nameSchema, lowThreshold: amount }),
+    {
+      name: supply?.name ?? '',
+      qty: stock ? format.inputNumber(stock.qty) : '',
+      unit: supply?.unit ?? '',
+      lowThreshold: supply ? format.inputNumber(supply.lowThousandths / 1000) : '',
+    },
+  );
   const save = form.submit(({ qty, ...values }) =>
     run(saveSupply({ id: supply?.id, ...values, qty: qty === stock?.qty ? undefined : qty })).then(onClose),
   );
 
   return (
-    <Sheet open onClose={onClose} dirty={form.dirty} title={t(supply ? 'supplies.edit' : 'supplies.add')} footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}>
+    <Sheet
+      open
+      onClose={onClose}
+      dirty={form.dirty}
+      title={t(supply ? 'supplies.edit' : 'supplies.add')}
+      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
+    >
       <FormField form={form} name="name" label={t('supplies.name')} />
       <View className="flex-row flex-wrap gap-3">
-        <FormField className="grow basis-28" form={form} name="qty" label={t('quantity')} inputMode="decimal" />
-        <FormField className="grow basis-28" form={form} name="unit" label={t('supplies.unit')} placeholder={t('supplies.unitExample')} autoCapitalize="none" />
+        <FormField
+          className="grow basis-28"
+          form={form}
+          name="qty"
+          label={t('quantity')}
+          inputMode="decimal"
+        />
+        <FormField
+          className="grow basis-28"
+          form={form}
+          name="unit"
+          label={t('supplies.unit')}
+          placeholder={t('supplies.unitExample')}
+          autoCapitalize="none"
+        />
       </View>
-      <FormField form={form} name="lowThreshold" label={t('supplies.threshold')} hint={t('supplies.thresholdHint')} inputMode="decimal" />
+      <FormField
+        form={form}
+        name="lowThreshold"
+        label={t('supplies.threshold')}
+        hint={t('supplies.thresholdHint')}
+        inputMode="decimal"
+      />
       {supply && (
         <>
-          <Button variant="danger-text" icon="trash-outline" label={t('common:actions.delete')} onPress={() => setDeleting(true)} />
+          <Button
+            variant="danger-text"
+            icon="trash-outline"
+            label={t('common:actions.delete')}
+            onPress={() => setDeleting(true)}
+          />
           <ConfirmDialog
             destructive
             open={deleting}

@@ -17,14 +17,20 @@ function Consequence({ replica }: { replica: Replica }) {
   const { t } = useTranslation('settings');
   const format = useFormat();
   const { view, status } = replica.snapshot;
-  const isSignedOut = useSessions(({ sessions }) => status.link !== null && !findSession(sessions, status.link));
+  const isSignedOut = useSessions(
+    ({ sessions }) => status.link !== null && !findSession(sessions, status.link),
+  );
   if (!view) return null;
   const { name } = householdOf(view);
-  const others = view.access.people.flatMap(({ personId }) => (personId === view.meId ? [] : personName(view, personId)));
+  const others = view.access.people.flatMap(({ personId }) =>
+    personId === view.meId ? [] : personName(view, personId),
+  );
   const describe = () => {
     if (isSignedOut) return t('deletion.signedOut', { name });
     if (membershipOf(view.access, view.meId)?.role !== 'owner') return t('deletion.youLeave', { name });
-    return others.length > 0 ? t('deletion.othersLose', { name, names: format.list(others), count: others.length }) : t('deletion.goes', { name });
+    return others.length > 0
+      ? t('deletion.othersLose', { name, names: format.list(others), count: others.length })
+      : t('deletion.goes', { name });
   };
   return <Text variant="strong">{describe()}</Text>;
 }
@@ -42,13 +48,30 @@ export function DeletionSettings() {
     if (replica.snapshot.status.link) await online((api) => api.deleteHousehold());
     await forgetHousehold(replica);
   };
-  const { mutate, reset, isPending, error } = useMutation({ mutationFn: asking === 'all' ? deleteAllData : deleteHousehold, onSuccess: goHome });
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: asking === 'all' ? deleteAllData : deleteHousehold,
+    onSuccess: goHome,
+  });
 
   return (
     <>
       <Section tone="danger">
-        {isOwner && <Row tone="danger" icon="trash-outline" title={t('deletion.household')} subtitle={name} onPress={() => setAsking('household')} />}
-        <Row tone="danger" icon="trash-outline" title={t('deletion.all')} subtitle={t('deletion.allHelp')} onPress={() => setAsking('all')} />
+        {isOwner && (
+          <Row
+            tone="danger"
+            icon="trash-outline"
+            title={t('deletion.household')}
+            subtitle={name}
+            onPress={() => setAsking('household')}
+          />
+        )}
+        <Row
+          tone="danger"
+          icon="trash-outline"
+          title={t('deletion.all')}
+          subtitle={t('deletion.allHelp')}
+          onPress={() => setAsking('all')}
+        />
       </Section>
       {asking && (
         <ConfirmDialog

@@ -17,9 +17,16 @@ function useArchiveWork(label: string, work: (onProgress: OnProgress) => Promise
     setShare(done);
     return delay(0);
   };
-  const { mutate, error } = useMutation({ mutationFn: () => work(report), onSettled: () => setShare(undefined) });
+  const { mutate, error } = useMutation({
+    mutationFn: () => work(report),
+    onSettled: () => setShare(undefined),
+  });
   const busy = share !== undefined;
-  const element = busy ? <ProgressBar value={Math.round(share * 100)} max={100} label={label} /> : error && <Banner alert tone="moderate" message={errorText(error)} />;
+  const element = busy ? (
+    <ProgressBar value={Math.round(share * 100)} max={100} label={label} />
+  ) : (
+    error && <Banner alert tone="moderate" message={errorText(error)} />
+  );
   return { start: () => mutate(), busy, element };
 }
 

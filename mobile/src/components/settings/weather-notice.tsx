@@ -28,7 +28,10 @@ function SoilPrompt({ address }: { address: string }) {
   });
   const reasons = weather ? reasonsToObserveSoil(weather) : [];
   if (!weather || isError || isOffline || names.length === 0 || reasons.length === 0) return null;
-  const figures = { rain: format.number(weather.precipitationMm), heat: format.number(weather.maxTemperatureC) };
+  const figures = {
+    rain: format.number(weather.precipitationMm),
+    heat: format.number(weather.maxTemperatureC),
+  };
   const why = reasons.map((reason) => t(`weather.${reason}`, { amount: figures[reason] }));
   return (
     <Banner

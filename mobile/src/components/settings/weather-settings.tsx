@@ -29,12 +29,26 @@ function SourceSheet({ onClose }: { onClose: () => void }) {
     onClose();
   });
   return (
-    <Sheet open onClose={onClose} dirty={form.dirty} title={t('weather.source')} footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}>
+    <Sheet
+      open
+      onClose={onClose}
+      dirty={form.dirty}
+      title={t('weather.source')}
+      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
+    >
       <Text color="inkQuiet">{t('weather.sourceHelp')}</Text>
       <Text variant="small" selectable>
         {EXAMPLE}
       </Text>
-      <FormField form={form} name="address" label={t('weather.address')} optional inputMode="url" autoCapitalize="none" autoCorrect={false} />
+      <FormField
+        form={form}
+        name="address"
+        label={t('weather.address')}
+        optional
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
     </Sheet>
   );
 }
@@ -48,8 +62,19 @@ export function WeatherSettings() {
   return (
     <>
       <Section title={t('weather.title')}>
-        <SwitchRow icon="rainy-outline" title={t('weather.checks')} subtitle={t('weather.checksHelp')} value={enabled} onChange={(value) => useWeatherChecks.setState({ enabled: value })} />
-        <Row icon="link-outline" title={t('weather.source')} subtitle={weatherUrl ?? t('weather.noSource')} onPress={isOwner ? () => setEditing(true) : undefined} />
+        <SwitchRow
+          icon="rainy-outline"
+          title={t('weather.checks')}
+          subtitle={t('weather.checksHelp')}
+          value={enabled}
+          onChange={(value) => useWeatherChecks.setState({ enabled: value })}
+        />
+        <Row
+          icon="link-outline"
+          title={t('weather.source')}
+          subtitle={weatherUrl ?? t('weather.noSource')}
+          onPress={isOwner ? () => setEditing(true) : undefined}
+        />
       </Section>
       {editing && <SourceSheet onClose={() => setEditing(false)} />}
     </>

@@ -1,10 +1,18 @@
 import { SyncNotice } from '@/components/account/sync-notice';
+import { AwayNotice } from '@/components/away/away-notice';
+import { UnacknowledgedHazardsCard } from '@/components/hazards';
+import { NotificationsDeniedBanner } from '@/components/routines/reminder-controls';
+import { WeatherNotice } from '@/components/settings/weather-notice';
 
-/** Other areas' banners and pinned cards, most urgent first. Each renders nothing when it has nothing to say. */
+/** Banners and pinned cards, most urgent first. Each renders nothing when it has nothing to say. */
 export function TodayNotices() {
   return (
     <>
+      <UnacknowledgedHazardsCard />
       <SyncNotice />
+      <AwayNotice />
+      <NotificationsDeniedBanner />
+      <WeatherNotice />
     </>
   );
 }

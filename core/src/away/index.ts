@@ -1,0 +1,2 @@
+export * from './handoff';
+export * from './plans';

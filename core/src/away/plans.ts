@@ -1,0 +1,86 @@
+import { isEqual } from 'es-toolkit';
+import { householdHazards } from '../hazards';
+import {
+  activeMembers,
+  create,
+  edit,
+  liveRecord,
+  logActivity,
+  remove,
+  type Command,
+  type DateRange,
+  type Entity,
+  type HouseholdView,
+} from '../model';
+import { dayOf, isMedicationOver, timeZoneOf } from '../plan';
+
+export type AwayPlan = Entity<'awayPlan'>;
+
+export interface AwayInput {
+  sitterName: string;
+  instructions: string;
+  dates: DateRange;
+  memberIds: string[];
+}
+
+export function awayState(view: HouseholdView, { dates, endedAt }: AwayPlan, now: string) {
+  const today = dayOf(now, timeZoneOf(view));
+  if (endedAt || today > dates.end) return 'ended';
+  return today < dates.start ? 'draft' : 'active';
+}
+
+/** Once a sitter is invited, dates, members and ending are online calls by the owner. */
+export const isHeldByServer = (view: HouseholdView, planId: string) =>
+  Object.hasOwn(view.access.awayTerms, planId);
+
+export const sittersOf = (view: HouseholdView, planId: string) =>
+  view.access.people.filter(({ awayPlanId }) => awayPlanId === planId);
+
+export const medicatedAndLeftOut = (view: HouseholdView, memberIds: readonly string[], now: string) =>
+  activeMembers(view).filter(
+    ({ id }) =>
+      !memberIds.includes(id) &&
+      view.ofMember('medication', id).some((medication) => !isMedicationOver(view, medication, now)),
+  );
+
+export const hazardIdsThreatening = (view: HouseholdView, memberIds: readonly string[]) =>
+  householdHazards(view).flatMap(({ hazard, affected }) =>
+    affected.some(({ id }) => memberIds.includes(id)) ? hazard.id : [],
+  );
+
+export const addAwayPlan =
+  (id: string, input: AwayInput): Command =>
+  (context) => [
+    create('awayPlan', id, {
+      ...input,
+      createdAt: context.now,
+      hazardIds: hazardIdsThreatening(context.view, input.memberIds),
+    }),
+    logActivity(context, 'away.planned', { params: { name: input.sitterName.trim() } }),
+  ];
+
+export const editAwayPlan =
+  (before: AwayPlan, input: Partial<AwayInput>): Command =>
+  (context) => {
+    const changes = edit('awayPlan', before, input);
+    return changes.length > 0 ? [...changes, logActivity(context, 'away.changed')] : [];
+  };
+
+export const endAwayPlan =
+  (id: string): Command =>
+  (context) => [
+    ...edit('awayPlan', liveRecord(context.view, 'awayPlan', id), { endedAt: context.now }),
+    logActivity(context, 'away.ended'),
+  ];
+
+export const deleteAwayPlan =
+  (id: string): Command =>
+  (context) => [remove(context, 'awayPlan', id), logActivity(context, 'away.deleted')];
+
+/** A sitter never receives the lily that was left out, so the plan carries its hazard to the cat that was not. */
+export const refreshHandoffHazards: Command = ({ view, now }) =>
+  view.all('awayPlan').flatMap((plan) => {
+    if (awayState(view, plan, now) === 'ended') return [];
+    const hazardIds = hazardIdsThreatening(view, plan.memberIds);
+    return isEqual(hazardIds, plan.hazardIds) ? [] : edit('awayPlan', plan, { hazardIds });
+  });

@@ -1,0 +1,4 @@
+export * from './log';
+export * from './meals';
+export * from './photos';
+export * from './weights';

@@ -1,0 +1,89 @@
+import {
+  CareError,
+  create,
+  edit,
+  liveRecord,
+  logActivity,
+  remove,
+  type Command,
+  type Entity,
+  type HouseholdView,
+  type LogType,
+} from '../model';
+import { deletePhoto } from './photos';
+import type { Weight } from './weights';
+
+export interface LogInput {
+  /** Now, when left out. */
+  at?: string;
+  text: string;
+  weight?: Weight;
+}
+
+const NEEDS_TEXT: readonly LogType[] = ['note', 'symptom', 'vet-visit'];
+
+function assertComplete(type: LogType, { at, text }: LogInput, now: string) {
+  if (at && at > now) throw new CareError('timeInFuture', 'time');
+  if (NEEDS_TEXT.includes(type) && !text.trim()) throw new CareError('nameRequired', 'text');
+}
+
+export const addLogEntry =
+  (memberId: string, type: LogType, input: LogInput): Command =>
+  ({ view, now, newId }) => {
+    liveRecord(view, 'member', memberId);
+    assertComplete(type, input, now);
+    if (type === 'weight' && !input.weight) throw new CareError('weightRange', 'amount');
+    return [
+      create('logEntry', newId(), {
+        ...input,
+        memberId,
+        type,
+        personId: view.meId,
+        createdAt: now,
+        at: input.at ?? now,
+      }),
+    ];
+  };
+
+/** `before` is the entry as it was shown, so that only what this person changed is written. */
+export const correctLogEntry =
+  (before: Entity<'logEntry'>, input: LogInput): Command =>
+  (context) => {
+    assertComplete(before.type, input, context.now);
+    const changes = edit('logEntry', before, input);
+    // A sitter writes notes only, and no feed lines of their own.
+    const isOwnNote = before.type === 'note' && before.personId === context.view.meId;
+    if (changes.length === 0 || isOwnNote) return changes;
+    return [...changes, logActivity(context, 'records.corrected', { memberId: before.memberId })];
+  };
+
+export const removeLogEntry =
+  ({ id, type, personId, memberId, photoId }: Entity<'logEntry'>): Command =>
+  (context) => {
+    if (photoId) return deletePhoto(photoId)(context);
+    const isOwnNote = type === 'note' && personId === context.view.meId;
+    return [
+      remove(context, 'logEntry', id),
+      ...(isOwnNote ? [] : [logActivity(context, 'records.removed', { memberId })]),
+    ];
+  };
+
+export type LogLine =
+  { kind: 'log'; record: Entity<'logEntry'> } | { kind: 'attempt'; record: Entity<'attempt'> };
+
+/** A member's entries and finished tasks by when they happened, newest first, after the month that is not loaded. */
+export function memberLog(view: HouseholdView, memberId: string, afterMonth = ''): LogLine[] {
+  const lines: LogLine[] = [
+    ...view
+      .ofMember('logEntry', memberId)
+      .flatMap((record): LogLine | [] =>
+        record.createdAt.slice(0, 7) > afterMonth ? { kind: 'log', record } : [],
+      ),
+    ...view
+      .ofMember('attempt', memberId)
+      .flatMap((record): LogLine | [] =>
+        record.outcome !== 'snoozed' && record.at.slice(0, 7) > afterMonth ? { kind: 'attempt', record } : [],
+      ),
+  ];
+  return lines.sort((a, b) => (a.record.at < b.record.at ? 1 : -1));
+}

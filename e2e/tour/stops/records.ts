@@ -1,0 +1,27 @@
+import { choosePictures } from '../../support/plant-photos';
+import { tap, taps, type Stop } from '../stop';
+
+const cat = (name: string, tab: string, steps?: Stop['steps']): Stop => ({
+  name,
+  route: 'MemberDetail',
+  path: `/members/cat?tab=${tab}`,
+  steps,
+});
+
+const withPhoto: NonNullable<Stop['steps']> = async (page, t) => {
+  await choosePictures(page, t('identify:capture.gallery'));
+  await page.getByRole('button', { name: t('records:photos.open', { caption: '' }) }).waitFor();
+};
+
+export const stops: Stop[] = [
+  ...['overview', 'routines', 'log', 'health', 'meals'].map((tab) => cat(`member-${tab}`, tab)),
+  { name: 'member-plant', route: 'MemberDetail', path: '/members/monstera' },
+  cat('member-log-weight', 'log', taps('records:log.types.weight')),
+  cat('member-meal-editor', 'meals', taps('Wet food')),
+  cat('member-extra-dose', 'health', taps('routines:dose.logExtra')),
+  cat('member-photos', 'photos', withPhoto),
+  cat('member-photo', 'photos', async (page, t) => {
+    await withPhoto(page, t);
+    await tap(page, t('records:photos.open', { caption: '' }));
+  }),
+];

@@ -1,0 +1,121 @@
+import { handoffMembers, type AwayPlan, type HandoffMember } from '@household-care/core/away';
+import {
+  describeHazard,
+  hotlinesFor,
+  speciesById,
+  speciesName,
+  type Hazard,
+} from '@household-care/core/catalog';
+import { householdOf, type HouseholdView } from '@household-care/core/model';
+import { dayOf } from '@household-care/core/plan';
+import { mealText } from '@/components/records/meals-tab';
+import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
+import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
+import type { IconName, Tone } from '@/components/ui';
+import { currentFormat, currentLanguage, i18n } from '@/i18n';
+import { datesText } from './plan-text';
+
+// The screen and the shared text are both drawn from these lines, so they cannot differ.
+
+export interface HandoffLine {
+  title: string;
+  details: string[];
+  icon: IconName;
+  tone?: Tone;
+  phone?: string;
+}
+
+const present = (...details: (string | undefined)[]) => details.flatMap((detail) => detail || []);
+
+function hazardLine(hazard: Hazard): HandoffLine {
+  const source = speciesById(hazard.sourceSpeciesId);
+  const { summary, action } = describeHazard(hazard, currentLanguage());
+  const levels = `${i18n.t(`hazards:severity.${hazard.severity}`)} · ${i18n.t(`hazards:evidence.${hazard.evidence}`)}`;
+  return {
+    icon: 'warning',
+    tone: hazard.severity,
+    title: i18n.t('away:keepFrom', {
+      name: source ? speciesName(source, currentLanguage()) : hazard.sourceSpeciesId,
+    }),
+    details: [`${levels}. ${summary}`, action],
+  };
+}
+
+export function memberLines(
+  view: HouseholdView,
+  { medications, routines, meals, hazards }: HandoffMember,
+  now: string,
+): HandoffLine[] {
+  const { timeZone } = householdOf(view);
+  const today = dayOf(now, timeZone);
+  const withDate = (at: string) => currentFormat().dateTimeAt(at, timeZone);
+  return [
+    ...medications.map((listed): HandoffLine => ({
+      icon: 'medkit-outline',
+      title: listed.medication.name,
+      details: present(
+        describeDosing(listed),
+        describeDates(listed.medication.dates, today),
+        describeLastDose(view, listed, now, withDate),
+        listed.notes,
+      ),
+    })),
+    ...routines.map(({ routine, schedule }): HandoffLine => ({
+      icon: 'repeat',
+      title: routine.title,
+      details: present(
+        schedule && describeSchedule(schedule.repeat, schedule.dates.start, [schedule.timeOfDay]),
+        schedule && describeDates(schedule.dates, today),
+        routine.notes,
+      ),
+    })),
+    ...meals.map((meal): HandoffLine => ({
+      icon: 'restaurant-outline',
+      title: meal.food,
+      details: [mealText(meal)],
+    })),
+    ...hazards.map(hazardLine),
+  ];
+}
+
+export function contactLines(view: HouseholdView, now: string): HandoffLine[] {
+  const { vet, ownerPhone, country, timeZone } = householdOf(view);
+  const hotlines = hotlinesFor(country, dayOf(now, timeZone), currentLanguage());
+  const lines: (HandoffLine | null | false | '')[] = [
+    ownerPhone && {
+      icon: 'person-outline',
+      title: i18n.t('household:roles.owner'),
+      details: [ownerPhone],
+      phone: ownerPhone,
+    },
+    vet && {
+      icon: 'business-outline',
+      title: i18n.t('records:card.vet'),
+      details: present(vet.name, vet.phone),
+      phone: vet.phone,
+    },
+    ...hotlines.map(({ name, phone, dial, hours, fee }): HandoffLine => ({
+      icon: 'call-outline',
+      title: name,
+      details: [phone, `${hours} · ${fee}`],
+      phone: dial,
+    })),
+    hotlines.length === 0 && {
+      icon: 'call-outline',
+      title: i18n.t('safety:noNumber.title'),
+      details: [i18n.t('safety:notice.message')],
+    },
+  ];
+  return lines.flatMap((line) => line || []);
+}
+
+export function handoffAsText(view: HouseholdView, plan: AwayPlan, now: string) {
+  const block = (heading: string, lines: HandoffLine[]) =>
+    [heading, ...lines.map(({ title, details }) => `• ${[title, ...details].join('\n  ')}`)].join('\n');
+  return present(
+    `${householdOf(view).name}: ${i18n.t('away:handoffFor', { name: plan.sitterName })}\n${datesText(plan.dates)}`,
+    plan.instructions,
+    ...handoffMembers(view, plan, now).map((each) => block(each.member.name, memberLines(view, each, now))),
+    block(i18n.t('away:contacts'), contactLines(view, now)),
+  ).join('\n\n');
+}
