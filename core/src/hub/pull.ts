@@ -68,8 +68,11 @@ export async function pull(
   const lastOfFullPage = changes[limit - 1];
   const next = { ...cursor, mark: head.mark, after: lastOfFullPage?.seq ?? head.seq };
 
+  // A record that was edited since the head was read has moved past this page, which then has a gap.
+  const current = !lastOfFullPage && (after >= head.seq || (await household.head())?.seq === head.seq);
+
   const sendsHistory =
-    actor.role !== 'sitter' && after >= snapshotSeq && !lastOfFullPage && historyBefore > 0;
+    actor.role !== 'sitter' && after >= snapshotSeq && current && historyBefore > 0;
   const history = sendsHistory ? await household.history({ before: historyBefore, beforeMonth, limit }) : [];
   if (sendsHistory) next.historyBefore = history[limit - 1]?.seq ?? 0;
 
@@ -78,8 +81,8 @@ export async function pull(
   return {
     cursor: writeCursor(next),
     scope: next.scope,
-    current: !lastOfFullPage,
-    more: Boolean(lastOfFullPage) || next.historyBefore > 0,
+    current,
+    more: !current || next.historyBefore > 0,
     records: records.flatMap((record) => recordAsSeenBy(actor, record) ?? []),
     history: history.map((row) => row.record),
     meId: actor.personId,

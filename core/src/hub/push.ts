@@ -1,7 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { pickBy, uniqBy } from 'es-toolkit';
 import { CareError, type Change } from '../model';
 import type { Actor } from '../sync/actor';
-import { keyOf, stampChange } from '../sync/merge';
+import { keyOf, stampChange, stampOfField } from '../sync/merge';
 import { originOf, type Stamp } from '../sync/stamp';
 import { assertWithinLimits } from '../sync/validate-values';
 import type { Operation, PushRequest, PushResponse } from '../sync/wire';
@@ -36,7 +36,17 @@ function applyChanges(edit: HouseholdEdit, actor: Actor, changes: Change[], stam
   return null;
 }
 
-async function applyOperations(edit: HouseholdEdit, actor: Actor, operations: Operation[], nowMs: number) {
+/** What a resent operation still adds. The rest is no new edit, so the sender's present role does not judge it. */
+function stillMissing(edit: HouseholdEdit, { changes, stamp }: Operation): Change[] {
+  const missing = changes.map((change) => {
+    const held = edit.lookup(change);
+    const isHeld = (field: string) => held && Object.hasOwn(held.values, field) && stampOfField(held, field) >= stamp;
+    return { ...change, values: pickBy(change.values, (_, field) => !isHeld(field)) };
+  });
+  return missing.filter(writesSomething);
+}
+
+async function applyOperations(edit: HouseholdEdit, actor: Actor, { operations, resend }: PushRequest, nowMs: number) {
   const receiptId = (operation: Operation) => `${actor.personId}/${operation.id}`;
   const earlier = await edit.household.receipts(operations.map(receiptId));
   const receipts = new Map(earlier.map((receipt) => [receipt.id, receipt]));
@@ -47,10 +57,11 @@ async function applyOperations(edit: HouseholdEdit, actor: Actor, operations: Op
   const apply = (operation: Operation): Receipt => {
     const needsStamp = isTooFarAhead(operation.stamp, nowMs) || operation.stamp <= restamped;
     const stamp = needsStamp ? edit.nextStamp(originOf(operation.stamp)) : operation.stamp;
+    const changes = resend ? stillMissing(edit, operation) : operation.changes;
     const receipt = {
       id: receiptId(operation),
       stamp,
-      refusal: applyChanges(edit, actor, operation.changes, stamp, nowMs),
+      refusal: applyChanges(edit, actor, changes, stamp, nowMs),
     };
     receipts.set(receipt.id, receipt);
     edit.addReceipt(receipt);
@@ -70,7 +81,7 @@ export async function push(hub: HubContext, accountId: string, request: PushRequ
     requireOpen(head);
     await readCursor(edit.household, head, since);
     edit.assertRoom();
-    return { results: await applyOperations(edit, actor, operations, hub.now()), edit };
+    return { results: await applyOperations(edit, actor, request, hub.now()), edit };
   });
   if (resend) return { results, cursor: markOnlyCursor(edit.head.mark), page: null };
 

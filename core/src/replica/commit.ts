@@ -40,10 +40,13 @@ export function prepareOperation(
 }
 
 /** With no account there is nobody to send it to, so the operation folds straight into the records. */
-export function saveOperation(copy: LocalCopy, operation: Operation) {
-  if (copy.state.link) return copy.queue(operation);
-  const before = operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
-  return copy.append(
-    mergeVersions([...before, ...operation.changes.map((change) => stampChange(change, operation.stamp))]),
-  );
+export async function saveOperation(copy: LocalCopy, operation: Operation) {
+  if (!copy.state.link) {
+    const before = operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
+    const edits = operation.changes.map((change) => stampChange(change, operation.stamp));
+    await copy.append(mergeVersions([...before, ...edits]));
+    // If another tab signed in meanwhile, its upload may have missed this edit.
+    await copy.catchUp();
+  }
+  if (copy.state.link) await copy.queue(operation);
 }

@@ -13,7 +13,7 @@ import {
   type AccountLink,
 } from './replica-state';
 
-const DEVICE_ONLY_COPY = 'device';
+const DEVICE_ONLY_COPY = '0.device';
 
 export const listHouseholds = async (storage: KeyValueStore) => storedHouseholdIds(await storage.keys());
 
@@ -65,6 +65,8 @@ export async function joinHousehold(
   link: AccountLink,
 ) {
   if (!(await listHouseholds(device.storage)).includes(householdId)) {
+    // A removal that was cut short may have left files behind.
+    await removeHousehold(device.storage, householdId);
     await writeState(
       device.storage,
       householdId,

@@ -7,7 +7,17 @@ export interface KeyValueStore {
 }
 
 /** A listed key was gone when it was read, because another browser tab tidied it away. */
-export class VanishedKeyError extends Error {}
+class VanishedKeyError extends Error {}
+
+/** `read` must list the keys afresh each time. */
+export async function untilNothingVanishes<Result>(read: () => Promise<Result>, tries = 6): Promise<Result> {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof VanishedKeyError && tries > 1) return untilNothingVanishes(read, tries - 1);
+    throw error;
+  }
+}
 
 /** Throws rather than skip anything: a failed read must never pass for an empty store. */
 export async function readAll<Value>(storage: KeyValueStore, keys: string[]): Promise<Value[]> {

@@ -1,6 +1,6 @@
-import { difference, isEqual, partition, retry } from 'es-toolkit';
-import { firstRecentMonth, keyOf, mergeVersions, type Operation, type StampedRecord } from '../sync';
-import { VanishedKeyError, type KeyValueStore } from './key-value-store';
+import { difference, isEqual, partition } from 'es-toolkit';
+import { firstRecentMonth, mergeVersions, stampChange, type Operation, type StampedRecord } from '../sync';
+import { untilNothingVanishes, type KeyValueStore } from './key-value-store';
 import { OperationFolder, type RefusedOperation } from './operation-folder';
 import { RecordFiles, shelfMonth, shelfOf } from './record-files';
 import { RecordIndex } from './record-index';
@@ -11,9 +11,6 @@ export interface DeviceServices {
   now(): number;
   newId(): string;
 }
-
-/** More than this is not worth passing through the journal. */
-const MAX_RECORDS_JOURNALLED = 50;
 
 export const recordsFolder = (householdId: string, copy: string | null) =>
   `${folderOf(householdId)}records/${copy}/`;
@@ -36,7 +33,8 @@ export class LocalCopy {
     public state: ReplicaState,
   ) {
     this.writerId = device.newId();
-    this.recentMonth = firstRecentMonth(device.now());
+    // By the earlier of the two clocks, so that a fast one cannot hide this week's doses.
+    this.recentMonth = firstRecentMonth(device.now() + Math.min(0, state.clockOffsetMs));
     this.files = this.filesOf(state.copy);
     this.outbox = new OperationFolder(device.storage, `${folderOf(householdId)}outbox/`);
     this.refused = new OperationFolder(device.storage, `${folderOf(householdId)}refused/`);
@@ -57,13 +55,20 @@ export class LocalCopy {
       this.adopt(state);
       this.showUnsent();
     };
-    return retry(attempt, { retries: 5, shouldRetry: (error) => error instanceof VanishedKeyError });
+    return untilNothingVanishes(attempt);
   }
 
+  /** Another tab may have signed in, synced or replaced the records, and says so late or not at all. */
+  async catchUp() {
+    if (!isEqual(await readState(this.device.storage, this.householdId), this.state)) await this.load();
+  }
+
+  /** Patches the state on disk. A cursor speaks of one copy, so it is dropped if another tab has moved on. */
   async saveState(patch: Partial<ReplicaState>) {
-    const state = { ...this.state, ...patch };
-    await writeState(this.device.storage, this.householdId, state);
-    this.adopt(state);
+    const stored = await readState(this.device.storage, this.householdId);
+    if (stored.generation !== this.state.generation) return this.load();
+    await writeState(this.device.storage, this.householdId, { ...stored, ...patch });
+    this.adopt({ ...this.state, ...patch });
   }
 
   async queue(operation: Operation) {
@@ -88,34 +93,35 @@ export class LocalCopy {
     const changed = mergeVersions([...received, ...known]).filter(
       (record) => !isEqual(this.index.confirmed(record), record),
     );
-    if (changed.length > MAX_RECORDS_JOURNALLED) {
-      await this.files.checkpoint();
-      await this.files.shelve(changed);
-      this.index.merge(changed);
-    } else if (changed.length > 0) {
-      await this.append(changed);
-    }
+    await this.files.appendMany(changed);
+    this.index.merge(changed);
     await this.files.shelve(unseen, { superseded: true });
     this.index.merge(unseen.filter((record) => this.isLoaded(shelfOf(record))));
   }
 
   /** Swaps every record for these, and keeps the outbox. The old ones show until the new are on disk. */
-  async replace(records: StampedRecord[], state: Partial<ReplicaState> & Pick<ReplicaState, 'copy'>) {
-    const files = this.filesOf(state.copy);
-    files.list(await this.device.storage.keys());
-    await files.shelve(records);
-    await this.saveState(state);
+  async replace(records: StampedRecord[], state: Partial<ReplicaState> & Pick<ReplicaState, 'scope'>) {
+    const generation = this.state.generation + 1;
+    const copy = state.scope && `${generation}.${state.scope}`;
+    const files = this.filesOf(copy);
+    await files.freshlyListed(() => files.shelve(records));
+    await this.saveState({ ...state, generation, copy });
+    if (this.state.copy !== copy) return;
     this.switchTo(files);
     this.index.merge(records);
     this.showUnsent();
-    await this.removeOtherCopies();
+    await this.removeOldCopies();
   }
 
-  async removeOtherCopies() {
-    const keys = await this.device.storage.keys();
+  /** A later generation is left alone: another tab may be filling it. */
+  async removeOldCopies() {
     const all = `${folderOf(this.householdId)}records/`;
-    const stale = keys.filter((key) => key.startsWith(all) && !key.startsWith(this.files.prefix));
-    if (stale.length > 0) await this.device.storage.removeMany(stale);
+    const isOld = (key: string) =>
+      key.startsWith(all) &&
+      !key.startsWith(this.files.prefix) &&
+      parseInt(key.slice(all.length)) <= this.state.generation;
+    const old = (await this.device.storage.keys()).filter(isOld);
+    if (old.length > 0) await this.device.storage.removeMany(old);
   }
 
   /** Newest first. */
@@ -127,17 +133,16 @@ export class LocalCopy {
   }
 
   async loadShelves(shelves: string[]) {
-    const records = await this.files.readNew((shelf) => shelves.includes(shelf));
+    const records = await this.files.freshlyListed(() => this.files.readNew((shelf) => shelves.includes(shelf)));
     this.index.merge(mergeVersions(records), { olderThanMemory: true });
     for (const shelf of shelves) this.olderShelvesLoaded.add(shelf);
   }
 
-  /** The unsent edits by record, for reading alongside `files.everything()`. */
-  unsentRecords() {
-    const versions = this.outbox.entries.flatMap(({ stamp, changes }) =>
-      changes.map((change) => ({ ...change, stamp })),
+  async allRecords() {
+    const unsent = this.outbox.entries.flatMap(({ stamp, changes }) =>
+      changes.map((change) => stampChange(change, stamp)),
     );
-    return new Map(mergeVersions(versions).map((record) => [keyOf(record), record]));
+    return mergeVersions((await this.files.readEverything()).concat(unsent));
   }
 
   private isLoaded = (shelf: string) =>

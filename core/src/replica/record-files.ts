@@ -1,18 +1,15 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { countBy, groupBy, sumBy, union } from 'es-toolkit';
 import {
   historyMonth,
   inBatches,
+  keyOf,
   latestOfEachSeries,
+  LIMITS,
   mergeVersions,
   seriesOf,
   type StampedRecord,
 } from '../sync';
-import { readAll, type KeyValueStore } from './key-value-store';
-
-/** At three bytes a character this is still under Android's 2 MB a row. */
-const MAX_FILE_SIZE = 400_000;
-const CHECKPOINT_AFTER_FILES = 100;
-const SPARE_FILES_PER_SHELF = 6;
+import { readAll, untilNothingVanishes, type KeyValueStore } from './key-value-store';
 
 const JOURNAL = 'journal';
 const DOCUMENTS = 'documents';
@@ -26,6 +23,16 @@ export function shelfOf(record: StampedRecord) {
 }
 
 export const shelfMonth = (shelf: string): string | undefined => shelf.split('.')[1];
+
+/** An edited entry stays one more round, in case a crash leaves its older version behind. */
+function stillLatest(versions: StampedRecord[]) {
+  const records = mergeVersions(versions);
+  const copies = countBy(versions, keyOf);
+  return union(
+    latestOfEachSeries(records),
+    records.filter((record) => record.stamps && copies[keyOf(record)] !== 1),
+  );
+}
 
 interface RecordFile {
   key: string;
@@ -69,20 +76,37 @@ export class RecordFiles {
     return versions;
   }
 
-  async readShelf(shelf: string) {
-    return mergeVersions(await this.read(this.on(shelf)));
+  /** The shelves that hold every record once the journal is emptied, documents first. */
+  async allShelves() {
+    await this.checkpoint();
+    return [DOCUMENTS, ...this.shelves().filter(shelfMonth).sort()];
   }
 
-  /** Every record, a shelf at a time, documents first. */
-  async *everything() {
-    await this.checkpoint();
-    const history = this.shelves().filter(shelfMonth).sort();
-    for (const shelf of [DOCUMENTS, ...history]) yield await this.readShelf(shelf);
+  readShelf(shelf: string) {
+    return this.freshlyListed(async () => mergeVersions(await this.read(this.on(shelf))));
+  }
+
+  /** Every version of every record, oldest first. It writes nothing, so an export works on a full disk. */
+  readEverything() {
+    return this.freshlyListed(() => this.read(this.files));
+  }
+
+  /** Another tab may have added or tidied files since they were last listed. */
+  freshlyListed<Result>(work: () => Promise<Result>) {
+    return untilNothingVanishes(async () => {
+      this.list(await this.storage.keys());
+      return work();
+    });
   }
 
   /** One write, so the records are saved together or not at all. */
   async append(records: StampedRecord[]) {
     this.alreadyRead.add(await this.write(JOURNAL, JSON.stringify(records)));
+  }
+
+  /** For records that need not be saved together, in as many files as they take. */
+  async appendMany(records: StampedRecord[]) {
+    for (const key of await this.writeShelf(JOURNAL, records)) this.alreadyRead.add(key);
   }
 
   /** For many records at once. `superseded` history is known to hold no series' latest entry. */
@@ -91,28 +115,30 @@ export class RecordFiles {
     if (!superseded) {
       // An edit or deletion must reach any copy of that record which is already there.
       const edited = records.filter((record) => record.stamps && seriesOf(record));
-      shelves[LATEST] = [...new Set([...edited, ...latestOfEachSeries(records)])];
+      shelves[LATEST] = union(edited, latestOfEachSeries(records));
     }
     for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, shelved);
   }
 
   get needsCheckpoint() {
     const journal = this.on(JOURNAL);
-    return journal.length >= CHECKPOINT_AFTER_FILES || sumBy(journal, (file) => file.size) > MAX_FILE_SIZE;
+    return journal.length >= LIMITS.journalFiles || sumBy(journal, (file) => file.size) > LIMITS.fileSize;
   }
 
-  async checkpoint() {
-    const journal = this.on(JOURNAL);
-    await this.shelve(mergeVersions(await this.read(journal)));
-    await this.remove(journal);
+  checkpoint() {
+    return this.freshlyListed(async () => {
+      const journal = this.on(JOURNAL);
+      await this.shelve(mergeVersions(await this.read(journal)));
+      await this.remove(journal);
+    });
   }
 
   async compact() {
     for (const [shelf, files] of Object.entries(groupBy(this.files, (file) => file.shelf))) {
-      const needed = Math.ceil(sumBy(files, (file) => file.size) / MAX_FILE_SIZE);
-      if (shelf === JOURNAL || files.length <= 2 * needed + SPARE_FILES_PER_SHELF) continue;
-      const records = mergeVersions(await this.read(files));
-      await this.writeShelf(shelf, shelf === LATEST ? latestOfEachSeries(records) : records);
+      const needed = Math.ceil(sumBy(files, (file) => file.size) / LIMITS.fileSize);
+      if (shelf === JOURNAL || files.length <= 2 * needed + LIMITS.spareFilesPerShelf) continue;
+      const versions = await this.read(files);
+      await this.writeShelf(shelf, shelf === LATEST ? stillLatest(versions) : mergeVersions(versions));
       await this.remove(files);
     }
   }
@@ -128,9 +154,11 @@ export class RecordFiles {
 
   private async writeShelf(shelf: string, records: StampedRecord[]) {
     const texts = records.map((record) => JSON.stringify(record));
-    for (const batch of inBatches(texts, (text) => text.length, { maxSize: MAX_FILE_SIZE })) {
-      await this.write(shelf, `[${batch.join()}]`);
+    const keys = [];
+    for (const batch of inBatches(texts, (text) => text.length, { maxSize: LIMITS.fileSize })) {
+      keys.push(await this.write(shelf, `[${batch.join()}]`));
     }
+    return keys;
   }
 
   private async write(shelf: string, text: string) {

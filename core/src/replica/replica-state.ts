@@ -25,6 +25,8 @@ export interface ReplicaState {
   link: AccountLink | null;
   /** What must be sent before normal syncing goes on. */
   owes: 'upload' | 'resend' | null;
+  /** Counts the times that the records were replaced, and starts the name of their folder. */
+  generation: number;
   /** The folder that holds the records; null until the first snapshot has arrived. */
   copy: string | null;
   /** The server's name for what that folder holds. A page with another scope replaces it. */
@@ -58,6 +60,7 @@ export const newState = (
   format: STORAGE_FORMAT,
   link: null,
   owes: null,
+  generation: 0,
   copy: null,
   scope: null,
   cursor: null,

@@ -2,8 +2,6 @@ import { Mutex, noop } from 'es-toolkit';
 import { CareError, type Command, type HouseholdView } from '../model';
 import {
   BackendError,
-  keyOf,
-  mergeRecords,
   type FailureCode,
   type HistoryType,
   type Operation,
@@ -144,14 +142,7 @@ export class Replica {
 
   /** Every record on this device with its unsent edits, for an export. */
   allRecords(): Promise<StampedRecord[]> {
-    return this.exclusively(async () => {
-      const records = new Map<string, StampedRecord>();
-      const add = (record: StampedRecord) =>
-        records.set(keyOf(record), mergeRecords(records.get(keyOf(record)), record));
-      for await (const shelf of this.copy.files.everything()) shelf.forEach(add);
-      this.copy.unsentRecords().forEach(add);
-      return [...records.values()];
-    });
+    return this.exclusively(() => this.copy.allRecords());
   }
 
   /** Lets the current write finish and refuses any more, so that the household can be removed. */
@@ -180,6 +171,7 @@ export class Replica {
     await this.editing.acquire();
     try {
       if (this.retired) throw new CareError('householdGone');
+      await this.copy.catchUp();
       return await work();
     } finally {
       this.publish();

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { membershipOf } from '../model';
 import {
   inBatches,
   isStampedBy,
@@ -8,6 +9,7 @@ import {
   type Operation,
   type StampedRecord,
 } from '../sync';
+import type { ReplicaState } from './replica-state';
 
 export const pushBatches = (operations: readonly Operation[]) =>
   inBatches(operations, jsonSize, { maxSize: LIMITS.pushSize, maxCount: LIMITS.operationsPerPush });
@@ -15,17 +17,25 @@ export const pushBatches = (operations: readonly Operation[]) =>
 export const uploadBatches = (records: readonly StampedRecord[]) =>
   inBatches(records, jsonSize, { maxSize: LIMITS.pushSize, maxCount: LIMITS.recordsPerPage });
 
-/** What this person wrote and nobody has since overwritten, as operations under their original stamps. */
-export function ownOperations(
+const NAMES_ITS_AUTHOR = ['personId', 'deletedBy'];
+
+/**
+ * Records as operations under their original stamps. Other people's edits go too, in case they never
+ * return, unless the edit names its author: nobody may write as someone else.
+ */
+export function operationsToResend(
   records: readonly StampedRecord[],
-  personId: string,
+  { meId, access }: Pick<ReplicaState, 'meId' | 'access'>,
   newId: () => string,
 ): Operation[] {
+  const speaksForOthers = membershipOf(access, meId)?.role !== 'sitter';
+  const mayResend = (stamp: string, fields: [string, unknown][]) =>
+    isStampedBy(stamp, meId) || (speaksForOthers && !fields.some(([field]) => NAMES_ITS_AUTHOR.includes(field)));
   return records.flatMap((record) => {
     const { type, id } = record;
     const fieldsByStamp = groupBy(Object.entries(record.values), ([field]) => stampOfField(record, field));
     return Object.entries(fieldsByStamp)
-      .filter(([stamp]) => isStampedBy(stamp, personId))
+      .filter(([stamp, fields]) => mayResend(stamp, fields))
       .sort(([a], [b]) => (a < b ? -1 : 1))
       .map(([stamp, fields]) => ({
         id: newId(),

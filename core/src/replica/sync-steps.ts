@@ -1,21 +1,30 @@
 import { membershipOf } from '../model';
 import {
   BackendError,
+  isStampedBy,
   mergeVersions,
   type BackendCode,
+  type Operation,
   type Page,
   type PushResponse,
   type StampedRecord,
   type SyncTransport,
 } from '../sync';
 import type { LocalCopy } from './local-copy';
+import type { RefusedOperation } from './operation-folder';
 import type { ReplicaState } from './replica-state';
-import { ownOperations, pushBatches, uploadBatches } from './send-records';
+import { operationsToResend, pushBatches, uploadBatches } from './send-records';
 
 /** Runs one change to the local copy, with no edit in between, and tells the screen. */
 export type Exclusively = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 const CLEARS_THE_COPY: readonly string[] = ['removed', 'access-ended', 'household-deleted'];
+
+const refusedOf = (operations: Operation[], { results }: PushResponse): RefusedOperation[] =>
+  operations.flatMap((operation, position) => {
+    const refusal = results[position]?.refusal;
+    return refusal ? { ...operation, refusal } : [];
+  });
 
 /** The protocol, from the device's side. Each step can be cut short anywhere and simply run again. */
 export class SyncSteps {
@@ -43,12 +52,17 @@ export class SyncSteps {
   async takePage(first: Page, since: string | null): Promise<boolean> {
     const { state } = this.copy;
     if (state.cursor !== since) return true;
+    const unlessOvertaken = (more: boolean, save: () => Promise<void>) =>
+      this.exclusively(async () => {
+        if (this.copy.state.cursor !== since || this.copy.state.generation !== state.generation) return true;
+        await save();
+        return more;
+      });
     if (first.scope === state.scope && first.meId === state.meId) {
-      await this.exclusively(async () => {
+      return unlessOvertaken(first.more, async () => {
         await this.copy.receive(first.records, first.history);
         await this.copy.saveState(this.stateAfter(first));
       });
-      return first.more;
     }
 
     // Nothing shows until all that Today needs is here: half a snapshot would make a given dose look missed.
@@ -59,14 +73,8 @@ export class SyncSteps {
       records = next.scope === page.scope ? records.concat(next.records) : next.records;
       page = next;
     }
-    const replacement = {
-      ...this.stateAfter(page),
-      copy: `${page.scope}.${page.meId}`,
-      scope: page.scope,
-      closure: null,
-    };
-    await this.exclusively(() => this.copy.replace(mergeVersions(records), replacement));
-    return page.more;
+    const replacement = { ...this.stateAfter(page), scope: page.scope, closure: null };
+    return unlessOvertaken(page.more, () => this.copy.replace(mergeVersions(records), replacement));
   }
 
   private stateAfter(page: Page): Partial<ReplicaState> {
@@ -96,27 +104,20 @@ export class SyncSteps {
   private async push() {
     const since = this.copy.state.cursor;
     const [operations = []] = pushBatches(this.copy.outbox.entries);
-    const { results, page }: PushResponse = await this.transport.push({ ...this.request(), operations });
+    const answer = await this.transport.push({ ...this.request(), operations });
+    const { page } = answer;
     if (!page) throw new BackendError('unreachable');
     const more = await this.takePage(page, since);
     // The operations go only once their outcome is on disk. Until then, sending them again is harmless.
     if (this.copy.state.cursor !== page.cursor) return true;
-    await this.exclusively(async () => {
-      for (const [position, operation] of operations.entries()) {
-        const refusal = results[position]?.refusal;
-        if (refusal) await this.copy.refused.add({ ...operation, refusal });
-      }
-      await this.copy.settle(operations);
-    });
+    await this.listRefused(refusedOf(operations, answer));
+    await this.exclusively(() => this.copy.settle(operations));
     return more || this.copy.outbox.entries.length > 0;
   }
 
   private async *shelves() {
-    const shelves = this.copy.files.everything();
-    for (;;) {
-      const { value, done } = await this.exclusively(() => shelves.next());
-      if (done) return;
-      yield value;
+    for (const shelf of await this.exclusively(() => this.copy.files.allShelves())) {
+      yield await this.exclusively(() => this.copy.files.readShelf(shelf));
     }
   }
 
@@ -136,23 +137,32 @@ export class SyncSteps {
       }
       await this.transport.upload(householdId, { records: [], done: true });
     }
-    // A household that is already open may have been restored, or uploaded by the owner's other phone.
-    await this.saveState({ owes: open ? 'resend' : null, cursor: null });
+    // Open before this device got to it, it was restored, or uploaded by the owner's other phone.
+    await this.saveState({ owes: open && state.syncedAt !== null ? 'resend' : null });
     return true;
   }
 
-  /** After a restore the server lacks recent edits, so each device sends its own again and then merges. */
+  /** After a restore the server lacks recent edits, so each device sends what it has again and then merges. */
   private async resend() {
     const { householdId, state, device } = this.copy;
     let since: string | undefined;
     for await (const shelf of this.shelves()) {
-      for (const operations of pushBatches(ownOperations(shelf, state.meId, device.newId))) {
-        since = (await this.transport.push({ household: householdId, since, operations, resend: true }))
-          .cursor;
+      for (const operations of pushBatches(operationsToResend(shelf, state, device.newId))) {
+        const answer = await this.transport.push({ household: householdId, since, operations, resend: true });
+        since = answer.cursor;
+        const refused = refusedOf(operations, answer).filter(({ stamp }) => isStampedBy(stamp, state.meId));
+        // Named after its record, so that sending it once more does not list it twice.
+        await this.listRefused(refused.map((each) => ({ ...each, id: `${each.stamp}.${each.changes[0]?.id}` })));
       }
     }
     await this.saveState({ owes: null, cursor: since ?? null });
     return true;
+  }
+
+  private listRefused(operations: RefusedOperation[]) {
+    return this.exclusively(async () => {
+      for (const operation of operations) await this.copy.refused.add(operation);
+    });
   }
 
   private async recoverFrom({ code }: BackendError): Promise<boolean> {
@@ -178,7 +188,7 @@ export class SyncSteps {
 
   private async close(code: BackendCode) {
     const { index, outbox, state, householdId } = this.copy;
-    if (state.closure) return this.copy.removeOtherCopies();
+    if (state.closure) return this.copy.removeOldCopies();
     const unsent = outbox.entries.flatMap((operation) => operation.changes);
     const named = [
       { type: 'household', id: householdId },
@@ -190,7 +200,6 @@ export class SyncSteps {
     );
     const access = { people: [], awayTerms: {} };
     await this.copy.replace([], {
-      copy: null,
       scope: null,
       cursor: null,
       owes: null,

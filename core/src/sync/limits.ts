@@ -13,6 +13,10 @@ export const LIMITS = {
   householdsPerAccount: 50,
   peoplePerHousehold: 100,
   openInvites: 50,
+  /** At three bytes a character, a file on the device is still under Android's 2 MB a row. */
+  fileSize: 400_000,
+  journalFiles: 100,
+  spareFilesPerShelf: 6,
 };
 
 /** Splits in order into runs within both limits. An item larger than `maxSize` gets a run of its own. */

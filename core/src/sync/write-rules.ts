@@ -35,10 +35,9 @@ function sitterMayWrite(actor: Actor, { type, values }: Change, result: Values, 
   if (type !== 'attempt' && !(type === 'logEntry' && result.type === 'note')) return false;
   const knownFields = Object.keys(values).every((field) => field in recordDefinitions[type].schema.shape);
   if (!knownFields || result.personId !== actor.personId || !looksAfter(actor, result.memberId)) return false;
-  return (
-    type === 'logEntry' ||
-    lookup({ type: 'routine', id: String(result.routineId) })?.memberId === result.memberId
-  );
+  // After a restore, a sitter's dose can arrive before its routine does.
+  const routine = type === 'attempt' ? lookup({ type: 'routine', id: String(result.routineId) }) : undefined;
+  return (routine?.memberId ?? result.memberId) === result.memberId;
 }
 
 function mayWrite(actor: Actor, change: Change, existing: Values | undefined, lookup: ValuesLookup) {

@@ -1,0 +1,123 @@
+import { groupBy, isEqual, minBy, uniq } from 'es-toolkit';
+import { householdsOf } from '../hub';
+import type { HouseholdView, Values } from '../model';
+import { taskInstances } from '../plan';
+import { joinHousehold, type Replica } from '../replica';
+import { keyOf } from '../sync';
+import { entriesOf, HISTORY_TYPES, seriesBehind } from './check-start-up';
+import { forbiddenWord, hasAccess } from './forbidden-words';
+import type { Edit } from './ledger';
+import { Phone, Tab } from './phone';
+import { linkOf, type World } from './world';
+
+type Contents = Map<string, Values>;
+
+const contentsOf = async (replica: Replica): Promise<Contents> =>
+  new Map((await replica.allRecords()).map((record) => [keyOf(record), record.values]));
+
+/** A phone that signs in now: what it shows on its first restart, and then everything. */
+async function freshDevice(world: World, accountId: string) {
+  const phone = new Phone(accountId);
+  const [joined] = await householdsOf(world.backend.hub, accountId);
+  if (!joined) throw new Error(`access: ${accountId} is locked out`);
+  const first = await joinHousehold(new Tab(phone, world).device, joined, linkOf(phone));
+  await first.sync(world.serverFor(accountId));
+  await first.retire();
+  const replica = await world.openTab(phone);
+  const atOnce = entriesOf(replica.view);
+  await replica.loadHistory(HISTORY_TYPES);
+  return { atOnce, view: replica.view, contents: await contentsOf(replica) };
+}
+
+function checkEdits(world: World, server: Contents, isOrphaned: (key: string) => boolean) {
+  const statuses = world.phones.flatMap((phone) => phone.tabs.flatMap((tab) => tab.replica?.snapshot.status ?? []));
+  const listed = statuses.flatMap(({ refused, unsent }) => [...refused, ...unsent]).flatMap(({ changes }) => changes);
+  const isListed = (edit: Edit) =>
+    listed.some((change) => keyOf(change) === keyOf(edit) && change.values[edit.field] === edit.value);
+
+  for (const edits of Object.values(groupBy(world.ledger.edits, (edit) => `${keyOf(edit)} ${edit.field}`))) {
+    const withValue = (value: unknown) => edits.find((edit) => edit.value === value);
+    for (const edit of edits.filter((each) => each.confirmed && !isOrphaned(keyOf(each)))) {
+      const failure = (what: string) => () => `${what}: ${JSON.stringify(edit)}`;
+      if (isListed(edit)) {
+        world.expect(world.ledger.rightsEverChanged(edit.accountId), failure('refused without cause'));
+        continue;
+      }
+      const kept = server.get(keyOf(edit))?.[edit.field];
+      if (edit.field === 'deletedAt') {
+        world.expect(Boolean(kept), failure('lost deletion'));
+        continue;
+      }
+      // Another edit may win, but never one that this edit's author had already seen.
+      const outdated = [];
+      for (let seen = withValue(edit.replaced); seen; seen = withValue(seen.replaced)) outdated.push(seen.value);
+      world.expect(withValue(kept) !== undefined && !outdated.includes(kept), failure(`lost edit, kept ${kept}`));
+    }
+  }
+}
+
+/** However many people answered a task, it is one instance, completed by the earliest "done". */
+function checkCompletions(world: World, view: HouseholdView) {
+  const done = view.all('attempt').filter((attempt) => attempt.outcome === 'done');
+  for (const attempts of Object.values(groupBy(done, (each) => `${each.routineId} ${each.dueDate}`))) {
+    const earliest = minBy(attempts, ({ at }) => Date.parse(at));
+    const routine = earliest && view.get('routine', earliest.routineId);
+    if (attempts.length < 2 || !routine || !earliest.dueDate) continue;
+    world.note('doubled task');
+    const later = new Date(world.nowMs).toISOString();
+    const instances = taskInstances(view, routine, earliest.dueDate, earliest.dueDate, later);
+    const completions = instances.map((instance) => instance.completedAt);
+    world.expect(isEqual(completions, [earliest.at]), () => `completions: ${routine.id} has ${completions}`);
+  }
+}
+
+/** Once the faults have stopped and everyone has synced. */
+export async function checkOutcome(world: World) {
+  const { ledger } = world;
+  const orphaned = ledger.orphanedKeys();
+  if (orphaned.size > 0) world.note('seed with orphans');
+  // The server's own entries about who joined or left go back with a restore, as the roles do.
+  const isOrphaned = (key: string) => orphaned.has(key) || (ledger.restored && /^(activity|person)\//.test(key));
+  const server = await freshDevice(world, ledger.accountsWith('owner')[0] ?? '');
+  const serverEntries = entriesOf(server.view);
+  checkEdits(world, server.contents, isOrphaned);
+  checkCompletions(world, server.view);
+
+  for (const { accountId, tabs, disk } of world.phones.filter((phone) => phone.disk.size > 0)) {
+    const records = [...disk].flatMap(([key, text]) => (key.includes('/records/') ? text : [])).join('');
+    const leak = forbiddenWord(ledger.standing, accountId, world.nowMs, records);
+    world.expect(!leak, () => `leak: ${accountId} still stores ${leak}`);
+    if (!hasAccess(ledger.standing, accountId, world.nowMs)) continue;
+
+    const isSitter = ledger.standing.roles[accountId] === 'sitter';
+    const fresh = isSitter ? await freshDevice(world, accountId) : server;
+    const handedOver = serverEntries.filter(
+      (entry) =>
+        ledger.standing.sitting.memberIds.includes(entry.memberId) && ('outcome' in entry || entry.type === 'watering'),
+    );
+    const [behind] = seriesBehind(fresh.atOnce, isSitter ? handedOver : serverEntries);
+    world.expect(!behind, () => `start-up: a new phone of ${accountId} lacks the latest of ${behind}`);
+
+    for (const replica of tabs.flatMap((tab) => tab.replica ?? [])) {
+      const { status } = replica.snapshot;
+      world.expect(status.state === 'synced', () => `stuck: ${accountId} is ${status.state}, ${status.failure}`);
+      await replica.loadHistory(HISTORY_TYPES);
+      const held = await contentsOf(replica);
+      // A sitter gets no old history, but keeps what has grown old since it arrived.
+      const expected = (key: string) => fresh.contents.get(key) ?? server.contents.get(key);
+      const differing = uniq([...held.keys(), ...fresh.contents.keys()]).find(
+        (key) => !isOrphaned(key) && !(isSitter && key.startsWith('awayPlan/')) && !isEqual(held.get(key), expected(key)),
+      );
+      world.expect(
+        !differing,
+        () => `diverged: ${accountId} ${differing} ${JSON.stringify([held, server.contents].map((each) => each.get(`${differing}`)))}`,
+      );
+      for (const type of ['household', 'member', 'routine', 'awayPlan', 'groceryItem', 'attempt', 'logEntry'] as const) {
+        const unlike = fresh.view
+          .allWithDeleted(type)
+          .find((entity) => !isOrphaned(`${type}/${entity.id}`) && !isEqual(replica.view.get(type, entity.id), entity));
+        world.expect(!unlike, () => `diverged on screen: ${accountId} ${type} ${unlike?.id}`);
+      }
+    }
+  }
+}
