@@ -6,7 +6,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 rmSync('server/dist', { recursive: true, force: true });
 await build({
-  entryPoints: { cli: 'server/src/cli.ts' },
+  entryPoints: { cli: 'server/src/cli.ts', 'model-worker': 'server/src/identify/model-worker.ts' },
   outdir: 'server/dist',
   bundle: true,
   platform: 'node',

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createApp, registerRoutes } from './app';
 import { openServices } from './services';
 import { apiClient } from './testing/api-client';
+import { PlantStandIn } from './testing/plant-stand-in';
 import {
   joinAs,
   jpegOf,
@@ -26,8 +27,16 @@ const SIGNED_IN = ['ok', 'ok', 'ok', 'ok', 'ok', 'sign-in-required'];
 const EVERY_ROLE = ['ok', 'ok', 'ok', ...OUTSIDERS];
 const NOT_SITTERS = ['ok', 'ok', 'forbidden', ...OUTSIDERS];
 const OWNER_ONLY = ['ok', 'forbidden', 'forbidden', ...OUTSIDERS];
+const SENDER_ONLY = ['ok', 'not-found', 'not-found', 'not-found', 'not-found', 'sign-in-required'];
 
 const picture = await jpegOf(8);
+const feedback = {
+  id: 'basil',
+  speciesGuess: 'Ocimum basilicum',
+  correct: true,
+  consentAt: '2027-03-10T12:00:00.000Z',
+  photo: picture.toString('base64'),
+};
 const signInQuery = new URL(signInFlow('http://server').addressOf('authorize')).search;
 
 /** Each route's answers in the order of PEOPLE, and what is sent. `:names` are filled in from the home. */
@@ -74,6 +83,11 @@ const ROUTES = {
   'GET /media': [NOT_SITTERS, { query: '?household=:householdId' }],
   'GET /media/:photoId': [EVERY_ROLE, { query: '?household=:householdId' }],
   'PUT /media/:photoId': [NOT_SITTERS, { query: '?household=:householdId', body: picture }],
+  'POST /identify': [SIGNED_IN, { body: { images: [feedback.photo] } }],
+  'POST /feedback': [SIGNED_IN, { body: feedback }],
+  'GET /feedback': [SIGNED_IN],
+  'GET /feedback/:cloudRecordId/photo': [SENDER_ONLY],
+  'DELETE /feedback/:cloudRecordId': [SENDER_ONLY],
 };
 
 /** Who may write each type about the cat, and which of the sample's records the cat's sitter receives. */
@@ -113,7 +127,11 @@ test('the tables cover every route and every record type', async () => {
 });
 
 describe.each(ENGINES)('permissions on %s', (engine) => {
-  const openServer = () => testServer(engine, { rateLimits: { api: 1e6, invites: 1e6, signIn: 1e6 } });
+  const openServer = () =>
+    testServer(engine, {
+      rateLimits: { api: 1e6, invites: 1e6, signIn: 1e6 },
+      plantIdentifier: new PlantStandIn(),
+    });
 
   async function sampleHome(server) {
     const owner = await newClient(server);
@@ -138,7 +156,9 @@ describe.each(ENGINES)('permissions on %s', (engine) => {
     const { id: inviteId, token } = await owner.invite(householdId);
     const [{ id: sessionId }] = await owner.call('GET', '/account/sessions');
     const { personId } = await join();
+    const { cloudRecordId } = await owner.call('POST', '/feedback', feedback);
     const names = {
+      cloudRecordId,
       householdId,
       inviteId,
       token,
