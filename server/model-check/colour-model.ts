@@ -1,10 +1,11 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { onnx } from 'onnx-proto';
+import protos from 'onnx-proto';
 
 // A model of a few hundred bytes with SigLIP's files, inputs and outputs. It knows no plants: it sees
 // a picture's mean colour, and takes green for basil, red for rue and blue for a shoe.
 
+const { onnx } = protos;
 const { FLOAT, INT64 } = onnx.TensorProto.DataType;
 const { INT, INTS } = onnx.AttributeProto.AttributeType;
 

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -93,6 +94,16 @@ it('uses a model in a folder, and is unavailable only while that folder is away'
   renameSync(modelFolder, `${modelFolder}-away`);
   await expect(identify('lime')).rejects.toMatchObject({ code: 'unavailable' });
   renameSync(`${modelFolder}-away`, modelFolder);
+  expect(await identify('lime')).toMatchObject({ species: 'Ocimum basilicum' });
+});
+
+it("outlives the model's process", async () => {
+  let modelProcess;
+  subscribe('child_process', (started) => (modelProcess = started.process));
+  const identify = await identifyAs('dora');
+  await identify('lime');
+  modelProcess.kill('SIGKILL');
+  await new Promise((resolve) => modelProcess.once('close', resolve));
   expect(await identify('lime')).toMatchObject({ species: 'Ocimum basilicum' });
 });
 

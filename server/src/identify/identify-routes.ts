@@ -7,7 +7,10 @@ import { createModelIdentifier } from './model-identifier';
 import { acceptOnlyFlatJson, pictureRouteOptions, readPicture } from './picture-requests';
 
 export const identifyRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
-  const identifier = services.options.plantIdentifier ?? createModelIdentifier(services.options.dataDir);
+  const { plantIdentifier, dataDir } = services.options;
+  const identifier =
+    plantIdentifier ??
+    createModelIdentifier(dataDir, (err) => app.log.error({ err }, "the model's process ended"));
   app.addHook('onClose', () => identifier.close());
   acceptOnlyFlatJson(app);
 

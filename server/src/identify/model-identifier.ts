@@ -18,7 +18,7 @@ const WORKER_URL = new URL(`./model-worker${extname(import.meta.url)}`, import.m
  * The runtime blocks its thread while it works and holds much memory, so it gets a process of its
  * own. That process starts with the first request and ends when idle; its crash fails one request.
  */
-export function createModelIdentifier(dataDir: string): PlantIdentifier {
+export function createModelIdentifier(dataDir: string, onIdleCrash: (error: Error) => void): PlantIdentifier {
   const pool = new Tinypool({
     filename: WORKER_URL,
     runtime: 'child_process',
@@ -28,6 +28,8 @@ export function createModelIdentifier(dataDir: string): PlantIdentifier {
     maxQueue: MAX_WAITING_REQUESTS,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
+  // Without a listener, the death of an idle process, as when memory runs short, would end the server.
+  pool.on('error', onIdleCrash);
   return {
     async identify(pictures) {
       if (!isInstalled(dataDir)) throw new BackendError('model-missing');

@@ -1,5 +1,5 @@
 import { allPlants, speciesByScientificName, speciesName } from '@household-care/core/catalog';
-import otherPlants from './other-plants.json';
+import otherPlants from './other-plants.json' with { type: 'json' };
 
 export interface Label {
   /** The scientific name, or `null` for something that is no plant. */
