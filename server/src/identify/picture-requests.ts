@@ -1,5 +1,5 @@
 import { MAX_PICTURE_CHARACTERS } from '@household-care/core/identify';
-import { backendErrorSchema, BackendError } from '@household-care/core/sync';
+import { BackendError } from '@household-care/core/sync';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import type { Services } from '../services';
 import { normalizePicture } from './pictures';
@@ -20,8 +20,6 @@ export const pictureRouteOptions = ({ rateLimits }: Services, pictures: number) 
   ({
     bodyLimit: pictures * MAX_PICTURE_CHARACTERS + ROOM_FOR_OTHER_FIELDS,
     config: { rateLimit: { max: rateLimits.identify } },
-    schemaErrorFormatter: ([issue]) =>
-      new BackendError(backendErrorSchema.shape.code.catch('invalid').parse(issue?.message)),
   }) satisfies RouteShorthandOptions;
 
 export const readPicture = (base64: string) => normalizePicture(Buffer.from(base64, 'base64'));
