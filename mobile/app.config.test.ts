@@ -24,11 +24,11 @@ test('iOS asks only for the camera, photos and the home network', () => {
   ).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
 });
 
-test('Android asks only for the camera, the network and vibration', () => {
+test('Android asks only for the camera, the network, vibration and punctual reminders', () => {
   const asked = android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+  expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM', 'VIBRATE']);
 });
 
 test('the barcode kit is left out', () => {

@@ -23,6 +23,7 @@ const config: ExpoConfig = {
       dark: './assets/icon-dark.png',
       tinted: './assets/icon-tinted.png',
     },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
@@ -36,6 +37,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-monochrome.png',
       backgroundColor: palettes.light.brandSolid,
     },
+    // Without these, Android may deliver a dose's reminder long after its time.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',

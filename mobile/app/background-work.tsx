@@ -4,12 +4,12 @@ import { useFeedbackDeleteRetry } from '@/hooks/use-feedback';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
 import { usePhotoCleanup, usePhotoUploads } from '@/services/photo-transfer';
-import { useReminders } from '@/services/reminders/use-reminders';
 import { useSignInRetry } from '@/services/sign-in';
 import { useSyncLoop } from '@/services/sync-loop';
 import { useClockTicks } from '@/stores/clock';
 import { useHouseholds } from '@/stores/households';
 import { useSessions, type Session } from '@/stores/sessions';
+import { useReminders } from './reminders';
 
 function SignedInHousehold({ replica, session }: { replica: Replica; session: Session }) {
   useSyncLoop(replica, session);

@@ -8,6 +8,8 @@ const useClock = create(() => ({ now: new Date().toISOString() }));
 
 export const tickClock = () => useClock.setState({ now: new Date().toISOString() });
 
+export const onClockTick = (listener: () => void) => useClock.subscribe(listener);
+
 /** Moves on each minute, on resume and with every edit, so it is never before what was just saved. */
 export const useNow = () => useClock((clock) => clock.now);
 

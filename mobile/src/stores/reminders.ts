@@ -1,19 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { NotificationPermission } from '@/services/reminders/notifications';
+import type { Permission } from '@/services/reminders/notifier-types';
 
-interface ReminderSettings {
-  enabled: boolean;
-  /** Whether the app has asked by itself, which it does once. Android reports "denied" before any question. */
-  asked: boolean;
-  permission: NotificationPermission | undefined;
-}
+const savedSchema = z.object({
+  enabled: z.boolean().catch(true),
+  /** The app puts the system's question by itself only once. */
+  asked: z.boolean().catch(false),
+});
 
+type ReminderSettings = z.infer<typeof savedSchema> & { permission?: Permission };
+
+/** This device's choice, and what its system allows. */
 export const useReminderSettings = create<ReminderSettings>()(
-  persist((): ReminderSettings => ({ enabled: true, asked: false, permission: undefined }), {
+  persist((): ReminderSettings => savedSchema.parse({}), {
     name: 'reminders',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ enabled, asked }) => ({ enabled, asked }),
+    partialize: (settings) => savedSchema.parse(settings),
+    merge: (saved, current) => ({ ...current, ...savedSchema.parse(saved ?? {}) }),
+    skipHydration: true,
   }),
 );
+
+export const isDenied = ({ permission, asked }: ReminderSettings) =>
+  permission === 'blocked' || (permission === 'askable' && asked);

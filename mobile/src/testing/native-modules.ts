@@ -10,8 +10,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Importing the real module crashes the Android preset. Tests of reminders supply their own.
-jest.mock('expo-notifications', () => ({}));
+// Importing the real module crashes the Android preset.
+jest.mock('expo-notifications', () => require('./fake-notifications'));
 
 // Nothing is laid out here, and FlashList loops until it has sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

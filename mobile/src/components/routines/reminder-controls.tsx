@@ -1,17 +1,16 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Banner, Row, Section, SwitchRow, toast } from '@/components/ui';
-import { askPermission } from '@/services/reminders/notifications';
-import { reconcileReminders } from '@/services/reminders/use-reminders';
-import { useReminderSettings } from '@/stores/reminders';
+import { useFromView } from '@/hooks/use-household';
+import { requestNotifications } from '@/services/reminders/permission';
+import { isDenied, useReminderSettings } from '@/stores/reminders';
 
 export function NotificationsDeniedBanner() {
   const { t } = useTranslation(['routines', 'common']);
-  const { enabled, asked, permission } = useReminderSettings();
-  const blocked = permission === 'blocked';
-  if (!enabled || !(blocked || (asked && permission === 'denied'))) return null;
-  const allow = () =>
-    void (blocked ? openSettings() : askPermission().then(reconcileReminders)).catch(toast.error);
+  const settings = useReminderSettings();
+  const hasRoutines = useFromView((view) => view.all('routine').length > 0);
+  if (!settings.enabled || !isDenied(settings) || !hasRoutines) return null;
+  const blocked = settings.permission === 'blocked';
+  const allow = () => void requestNotifications().catch(toast.error);
   return (
     <Banner
       icon="notifications-off-outline"
@@ -24,9 +23,10 @@ export function NotificationsDeniedBanner() {
 
 export function ReminderSettings() {
   const { t } = useTranslation('routines');
-  const { enabled, permission } = useReminderSettings();
+  const settings = useReminderSettings();
+  const { enabled, permission } = settings;
   const row = { icon: 'notifications-outline', title: t('reminders.title') } as const;
-  const state = !enabled ? 'off' : permission === 'blocked' ? 'blocked' : 'on';
+  const state = !enabled ? 'off' : isDenied(settings) ? 'blocked' : 'on';
   return (
     <>
       <Section>

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { CareError, dateSchema, idSchema, instantSchema, type HouseholdView } from '../model';
+import { isOpen, taskInstances } from '../plan';
+
+/** What a notification carries. The phone stores it, so it is checked when it comes back. */
+export const reminderRefSchema = z.object({
+  householdId: idSchema,
+  at: instantSchema,
+  task: z.object({ routineId: idSchema, date: dateSchema, dueAt: instantSchema }).optional(),
+});
+
+export type ReminderRef = z.infer<typeof reminderRefSchema>;
+
+/** Whether a reminder whose time has come still asks for something. Once a dose is given, it must go. */
+export function isStillDue(
+  views: readonly HouseholdView[],
+  { householdId, at, task }: ReminderRef,
+  now: string,
+) {
+  const view = views.find((each) => each.householdId === householdId);
+  if (!view || !task) return view !== undefined;
+  const routine = view.get('routine', task.routineId);
+  const member = routine && view.get('member', routine.memberId);
+  if (!routine || routine.deletedAt || !member || member.deletedAt || member.archived) return false;
+  try {
+    const tasks = taskInstances(view, routine, task.date, task.date, now);
+    return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
+  } catch (error) {
+    if (error instanceof CareError) return false;
+    throw error;
+  }
+}

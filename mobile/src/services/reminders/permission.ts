@@ -1,0 +1,17 @@
+import { Linking } from 'react-native';
+import { useReminderSettings } from '@/stores/reminders';
+import { notifier } from './notifier';
+
+export async function readPermission() {
+  useReminderSettings.setState({ permission: await notifier.permission() });
+}
+
+export async function askPermission() {
+  // Android puts its question only once a channel exists.
+  await notifier.prepare();
+  useReminderSettings.setState({ permission: await notifier.askPermission(), asked: true });
+}
+
+/** The system's question if it may still be put, or else the system's settings. */
+export const requestNotifications = () =>
+  useReminderSettings.getState().permission === 'askable' ? askPermission() : Linking.openSettings();

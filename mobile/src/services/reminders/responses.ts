@@ -1,0 +1,36 @@
+import { CareError } from '@household-care/core/model';
+import { respondToReminder, undoAttempts } from '@household-care/core/plan';
+import { toast } from '@/components/ui';
+import { isOpen } from '@/hooks/use-household-open';
+import { i18n } from '@/i18n';
+import { replicaOf } from '@/stores/households';
+import { openHousehold } from '../navigation';
+import { notifier } from './notifier';
+import type { NoticeResponse } from './notifier-types';
+
+async function answer({ notice, action }: NoticeResponse) {
+  const { reminder } = notice;
+  const replica = reminder && replicaOf(reminder.householdId);
+  if (replica) await openHousehold(replica.householdId);
+  if (!action) return;
+  if (!reminder?.task || !replica || !isOpen(replica, new Date().toISOString())) {
+    throw new CareError('reminderHouseholdClosed');
+  }
+  const [saved] = await replica.run(respondToReminder({ task: reminder.task, at: reminder.at, action }));
+  if (saved) {
+    toast(i18n.t(action === 'done' ? 'routines:reminders.markedDone' : 'routines:reminders.snoozed'), {
+      message: notice.title,
+      onUndo: () => void replica.run(undoAttempts(saved.id)).catch(toast.error),
+    });
+  }
+  // Android leaves a notice up after its button is pressed. If the save failed, it stays to be pressed again.
+  await notifier.dismiss(notice.id);
+}
+
+/** Listens from the first moment, as the phone keeps only the last response, and answers them in turn once `ready`. */
+export function answerReminders(ready: Promise<unknown>) {
+  let answered = ready;
+  notifier.listen((response) => {
+    answered = answered.then(() => answer(response)).catch(toast.error);
+  });
+}

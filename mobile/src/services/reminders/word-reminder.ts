@@ -1,0 +1,34 @@
+import type { Reminder } from '@household-care/core/plan';
+import { reminderRefSchema } from '@household-care/core/routines';
+import { currentFormat, i18n } from '@/i18n';
+import { deviceTimeZone } from '../device';
+import type { Notice } from './notifier-types';
+
+function wordsOf(reminder: Reminder): Pick<Notice, 'title' | 'body' | 'channel'> {
+  const t = i18n.getFixedT(null, 'routines');
+  const format = currentFormat();
+  if (reminder.kind === 'open-app') {
+    return { channel: 'task', title: t('reminders.openAppTitle'), body: t('reminders.openAppBody') };
+  }
+  if (reminder.kind === 'plants') {
+    const { memberNames } = reminder;
+    const title = t('reminders.plants', { count: memberNames.length });
+    return { channel: 'plants', title, body: format.list(memberNames) };
+  }
+  // The phone's own zone: the notice is read beside the phone's own clock.
+  const time = format.timeAt(reminder.task.dueAt, deviceTimeZone());
+  return {
+    channel: reminder.kind,
+    title: t('reminders.heading', { member: reminder.memberName, title: reminder.title }),
+    body:
+      reminder.kind === 'medication'
+        ? t('reminders.medicationBody', { dose: reminder.dose, time })
+        : t('reminders.taskBody', { time }),
+  };
+}
+
+export const wordReminder = (reminder: Reminder) => ({
+  id: reminder.id,
+  reminder: reminderRefSchema.parse(reminder),
+  ...wordsOf(reminder),
+});
