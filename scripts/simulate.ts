@@ -18,7 +18,12 @@ if (!Number.isInteger(first) || !Number.isInteger(seeds) || seeds < 1) {
 
 const totals: Record<string, number> = {};
 let failed = 0;
+let running = first;
+// Node leaves quietly when nothing can ever wake it, and that is a failure too.
+const reportDeadlock = () => console.log(`Seed ${running} deadlocked.`);
+process.once('beforeExit', reportDeadlock);
 for (let seed = first; seed < first + seeds; seed++) {
+  running = seed;
   const { failures, counts } = await simulate(seed, values.replay ? console.log : undefined);
   for (const [what, count] of Object.entries(counts)) totals[what] = (totals[what] ?? 0) + count;
   if (failures.length === 0) continue;
@@ -28,6 +33,12 @@ for (let seed = first; seed < first + seeds; seed++) {
   console.log(`Replay it with: npm run simulate -- --replay ${seed}`);
   process.exit(1);
 }
-console.log(Object.entries(totals).sort().map(([what, count]) => `${what}: ${count}`).join(', '));
+process.off('beforeExit', reportDeadlock);
+console.log(
+  Object.entries(totals)
+    .sort()
+    .map(([what, count]) => `${what}: ${count}`)
+    .join(', '),
+);
 console.log(`${seeds - failed} of ${seeds} seeds passed.`);
 process.exitCode = failed > 0 ? 1 : 0;

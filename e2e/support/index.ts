@@ -3,3 +3,5 @@ export * from './backend';
 export * from './devices';
 export * from './fixtures';
 export * from './journeys';
+export * from './members';
+export * from './homes';

@@ -14,7 +14,9 @@ export const settle = (page: Page) =>
       still = layout() === before ? still + 1 : 0;
     }
     await Promise.allSettled(
-      [...document.images].filter((image) => image.checkVisibility()).map((image) => image.decode()),
+      [...document.images]
+        .filter((image) => image.checkVisibility())
+        .map((image) => Object.assign(image, { loading: 'eager' }).decode()),
     );
   });
 

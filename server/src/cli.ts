@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { replacePassword } from './accounts/accounts';
 import { backUp, restore } from './database/backup';
 import { openExistingDatabase } from './database/open-database';
@@ -14,6 +14,8 @@ import { startServer } from './index';
 import { DEFAULT_PORT } from './options';
 
 // The same from server/src in a checkout and from server/dist in the installed package.
+const { version } = manifest;
+
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
 const parsedBy = (schema: z.ZodType, expected: string) => (typed: string) => {

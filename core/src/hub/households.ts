@@ -7,6 +7,7 @@ import type { JoinedHousehold } from '../sync/people-wire';
 import { originOf } from '../sync/stamp';
 import { assertValidValues } from '../sync/validate-values';
 import type { CreateHouseholdRequest, UploadRequest, UploadResponse } from '../sync/wire';
+import { markOnlyCursor, readCursor } from './cursor';
 import { isTooFarAhead, withoutFutureTimes } from './future-times';
 import { editAsMember, editHousehold, type HouseholdEdit } from './household-edit';
 import type { HouseholdHead, HouseholdWriter, HubContext } from './hub-store';
@@ -72,27 +73,34 @@ function withoutFuture(edit: HouseholdEdit, record: StampedRecord, nowMs: number
 }
 
 /** A device-only household arrives under its own ids and authors. This closes before anyone else can join. */
-export function upload(
+export async function upload(
   hub: HubContext,
   accountId: string,
   householdId: string,
-  { records, done }: UploadRequest,
-) {
-  return editAsMember(hub, accountId, householdId, async (edit, { head, actor }): Promise<UploadResponse> => {
-    requireOwner(actor);
-    if (head.state !== 'uploading') throw new BackendError('forbidden');
-    edit.assertRoom();
-    try {
-      records.forEach(assertValidValues);
-    } catch (error) {
-      throw error instanceof CareError ? new BackendError('invalid') : error;
-    }
-    await edit.load(records);
-    const accepted = records.map((record) => withoutFuture(edit, record, hub.now()));
-    for (const record of accepted) edit.merge(record);
-    if (done) edit.update({ state: 'open' });
-    return { corrected: accepted.some((record, position) => record !== records[position]) };
-  });
+  { records, done, since }: UploadRequest,
+): Promise<UploadResponse> {
+  const { corrected, edit } = await editAsMember(
+    hub,
+    accountId,
+    householdId,
+    async (edit, { head, actor }) => {
+      requireOwner(actor);
+      if (head.state !== 'uploading') throw new BackendError('forbidden');
+      await readCursor(edit.household, head, since);
+      edit.assertRoom();
+      try {
+        records.forEach(assertValidValues);
+      } catch (error) {
+        throw error instanceof CareError ? new BackendError('invalid') : error;
+      }
+      await edit.load(records);
+      const accepted = records.map((record) => withoutFuture(edit, record, hub.now()));
+      for (const record of accepted) edit.merge(record);
+      if (done) edit.update({ state: 'open' });
+      return { corrected: accepted.some((record, position) => record !== records[position]), edit };
+    },
+  );
+  return { corrected, cursor: markOnlyCursor(edit.head.mark) };
 }
 
 /** The head stays as a tombstone, so that a stale phone cannot upload the household again. */

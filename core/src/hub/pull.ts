@@ -71,8 +71,7 @@ export async function pull(
   // A record that was edited since the head was read has moved past this page, which then has a gap.
   const current = !lastOfFullPage && (after >= head.seq || (await household.head())?.seq === head.seq);
 
-  const sendsHistory =
-    actor.role !== 'sitter' && after >= snapshotSeq && current && historyBefore > 0;
+  const sendsHistory = actor.role !== 'sitter' && after >= snapshotSeq && current && historyBefore > 0;
   const history = sendsHistory ? await household.history({ before: historyBefore, beforeMonth, limit }) : [];
   if (sendsHistory) next.historyBefore = history[limit - 1]?.seq ?? 0;
 

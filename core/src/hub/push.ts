@@ -40,13 +40,19 @@ function applyChanges(edit: HouseholdEdit, actor: Actor, changes: Change[], stam
 function stillMissing(edit: HouseholdEdit, { changes, stamp }: Operation): Change[] {
   const missing = changes.map((change) => {
     const held = edit.lookup(change);
-    const isHeld = (field: string) => held && Object.hasOwn(held.values, field) && stampOfField(held, field) >= stamp;
+    const isHeld = (field: string) =>
+      held && Object.hasOwn(held.values, field) && stampOfField(held, field) >= stamp;
     return { ...change, values: pickBy(change.values, (_, field) => !isHeld(field)) };
   });
   return missing.filter(writesSomething);
 }
 
-async function applyOperations(edit: HouseholdEdit, actor: Actor, { operations, resend }: PushRequest, nowMs: number) {
+async function applyOperations(
+  edit: HouseholdEdit,
+  actor: Actor,
+  { operations, resend }: PushRequest,
+  nowMs: number,
+) {
   const receiptId = (operation: Operation) => `${actor.personId}/${operation.id}`;
   const earlier = await edit.household.receipts(operations.map(receiptId));
   const receipts = new Map(earlier.map((receipt) => [receipt.id, receipt]));

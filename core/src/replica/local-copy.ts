@@ -1,5 +1,12 @@
 import { difference, isEqual, partition } from 'es-toolkit';
-import { firstRecentMonth, mergeVersions, stampChange, type Operation, type StampedRecord } from '../sync';
+import {
+  firstRecentMonth,
+  mergeRecords,
+  mergeVersions,
+  stampChange,
+  type Operation,
+  type StampedRecord,
+} from '../sync';
 import { untilNothingVanishes, type KeyValueStore } from './key-value-store';
 import { OperationFolder, type RefusedOperation } from './operation-folder';
 import { RecordFiles, shelfMonth, shelfOf } from './record-files';
@@ -90,9 +97,13 @@ export class LocalCopy {
   /** Saves records from the server. Old `history` stays on disk until someone looks that far back. */
   async receive(received: StampedRecord[], history: StampedRecord[]) {
     const [known, unseen] = partition(history, (record) => this.index.confirmed(record) !== undefined);
-    const changed = mergeVersions([...received, ...known]).filter(
-      (record) => !isEqual(this.index.confirmed(record), record),
-    );
+    // After a restore, the server's version of an old record can be behind the one on its shelf.
+    const touched = new Set(received.filter((record) => !this.index.confirmed(record)).map(shelfOf));
+    const unread = this.files.shelves().filter((shelf) => touched.has(shelf) && !this.isLoaded(shelf));
+    if (unread.length > 0) await this.loadShelves(unread);
+    const changed = mergeVersions([...received, ...known])
+      .map((record) => mergeRecords(this.index.confirmed(record), record))
+      .filter((record) => !isEqual(this.index.confirmed(record), record));
     await this.files.appendMany(changed);
     this.index.merge(changed);
     await this.files.shelve(unseen, { superseded: true });
@@ -133,7 +144,9 @@ export class LocalCopy {
   }
 
   async loadShelves(shelves: string[]) {
-    const records = await this.files.freshlyListed(() => this.files.readNew((shelf) => shelves.includes(shelf)));
+    const records = await this.files.freshlyListed(() =>
+      this.files.readNew((shelf) => shelves.includes(shelf)),
+    );
     this.index.merge(mergeVersions(records), { olderThanMemory: true });
     for (const shelf of shelves) this.olderShelvesLoaded.add(shelf);
   }

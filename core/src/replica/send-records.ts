@@ -30,7 +30,8 @@ export function operationsToResend(
 ): Operation[] {
   const speaksForOthers = membershipOf(access, meId)?.role !== 'sitter';
   const mayResend = (stamp: string, fields: [string, unknown][]) =>
-    isStampedBy(stamp, meId) || (speaksForOthers && !fields.some(([field]) => NAMES_ITS_AUTHOR.includes(field)));
+    isStampedBy(stamp, meId) ||
+    (speaksForOthers && !fields.some(([field]) => NAMES_ITS_AUTHOR.includes(field)));
   return records.flatMap((record) => {
     const { type, id } = record;
     const fieldsByStamp = groupBy(Object.entries(record.values), ([field]) => stampOfField(record, field));

@@ -70,7 +70,7 @@ export class SyncSteps {
     let records: StampedRecord[] = first.records;
     while (!page.current) {
       const next = await this.transport.pull({ household: this.copy.householdId, since: page.cursor });
-      records = next.scope === page.scope ? records.concat(next.records) : next.records;
+      records = next.scope === page.scope ? records.concat(next.records, next.history) : next.records;
       page = next;
     }
     const replacement = { ...this.stateAfter(page), scope: page.scope, closure: null };
@@ -129,13 +129,19 @@ export class SyncSteps {
     const { householdId, state } = this.copy;
     const { open } = await this.transport.createHousehold({ householdId, personId: state.meId });
     if (!open) {
+      let since: string | undefined;
       for await (const shelf of this.shelves()) {
         for (const records of uploadBatches(shelf)) {
-          const { corrected } = await this.transport.upload(householdId, { records, done: false });
+          const { corrected, cursor } = await this.transport.upload(householdId, {
+            records,
+            since,
+            done: false,
+          });
+          since = cursor;
           if (corrected) await this.saveState({ scope: null });
         }
       }
-      await this.transport.upload(householdId, { records: [], done: true });
+      await this.transport.upload(householdId, { records: [], since, done: true });
     }
     // Open before this device got to it, it was restored, or uploaded by the owner's other phone.
     await this.saveState({ owes: open && state.syncedAt !== null ? 'resend' : null });
@@ -152,7 +158,9 @@ export class SyncSteps {
         since = answer.cursor;
         const refused = refusedOf(operations, answer).filter(({ stamp }) => isStampedBy(stamp, state.meId));
         // Named after its record, so that sending it once more does not list it twice.
-        await this.listRefused(refused.map((each) => ({ ...each, id: `${each.stamp}.${each.changes[0]?.id}` })));
+        await this.listRefused(
+          refused.map((each) => ({ ...each, id: `${each.stamp}.${each.changes[0]?.id}` })),
+        );
       }
     }
     await this.saveState({ owes: null, cursor: since ?? null });

@@ -1,14 +1,14 @@
 import { groupBy, isEqual, minBy, uniq } from 'es-toolkit';
 import { householdsOf } from '../hub';
 import type { HouseholdView, Values } from '../model';
-import { taskInstances } from '../plan';
+import { DAYS_AHEAD, taskInstances } from '../plan';
 import { joinHousehold, type Replica } from '../replica';
 import { keyOf } from '../sync';
 import { entriesOf, HISTORY_TYPES, seriesBehind } from './check-start-up';
 import { forbiddenWord, hasAccess } from './forbidden-words';
 import type { Edit } from './ledger';
 import { Phone, Tab } from './phone';
-import { linkOf, type World } from './world';
+import { DAY_MS, linkOf, type World } from './world';
 
 type Contents = Map<string, Values>;
 
@@ -30,8 +30,12 @@ async function freshDevice(world: World, accountId: string) {
 }
 
 function checkEdits(world: World, server: Contents, isOrphaned: (key: string) => boolean) {
-  const statuses = world.phones.flatMap((phone) => phone.tabs.flatMap((tab) => tab.replica?.snapshot.status ?? []));
-  const listed = statuses.flatMap(({ refused, unsent }) => [...refused, ...unsent]).flatMap(({ changes }) => changes);
+  const statuses = world.phones.flatMap((phone) =>
+    phone.tabs.flatMap((tab) => tab.replica?.snapshot.status ?? []),
+  );
+  const listed = statuses
+    .flatMap(({ refused, unsent }) => [...refused, ...unsent])
+    .flatMap(({ changes }) => changes);
   const isListed = (edit: Edit) =>
     listed.some((change) => keyOf(change) === keyOf(edit) && change.values[edit.field] === edit.value);
 
@@ -50,8 +54,12 @@ function checkEdits(world: World, server: Contents, isOrphaned: (key: string) =>
       }
       // Another edit may win, but never one that this edit's author had already seen.
       const outdated = [];
-      for (let seen = withValue(edit.replaced); seen; seen = withValue(seen.replaced)) outdated.push(seen.value);
-      world.expect(withValue(kept) !== undefined && !outdated.includes(kept), failure(`lost edit, kept ${kept}`));
+      for (let seen = withValue(edit.replaced); seen; seen = withValue(seen.replaced))
+        outdated.push(seen.value);
+      world.expect(
+        withValue(kept) !== undefined && !outdated.includes(kept),
+        failure(`lost edit, kept ${kept}`),
+      );
     }
   }
 }
@@ -63,6 +71,8 @@ function checkCompletions(world: World, view: HouseholdView) {
     const earliest = minBy(attempts, ({ at }) => Date.parse(at));
     const routine = earliest && view.get('routine', earliest.routineId);
     if (attempts.length < 2 || !routine || !earliest.dueDate) continue;
+    // A clock that is years fast answers a task that nobody else can see yet.
+    if (Date.parse(earliest.dueAt) - Date.parse(earliest.at) > DAYS_AHEAD * DAY_MS) continue;
     world.note('doubled task');
     const later = new Date(world.nowMs).toISOString();
     const instances = taskInstances(view, routine, earliest.dueDate, earliest.dueDate, later);
@@ -77,7 +87,8 @@ export async function checkOutcome(world: World) {
   const orphaned = ledger.orphanedKeys();
   if (orphaned.size > 0) world.note('seed with orphans');
   // The server's own entries about who joined or left go back with a restore, as the roles do.
-  const isOrphaned = (key: string) => orphaned.has(key) || (ledger.restored && /^(activity|person)\//.test(key));
+  const isOrphaned = (key: string) =>
+    orphaned.has(key) || (ledger.restored && /^(activity|person)\//.test(key));
   const server = await freshDevice(world, ledger.accountsWith('owner')[0] ?? '');
   const serverEntries = entriesOf(server.view);
   checkEdits(world, server.contents, isOrphaned);
@@ -93,29 +104,48 @@ export async function checkOutcome(world: World) {
     const fresh = isSitter ? await freshDevice(world, accountId) : server;
     const handedOver = serverEntries.filter(
       (entry) =>
-        ledger.standing.sitting.memberIds.includes(entry.memberId) && ('outcome' in entry || entry.type === 'watering'),
+        ledger.standing.sitting.memberIds.includes(entry.memberId) &&
+        ('outcome' in entry || entry.type === 'watering'),
     );
     const [behind] = seriesBehind(fresh.atOnce, isSitter ? handedOver : serverEntries);
     world.expect(!behind, () => `start-up: a new phone of ${accountId} lacks the latest of ${behind}`);
 
     for (const replica of tabs.flatMap((tab) => tab.replica ?? [])) {
       const { status } = replica.snapshot;
-      world.expect(status.state === 'synced', () => `stuck: ${accountId} is ${status.state}, ${status.failure}`);
+      world.expect(
+        status.state === 'synced',
+        () => `stuck: ${accountId} is ${status.state}, ${status.failure}`,
+      );
       await replica.loadHistory(HISTORY_TYPES);
       const held = await contentsOf(replica);
       // A sitter gets no old history, but keeps what has grown old since it arrived.
       const expected = (key: string) => fresh.contents.get(key) ?? server.contents.get(key);
       const differing = uniq([...held.keys(), ...fresh.contents.keys()]).find(
-        (key) => !isOrphaned(key) && !(isSitter && key.startsWith('awayPlan/')) && !isEqual(held.get(key), expected(key)),
+        (key) =>
+          !isOrphaned(key) &&
+          !(isSitter && key.startsWith('awayPlan/')) &&
+          !isEqual(held.get(key), expected(key)),
       );
       world.expect(
         !differing,
-        () => `diverged: ${accountId} ${differing} ${JSON.stringify([held, server.contents].map((each) => each.get(`${differing}`)))}`,
+        () =>
+          `diverged: ${accountId} ${differing} ${JSON.stringify([held, server.contents].map((each) => each.get(`${differing}`)))}`,
       );
-      for (const type of ['household', 'member', 'routine', 'awayPlan', 'groceryItem', 'attempt', 'logEntry'] as const) {
+      for (const type of [
+        'household',
+        'member',
+        'routine',
+        'awayPlan',
+        'groceryItem',
+        'attempt',
+        'logEntry',
+      ] as const) {
         const unlike = fresh.view
           .allWithDeleted(type)
-          .find((entity) => !isOrphaned(`${type}/${entity.id}`) && !isEqual(replica.view.get(type, entity.id), entity));
+          .find(
+            (entity) =>
+              !isOrphaned(`${type}/${entity.id}`) && !isEqual(replica.view.get(type, entity.id), entity),
+          );
         world.expect(!unlike, () => `diverged on screen: ${accountId} ${type} ${unlike?.id}`);
       }
     }

@@ -24,7 +24,9 @@ export function seriesBehind(shown: Entry[], whole: Entry[]) {
   const { '': _unrelated, ...series } = groupBy(whole, seriesName);
   return Object.entries(series).flatMap(([name, entries]) => {
     const latest = entries.findLast((entry) => !entry.deletedAt);
-    const isShown = shown.some((each) => seriesName(each) === name && each.at === latest?.at && !each.deletedAt);
+    const isShown = shown.some(
+      (each) => seriesName(each) === name && each.at === latest?.at && !each.deletedAt,
+    );
     return latest && !isShown ? name : [];
   });
 }

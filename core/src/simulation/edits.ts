@@ -65,8 +65,8 @@ function chooseChanges(world: World, accountId: string, context: CommandContext,
   const byMe = { memberId, personId: view.meId, at: now };
 
   const attempt = () => {
-    // The task is the true day's or the day before's, so that people often answer the same one.
-    const dueDate = new Date(world.nowMs - random.between(0, 1) * DAY_MS).toISOString().slice(0, 10);
+    // The task is today's or yesterday's, so that people often answer the same one.
+    const dueDate = new Date(Date.parse(now) - random.between(0, 1) * DAY_MS).toISOString().slice(0, 10);
     const outcome = random.pick(['done', 'done', 'done', 'skipped', 'snoozed'] as const) ?? 'done';
     const dueAt = `${dueDate}T08:00:00.000Z`;
     return [create('attempt', mark, { ...byMe, routineId, dueDate, dueAt, outcome, note: mark })];

@@ -82,7 +82,9 @@ export async function simulate(seed: number, trace?: (line: string) => void) {
     spareFilesPerShelf: between(0, 2),
   });
   await run(world)
-    .catch((error: unknown) => world.failures.push(`crashed: ${error instanceof Error ? error.stack : error}`))
+    .catch((error: unknown) =>
+      world.failures.push(`crashed: ${error instanceof Error ? error.stack : error}`),
+    )
     .finally(() => Object.assign(LIMITS, realLimits));
   return { failures: world.failures, counts: world.counts };
 }

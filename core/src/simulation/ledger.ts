@@ -58,7 +58,8 @@ export class Ledger {
     return () => {
       this.standing = JSON.parse(standing) as Standing;
       this.restored = true;
-      for (const arrival of this.arrivals) if (arrival.moment > moment) this.erased.push({ ...arrival, moment });
+      for (const arrival of this.arrivals)
+        if (arrival.moment > moment) this.erased.push({ ...arrival, moment });
     };
   }
 

@@ -1,5 +1,5 @@
 /** More promise turns than any code takes between two touches of a disk or the network. */
-const QUIET_TURNS = 40;
+const QUIET_TURNS = 100;
 
 /** Nothing in a simulation uses a timer, so promise order alone decides what happens and a seed replays exactly. */
 export class Scheduler {

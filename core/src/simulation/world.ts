@@ -81,7 +81,8 @@ export class World {
         throw error;
       });
       this.note(what, { accountId, request, answer });
-      if (what === 'create' && ledger.accountsWith('owner').length === 0) ledger.standing.roles[accountId] = 'owner';
+      if (what === 'create' && ledger.accountsWith('owner').length === 0)
+        ledger.standing.roles[accountId] = 'owner';
       const leak = forbiddenWord(ledger.standing, accountId, this.nowMs, JSON.stringify(answer));
       this.expect(!leak, () => `leak: ${accountId} was sent ${leak}`);
       return answer;

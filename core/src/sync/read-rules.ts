@@ -40,7 +40,7 @@ function isInHandoff(sitter: Actor, { type, id, values }: StampedRecord) {
         included &&
         (values.type === 'watering' ||
           values.type === 'medication-dose' ||
-          values.personId === sitter.personId)
+          (values.type === 'note' && values.personId === sitter.personId))
       );
     default:
       return false;

@@ -60,10 +60,12 @@ export const createHouseholdSchema = z.object({ householdId: idSchema, personId:
 export const uploadRequestSchema = z.object({
   records: z.array(stampedRecordSchema).max(LIMITS.recordsPerPage),
   done: z.boolean(),
+  /** The previous part's cursor, so that a restore between two parts is noticed. */
+  since: cursorSchema.optional(),
 });
 
 /** `corrected` means that a time or stamp lay in the future, so the server's copy now differs. */
-export const uploadResponseSchema = z.object({ corrected: z.boolean() });
+export const uploadResponseSchema = z.object({ corrected: z.boolean(), cursor: cursorSchema });
 
 export type Operation = z.infer<typeof operationSchema>;
 export type PullRequest = z.infer<typeof pullRequestSchema>;

@@ -10,7 +10,7 @@ import { addDays } from '@household-care/core/plan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '@/components/members/unavailable-screen';
-import { useHomeDate } from '@/components/members/use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 import {
   Banner,
   Bound,
@@ -99,7 +99,7 @@ export function AwayEditorScreen({ route }: ScreenProps<'AwayEditor'>) {
               const leftOut = medicatedAndLeftOut(view, input.value, now).map(({ name }) => name);
               return (
                 <>
-                  <ChipGroup
+                  <ChipGroup<string>
                     multiple
                     label={t('members')}
                     options={members.map(({ id, name }) => ({ value: id, label: name }))}

@@ -1,7 +1,7 @@
 import { hotlinesFor } from '@household-care/core/catalog';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHomeDate } from '@/components/members/use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 import { HotlineCard } from '@/components/safety/hotline-card';
 import { ResponseSteps } from '@/components/safety/response-steps';
 import { VetSection } from '@/components/safety/vet-section';

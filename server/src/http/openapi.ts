@@ -3,11 +3,13 @@ import { backendErrorSchema } from '@household-care/core/sync';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
+
+const { version } = manifest;
 
 export const noContent = { 204: z.undefined().describe('Done') };
 
-export const htmlPage: FastifySchema = {
+export const htmlPage: Pick<FastifySchema, 'produces' | 'response'> = {
   produces: ['text/html'],
   response: { '2xx': z.string().describe('A page') },
 };

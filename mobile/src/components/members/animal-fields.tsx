@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Bound, ChipGroup, DateField } from '@/components/ui';
 import type { MemberForm } from './member-form';
-import { useHomeDate } from './use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 
 export function AnimalFields({ form }: { form: MemberForm }) {
   const { t } = useTranslation('members');

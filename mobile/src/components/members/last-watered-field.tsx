@@ -2,7 +2,7 @@ import { addDays } from '@household-care/core/plan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, DateField } from '@/components/ui';
-import { useHomeDate } from './use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 
 const EARLIER = 'earlier';
 

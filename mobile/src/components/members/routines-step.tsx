@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
-import { Button, Row, Section, StepShell, useDiscardGuard } from '@/components/ui';
+import { SuggestedRoutines } from '@/components/routines';
+import { Button, StepShell, useDiscardGuard } from '@/components/ui';
 import { useRunOrToast } from '@/hooks/use-run';
-import { useFormat } from '@/i18n';
-import { useHomeDate } from './use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 
 export const ADD_STEPS = 4;
 
@@ -21,11 +21,11 @@ interface RoutinesStepProps {
 /** The last step. The hazard sheet has saved the member, and leaving here keeps it without routines. */
 export function RoutinesStep({ member, onAnother }: RoutinesStepProps) {
   const { t, i18n } = useTranslation(['members', 'common']);
-  const format = useFormat();
   const run = useRunOrToast();
   const stage = lifeStageOf(member, useHomeDate());
   const { kind, speciesId } = member.identity;
-  const chosen = member.cutFlowers ? [] : suggestedRoutines(speciesId, stage, i18n.language, kind);
+  const suggestions = member.cutFlowers ? [] : suggestedRoutines(speciesId, stage, i18n.language, kind);
+  const [chosen, setChosen] = useState(suggestions);
   const [busy, setBusy] = useState(false);
   const guard = useDiscardGuard(chosen.length > 0);
 
@@ -59,11 +59,7 @@ export function RoutinesStep({ member, onAnother }: RoutinesStepProps) {
           <MemberPicture member={member} size={160} />
         </View>
       ) : (
-        <Section>
-          {chosen.map(({ key, title, timeOfDay }) => (
-            <Row key={key} icon="repeat" title={title} subtitle={format.time(timeOfDay)} />
-          ))}
-        </Section>
+        <SuggestedRoutines suggestions={suggestions} value={chosen} onChange={setChosen} />
       )}
       {guard.dialog}
     </StepShell>

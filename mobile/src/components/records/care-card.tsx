@@ -6,7 +6,7 @@ import { weighings } from '@household-care/core/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
-import { useHomeDate } from '@/components/members/use-home-date';
+import { useHomeDate } from '@/hooks/use-home-date';
 import { Text } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useFormat } from '@/i18n';

@@ -1,10 +1,10 @@
 import { answerDouble, isSitter, type DoubleDose } from '@household-care/core/plan';
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, ConfirmDialog, Icon, PersonAvatar, Text, toast } from '@/components/ui';
+import { dial } from '@/components/safety/dial';
+import { Button, Card, ConfirmDialog, Icon, PersonAvatar, Text } from '@/components/ui';
 import { useFromView, useHousehold } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useRunOrToast } from '@/hooks/use-run';
@@ -97,8 +97,7 @@ function VetDialog({ onClose }: { onClose: () => void }) {
   const { vet } = useHousehold();
 
   function getHelp() {
-    if (vet?.phone)
-      return void openURL(`tel:${vet.phone.replace(/[^\d+]/g, '')}`).catch(() => toast.error('linkFailed'));
+    if (vet?.phone) return dial(vet.phone);
     onClose();
     navigation.navigate('Safety');
   }

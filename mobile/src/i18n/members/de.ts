@@ -32,7 +32,7 @@ export const de: typeof en = {
     checkPlantNote: 'Bevor sie bei dir einzieht',
     toAcknowledge: '{{count}} zu bestätigen',
     harms: '{{level}} für {{names}}',
-    'at-risk': '{{level}}: {{names}}',
+    'at-risk': '{{level}}, durch {{names}}',
   },
   add: {
     action: 'Mitglied hinzufügen',

@@ -29,7 +29,7 @@ export const en = {
     checkPlantNote: 'Before you bring it home',
     toAcknowledge: '{{count}} to acknowledge',
     harms: '{{level}} for {{names}}',
-    'at-risk': '{{level}}: {{names}}',
+    'at-risk': '{{level}}, from {{names}}',
   },
   add: {
     action: 'Add member',

@@ -31,7 +31,7 @@ export const es: typeof en = {
     checkPlantNote: 'Antes de llevarla a casa',
     toAcknowledge: '{{count}} por aceptar',
     harms: '{{level}} para {{names}}',
-    'at-risk': '{{level}}: {{names}}',
+    'at-risk': '{{level}}, por {{names}}',
   },
   add: {
     action: 'Añadir miembro',

@@ -1,0 +1,104 @@
+import { addAwayPlan } from '@household-care/core/away';
+import { addAcknowledged } from './demo/members';
+import {
+  dialog,
+  expect,
+  homeWithPet,
+  joinByLink,
+  openAs,
+  openTab,
+  press,
+  setTime,
+  takeInviteLink,
+  task,
+  test,
+  today,
+} from './support';
+
+const FIRST_DAY = '2027-03-14T10:00:00.000Z';
+
+test('Acceptance check 8: a sitter sees the handoff, logs care, cannot delete, and loses access a day after the end', async ({
+  page,
+  newDevice,
+}) => {
+  const { owner } = await homeWithPet({ now: FIRST_DAY });
+  await owner.run(addAcknowledged({ id: 'dog', kind: 'animal', speciesId: 'dog', name: 'Bruno' }));
+  await owner.sync();
+  await openAs(page, owner);
+  await page.goto('/away');
+  await press(page, 'Plan a trip');
+  await page.getByLabel('Sitter’s name').fill('Robin');
+  await page.getByLabel(/^Instructions/).fill('The key is under the fern.');
+  await page.getByRole('checkbox', { name: 'Bruno' }).click();
+  await press(page, 'Save');
+  await press(page, /^Robin.*Mar 14, 2027 to Mar 20, 2027/);
+  await press(page, 'Invite the sitter');
+  const link = await takeInviteLink(page);
+
+  const sitter = await newDevice();
+  await setTime(FIRST_DAY, sitter);
+  await joinByLink(sitter, link, 'Robin');
+  await task(sitter, /^Breakfast for Miso/).click();
+  await press(sitter, 'Open the handoff');
+  const handoff = sitter.getByTestId('route-Handoff');
+  await expect(handoff).toContainText(/The key is under the fern.*Miso.*Breakfast.*ASPCA/);
+  await expect(handoff).not.toContainText('Bruno');
+  await press(sitter, 'Add a note about Miso');
+  await dialog(sitter).getByRole('textbox').fill('Ate everything');
+  await press(sitter, 'Save');
+  await expect(page.getByTestId('route-Handoff')).toContainText(
+    /Last synced.*Ate everything.*Completed Breakfast/,
+  );
+
+  await sitter.goto('/members/pet/edit');
+  await expect(sitter.getByText('Only for the household’s carers')).toBeVisible();
+  await expect(sitter.getByRole('button', { name: 'Delete' })).toHaveCount(0);
+
+  await setTime('2027-03-22T03:59:00Z', sitter);
+  await sitter.goto('/');
+  await openTab(sitter, 'Household');
+  await expect(sitter.getByText(/^Synced 11:59\sPM/)).toBeVisible();
+  const refusal = sitter.waitForResponse((response) => response.status() === 403);
+  await setTime('2027-03-22T04:00:00Z', sitter);
+  expect(await (await refusal).json()).toEqual({ code: 'access-ended' });
+  await expect(sitter.getByText('Access to Sample home has ended')).toBeVisible();
+});
+
+test('a sitter’s copy locks offline at the end, and what was never sent can be shared', async ({
+  page,
+  context,
+}) => {
+  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
+  const dates = { start: '2027-03-14', end: '2027-03-20' };
+  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
+  await openAs(page, await invite('Robin', 'trip'));
+  await context.setOffline(true);
+  await task(page, /^Breakfast for Miso/).click();
+  await expect(today(page).getByText('1 change waiting')).toBeVisible();
+  await setTime('2027-03-22T04:00:00Z', page);
+  await expect(page.getByText('Access to Sample home has ended')).toBeVisible();
+
+  await context.setOffline(false);
+  await page.reload();
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await press(page, 'Share as text');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Mar 14, 2027.*Miso · Completed Breakfast/);
+});
+
+test('the owner ends a plan at once, and the sitter loses access without touching anything', async ({
+  page,
+  newDevice,
+}) => {
+  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
+  const dates = { start: '2027-03-14', end: '2027-03-20' };
+  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
+  const sitter = await newDevice();
+  await openAs(sitter, await invite('Robin', 'trip'));
+  await openAs(page, owner);
+  await press(page, 'Open the handoff');
+  await press(page, 'End now');
+  await page.getByRole('button', { name: 'End now' }).last().click();
+  await expect(sitter.getByText('Access to Sample home has ended')).toBeVisible();
+});

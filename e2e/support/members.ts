@@ -1,0 +1,52 @@
+import { expect, type Page } from '@playwright/test';
+import { today } from './devices';
+import { openTab, press } from './journeys';
+
+interface Newcomer {
+  kind: 'Animal' | 'Plant';
+  search: string;
+  name: string;
+  details?(page: Page): Promise<unknown>;
+}
+
+export const dialog = (page: Page) => page.getByRole('dialog');
+
+/** Goes through the add flow with the first search result, up to the hazard sheet. */
+export async function reachHazardSheet(page: Page, { kind, search, name, details }: Newcomer) {
+  await openTab(page, 'Members');
+  await page
+    .getByTestId('route-Members')
+    .getByRole('button', { name: /^Add (member|the first one)/ })
+    .first()
+    .click();
+  const flow = page.getByTestId('route-AddMember');
+  await flow.getByRole('button', { name: new RegExp(`^${kind}`) }).click();
+  await flow.getByLabel(/^Search/).fill(search);
+  await flow
+    .getByRole('button', { name: new RegExp(search, 'i') })
+    .first()
+    .click();
+  await flow.getByLabel('Name', { exact: true }).fill(name);
+  await details?.(page);
+  await press(page, 'Check hazards');
+}
+
+/** Ticks every confirmed hazard, and takes the suggested routines. */
+export async function addMemberByHand(page: Page, newcomer: Newcomer) {
+  await reachHazardSheet(page, newcomer);
+  await expect(dialog(page).getByRole('button', { name: 'Save' })).toBeVisible();
+  for (const box of await dialog(page).getByRole('checkbox').all()) await box.click();
+  await press(page, 'Save');
+  await press(page, 'Done');
+  await openTab(page, 'Today');
+}
+
+/** A task's row on Today. Its name is everything that the row says. */
+export const task = (page: Page, name: RegExp) =>
+  today(page).getByTestId('task-row').getByRole('button', { name }).first();
+
+export async function setTimeField(page: Page, label: string, time: string) {
+  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
+  await dialog(page).last().getByRole('textbox').fill(time);
+  await dialog(page).last().getByRole('button', { name: 'Done' }).click();
+}
