@@ -1,6 +1,7 @@
 import type { Replica } from '@household-care/core/replica';
 import { useQuery } from '@tanstack/react-query';
 import { useFeedbackDeleteRetry } from '@/hooks/use-feedback';
+import { useHandoffHazards } from '@/hooks/use-handoff-hazards';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
 import { usePhotoCleanup, usePhotoUploads } from '@/services/photo-transfer';
@@ -20,6 +21,7 @@ function SignedInHousehold({ replica, session }: { replica: Replica; session: Se
 function StoredHousehold({ replica }: { replica: Replica }) {
   const session = useSessionOf(replica);
   usePhotoCleanup(replica);
+  useHandoffHazards(replica);
   return session ? <SignedInHousehold replica={replica} session={session} /> : null;
 }
 

@@ -67,3 +67,39 @@ it('warns the sitter of a lily that arrives later and is not in their care', asy
     { hazards: [{ id: 'lilium:cat' }] },
   ]);
 });
+
+it('keeps hazards current through the extra day of access, and no longer', async () => {
+  const { world, owner } = await homeWithPlan();
+  const plant = (id) => add({ id, kind: 'plant', speciesId: id, name: id, cutFlowers: true });
+  for (const [now, speciesId] of [
+    ['2027-03-22T03:59:00Z', 'lilium'],
+    ['2027-03-22T04:00:00Z', 'monstera-deliciosa'],
+  ]) {
+    world.setTime(now);
+    await owner.run(plant(speciesId));
+    await owner.run(refreshHandoffHazards);
+  }
+  expect(owner.view.get('awayPlan', 'plan').hazardIds).toEqual(['lilium:cat']);
+});
+
+it('spells out the days of a dose that is not given daily', async () => {
+  const { world, owner } = await homeWithPlan();
+  const course = {
+    memberId: 'cat',
+    dose: '1',
+    times: ['09:00', '21:00'],
+    dates: { start: '2027-03-10', end: null },
+    rota: [],
+  };
+  for (const rrule of ['FREQ=DAILY', 'FREQ=DAILY;INTERVAL=3', 'FREQ=MONTHLY']) {
+    await owner.run(saveMedication({ ...course, name: rrule, repeat: { kind: 'fixed', rrule } }));
+  }
+  const [{ medications }] = handoffMembers(owner.view, owner.view.get('awayPlan', 'plan'), world.now);
+  expect(
+    Object.fromEntries(medications.map(({ medication, dueDays }) => [medication.name, dueDays])),
+  ).toEqual({
+    'FREQ=DAILY': null,
+    'FREQ=DAILY;INTERVAL=3': ['2027-03-16', '2027-03-19'],
+    'FREQ=MONTHLY': [],
+  });
+});

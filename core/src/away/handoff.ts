@@ -1,30 +1,55 @@
-import { sortBy, union } from 'es-toolkit';
+import { sortBy, union, uniq } from 'es-toolkit';
 import { compareHazards, hazardById } from '../catalog';
-import { activeMembers, type HouseholdView } from '../model';
-import { dayOf, isSitter, timeZoneOf } from '../plan';
+import { activeMembers, type DateRange, type HouseholdView, type Schedule } from '../model';
+import { dayOf, isSitter, timeZoneOf, toRecurrence } from '../plan';
 import { mealsOf } from '../records';
-import { listMedications, listRoutines } from '../routines';
+import { listMedications, listRoutines, nextTasks } from '../routines';
 import { hazardIdsThreatening, type AwayPlan } from './plans';
 
+const TASKS_SEARCHED = 400;
+
+/**
+ * "Every 3 days" is no use on paper without its days. Null where the rule already names them. A rule that
+ * follows the last time has only its next day, which may be before the stay.
+ */
+function dueDays(
+  view: HouseholdView,
+  routineIds: string[],
+  schedule: Schedule | undefined,
+  stay: DateRange,
+  now: string,
+) {
+  if (!schedule) return null;
+  const rule = toRecurrence(schedule.repeat, schedule.dates.start);
+  if ((rule?.kind === 'daily' || rule?.kind === 'weekly') && rule.every === 1) return null;
+  const days = uniq(nextTasks(view, routineIds, now, TASKS_SEARCHED).map(({ date }) => date));
+  return schedule.repeat.kind === 'fixed' ? days.filter((day) => day >= stay.start && day <= stay.end) : days;
+}
+
 /** What the sitter needs for each included member, animals first. */
-export function handoffMembers(view: HouseholdView, { memberIds, hazardIds }: AwayPlan, now: string) {
+export function handoffMembers(view: HouseholdView, { memberIds, hazardIds, dates }: AwayPlan, now: string) {
   const hazards = union(hazardIdsThreatening(view, memberIds), isSitter(view) ? hazardIds : [])
     .flatMap((id) => hazardById(id) ?? [])
     .sort(compareHazards);
   const included = activeMembers(view).filter(({ id }) => memberIds.includes(id));
   return sortBy(included, [({ identity }) => identity.kind]).map((member) => ({
     member,
-    medications: listMedications(view, member.id, now).filter(({ isOver }) => !isOver),
-    routines: listRoutines(view, member.id, dayOf(now, timeZoneOf(view))).filter(
-      ({ state }) => state === 'running',
-    ),
+    medications: listMedications(view, member.id, now)
+      .filter(({ isOver }) => !isOver)
+      .map((listed) => ({
+        ...listed,
+        dueDays: dueDays(view, listed.routineIds, listed.schedule, dates, now),
+      })),
+    routines: listRoutines(view, member.id, dayOf(now, timeZoneOf(view)))
+      .filter(({ state }) => state === 'running')
+      .map((listed) => ({
+        ...listed,
+        dueDays: dueDays(view, [listed.routine.id], listed.schedule, dates, now),
+      })),
     meals: mealsOf(view, member.id),
-    hazards:
-      member.identity.kind === 'plant'
-        ? []
-        : hazards.filter(({ affectedSpeciesIds }) =>
-            affectedSpeciesIds.some((id) => id === member.identity.speciesId),
-          ),
+    hazards: hazards.filter(({ affectedSpeciesIds }) =>
+      affectedSpeciesIds.some((id) => id === member.identity.speciesId),
+    ),
   }));
 }
 

@@ -13,6 +13,7 @@ import {
   type HouseholdView,
 } from '../model';
 import { dayOf, isMedicationOver, timeZoneOf } from '../plan';
+import { sitterAccessEndsAt } from '../sync';
 
 export type AwayPlan = Entity<'awayPlan'>;
 
@@ -29,6 +30,9 @@ export function awayState(view: HouseholdView, { dates, endedAt }: AwayPlan, now
   return today < dates.start ? 'draft' : 'active';
 }
 
+export const accessEndsAt = (view: HouseholdView, plan: AwayPlan) =>
+  sitterAccessEndsAt(plan, timeZoneOf(view));
+
 /** Once a sitter is invited, dates, members and ending are online calls by the owner. */
 export const isHeldByServer = (view: HouseholdView, planId: string) =>
   Object.hasOwn(view.access.awayTerms, planId);
@@ -43,9 +47,12 @@ export const medicatedAndLeftOut = (view: HouseholdView, memberIds: readonly str
       view.ofMember('medication', id).some((medication) => !isMedicationOver(view, medication, now)),
   );
 
+/** Only to animals: a hazard to a plant would tell the sitter of an animal that was left out, for little. */
 export const hazardIdsThreatening = (view: HouseholdView, memberIds: readonly string[]) =>
   householdHazards(view).flatMap(({ hazard, affected }) =>
-    affected.some(({ id }) => memberIds.includes(id)) ? hazard.id : [],
+    affected.some(({ id, identity }) => identity.kind === 'animal' && memberIds.includes(id))
+      ? hazard.id
+      : [],
   );
 
 export const addAwayPlan =
@@ -80,7 +87,7 @@ export const deleteAwayPlan =
 /** A sitter never receives the lily that was left out, so the plan carries its hazard to the cat that was not. */
 export const refreshHandoffHazards: Command = ({ view, now }) =>
   view.all('awayPlan').flatMap((plan) => {
-    if (awayState(view, plan, now) === 'ended') return [];
+    if (now >= accessEndsAt(view, plan)) return [];
     const hazardIds = hazardIdsThreatening(view, plan.memberIds);
     return isEqual(hazardIds, plan.hazardIds) ? [] : edit('awayPlan', plan, { hazardIds });
   });

@@ -1,4 +1,4 @@
-import { taps, type Stop } from '../stop';
+import { tap, taps, type Stop } from '../stop';
 
 export const stops: Stop[] = [
   { name: 'routine-new', route: 'RoutineEditor', path: '/members/dog/routine' },
@@ -8,7 +8,36 @@ export const stops: Stop[] = [
     path: '/members/dog?tab=routines',
     steps: taps('Morning walk'),
   },
-  { name: 'routine-soil', route: 'RoutineEditor', path: '/members/monstera/routine' },
+  {
+    name: 'routine-weekly',
+    route: 'RoutineEditor',
+    path: '/members/rabbit?tab=routines',
+    steps: taps('Clean the hutch'),
+  },
+  {
+    name: 'routine-soil',
+    route: 'RoutineEditor',
+    path: '/members/basil?tab=routines',
+    steps: taps('Check the soil'),
+  },
+  {
+    name: 'routine-repeat',
+    route: 'RoutineEditor',
+    path: '/members/dog/routine',
+    steps: taps('routines:fields.repeat'),
+  },
+  {
+    name: 'routine-suggestions',
+    route: 'MemberDetail',
+    path: '/members/cat?tab=routines',
+    steps: (page) => tap(page, /^\d /),
+  },
+  {
+    name: 'dose-extra',
+    route: 'MemberDetail',
+    path: '/members/cat?tab=health',
+    steps: taps('routines:dose.logExtra'),
+  },
   {
     name: 'routine-time',
     route: 'RoutineEditor',

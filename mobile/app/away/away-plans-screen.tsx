@@ -1,5 +1,5 @@
 import { awayState } from '@household-care/core/away';
-import { isSitter } from '@household-care/core/plan';
+import { membershipOf } from '@household-care/core/model';
 import { useTranslation } from 'react-i18next';
 import { Illustration } from '@/components/art';
 import { datesText } from '@/components/away/plan-text';
@@ -7,20 +7,19 @@ import { Badge, Button, DetailHeader, EmptyState, Row, Screen, Section } from '@
 import { useView } from '@/hooks/use-household';
 import { useNow } from '@/stores/clock';
 import type { ScreenProps } from '../navigation/route-types';
+import { Handoff } from './handoff-screen';
 
 export function AwayPlansScreen({ navigation }: ScreenProps<'AwayPlans'>) {
   const { t } = useTranslation('away');
   const view = useView();
   const now = useNow();
   const plans = [...view.all('awayPlan')].reverse();
+  const sittingFor = membershipOf(view.access, view.meId)?.awayPlanId;
+  if (sittingFor) return <Handoff planId={sittingFor} />;
   return (
     <Screen
       header={<DetailHeader title={t('title')} />}
-      footer={
-        !isSitter(view) && (
-          <Button icon="add" label={t('plan')} onPress={() => navigation.navigate('AwayEditor')} />
-        )
-      }
+      footer={<Button icon="add" label={t('plan')} onPress={() => navigation.navigate('AwayEditor')} />}
     >
       {plans.length === 0 ? (
         <EmptyState

@@ -1,5 +1,6 @@
-import { handoffMembers, medicatedAndLeftOut } from '@household-care/core/away';
-import { isSitter } from '@household-care/core/plan';
+import { accessEndsAt, handoffMembers, medicatedAndLeftOut } from '@household-care/core/away';
+import { isSitter, timeZoneOf } from '@household-care/core/plan';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPicture } from '@/components/art';
@@ -7,13 +8,13 @@ import { contactLines, handoffAsText, memberLines, type HandoffLine } from '@/co
 import { EndPlanButton, SitterSection } from '@/components/away/plan-controls';
 import { datesText } from '@/components/away/plan-text';
 import { LogEntrySheet, type LogDraft } from '@/components/records/log-entry-sheet';
+import { GoneScreen } from '@/components/routines/editor-parts';
 import { dial } from '@/components/safety/dial';
 import {
   Banner,
   Button,
   Card,
   DetailHeader,
-  EmptyState,
   IconButton,
   Row,
   Screen,
@@ -40,27 +41,22 @@ function Line({ line: { title, details, icon, tone, phone } }: { line: HandoffLi
   return <Row {...{ title, icon, tone }} subtitle={details.join('\n')} action={call} />;
 }
 
+/** "Until 23:59" names the last day, where "until 00:00" would name the one after. */
+const lastMinute = (end: string) => new Date(Date.parse(end) - 60_000).toISOString();
+
 const rowsOf = (lines: HandoffLine[]) => lines.map((line, position) => <Line key={position} line={line} />);
 
-export function HandoffScreen({ route, navigation }: ScreenProps<'Handoff'>) {
-  const { t } = useTranslation(['away', 'routines']);
+export const HandoffScreen = ({ route }: ScreenProps<'Handoff'>) => <Handoff planId={route.params.planId} />;
+
+export function Handoff({ planId }: { planId: string }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('away');
   const format = useFormat();
   const view = useView();
   const now = useNow();
   const [note, setNote] = useState<LogDraft>();
-  const plan = view.get('awayPlan', route.params.planId);
-  if (!plan || plan.deletedAt) {
-    return (
-      <Screen header={<DetailHeader />}>
-        <EmptyState
-          level={1}
-          icon="help"
-          title={t('routines:editor.goneTitle')}
-          message={t('routines:editor.goneMessage')}
-        />
-      </Screen>
-    );
-  }
+  const plan = view.get('awayPlan', planId);
+  if (!plan || plan.deletedAt) return <GoneScreen />;
 
   const sitting = isSitter(view);
   const leftOut = medicatedAndLeftOut(view, plan.memberIds, now).map(({ name }) => name);
@@ -87,7 +83,16 @@ export function HandoffScreen({ route, navigation }: ScreenProps<'Handoff'>) {
           message={t('leftOut', { names: format.list(leftOut), count: leftOut.length })}
         />
       )}
-      {!sitting && <SitterSection plan={plan} />}
+      {sitting ? (
+        <Banner
+          icon="key-outline"
+          message={t('accessUntil', {
+            time: format.dateTimeAt(lastMinute(accessEndsAt(view, plan)), timeZoneOf(view)),
+          })}
+        />
+      ) : (
+        <SitterSection plan={plan} />
+      )}
       {plan.instructions ? (
         <Card>
           <Text variant="overline" color="brandInk" level={2}>
@@ -118,6 +123,9 @@ export function HandoffScreen({ route, navigation }: ScreenProps<'Handoff'>) {
           </Section>
         );
       })}
+      <Text variant="small" color="inkHint" className="px-1">
+        {t('hazardsNote')}
+      </Text>
       <Section title={t('contacts')}>{rowsOf(contactLines(view, now))}</Section>
       <Button
         variant="outline"

@@ -8,7 +8,8 @@ import {
 } from '@household-care/core/routines';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmedCommand, NothingToEdit } from '@/components/routines/editor-parts';
+import { UnavailableScreen } from '@/components/members/unavailable-screen';
+import { ConfirmedCommand, GoneScreen } from '@/components/routines/editor-parts';
 import { RepeatFields } from '@/components/routines/repeat-fields';
 import { RotaField } from '@/components/routines/rota-field';
 import { newDraft, useRoutineForm, type RoutineDraft } from '@/components/routines/routine-form';
@@ -30,8 +31,8 @@ export function MedicationEditor({ memberId, medicationId }: StackParams['Medica
   const now = useNow();
   const member = view.get('member', memberId);
   const medication = medicationId ? view.get('medication', medicationId) : undefined;
-  if (isSitter(view)) return <NothingToEdit reason="sitter" />;
-  if (!member || (medicationId && !medication)) return <NothingToEdit reason="gone" />;
+  if (isSitter(view)) return <UnavailableScreen reason="sitter" />;
+  if (!member || (medicationId && !medication)) return <GoneScreen />;
   return <MedicationForm member={member} saved={medication && listedMedication(view, medication, now)} />;
 }
 

@@ -10,7 +10,8 @@ import {
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmedCommand, NothingToEdit } from '@/components/routines/editor-parts';
+import { UnavailableScreen } from '@/components/members/unavailable-screen';
+import { ConfirmedCommand, GoneScreen } from '@/components/routines/editor-parts';
 import { RepeatFields } from '@/components/routines/repeat-fields';
 import { RotaField } from '@/components/routines/rota-field';
 import { newDraft, useRoutineForm, type RoutineDraft } from '@/components/routines/routine-form';
@@ -35,8 +36,8 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const view = useView();
   const member = view.get('member', memberId);
   const routine = routineId ? view.get('routine', routineId) : undefined;
-  if (isSitter(view)) return <NothingToEdit reason="sitter" />;
-  if (!member || (routineId && !routine)) return <NothingToEdit reason="gone" />;
+  if (isSitter(view)) return <UnavailableScreen reason="sitter" />;
+  if (!member || (routineId && !routine)) return <GoneScreen />;
   if (!routine?.medicationId) return <RoutineEditor member={member} routine={routine} />;
   return <MedicationEditor memberId={memberId} medicationId={routine.medicationId} />;
 }

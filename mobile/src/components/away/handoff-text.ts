@@ -11,6 +11,7 @@ import { dayOf } from '@household-care/core/plan';
 import { mealText } from '@/components/records/meals-tab';
 import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
 import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
+import { routineIcons } from '@/components/routines/routine-icons';
 import type { IconName, Tone } from '@/components/ui';
 import { currentFormat, currentLanguage, i18n } from '@/i18n';
 import { datesText } from './plan-text';
@@ -41,6 +42,14 @@ function hazardLine(hazard: Hazard): HandoffLine {
   };
 }
 
+function dueDaysText({ schedule, dueDays }: Pick<HandoffMember['routines'][number], 'schedule' | 'dueDays'>) {
+  if (!schedule || !dueDays) return undefined;
+  const format = currentFormat();
+  const days = dueDays.map(format.day).join('; ');
+  if (schedule.repeat.kind !== 'fixed') return days && i18n.t('away:nextDue', { days });
+  return days ? i18n.t('away:dueOn', { days }) : i18n.t('away:notDue');
+}
+
 export function memberLines(
   view: HouseholdView,
   { medications, routines, meals, hazards }: HandoffMember,
@@ -55,16 +64,18 @@ export function memberLines(
       title: listed.medication.name,
       details: present(
         describeDosing(listed),
+        dueDaysText(listed),
         describeDates(listed.medication.dates, today),
         describeLastDose(view, listed, now, withDate),
         listed.notes,
       ),
     })),
-    ...routines.map(({ routine, schedule }): HandoffLine => ({
-      icon: 'repeat',
+    ...routines.map(({ routine, schedule, dueDays }): HandoffLine => ({
+      icon: routineIcons[routine.type],
       title: routine.title,
       details: present(
         schedule && describeSchedule(schedule.repeat, schedule.dates.start, [schedule.timeOfDay]),
+        dueDaysText({ schedule, dueDays }),
         schedule && describeDates(schedule.dates, today),
         routine.notes,
       ),
@@ -116,6 +127,7 @@ export function handoffAsText(view: HouseholdView, plan: AwayPlan, now: string) 
     `${householdOf(view).name}: ${i18n.t('away:handoffFor', { name: plan.sitterName })}\n${datesText(plan.dates)}`,
     plan.instructions,
     ...handoffMembers(view, plan, now).map((each) => block(each.member.name, memberLines(view, each, now))),
+    i18n.t('away:hazardsNote'),
     block(i18n.t('away:contacts'), contactLines(view, now)),
   ).join('\n\n');
 }

@@ -1,4 +1,5 @@
 import {
+  accessEndsAt,
   awayState,
   deleteAwayPlan,
   endAwayPlan,
@@ -70,7 +71,7 @@ export function SitterSection({ plan }: { plan: AwayPlan }) {
   );
 }
 
-/** Ends a running plan, or deletes one that is over and never had a sitter invited. */
+/** Ends a plan that is running or has had a sitter invited, and deletes any other. */
 export function EndPlanButton({ plan }: { plan: AwayPlan }) {
   const { t } = useTranslation('away');
   const navigation = useNavigation();
@@ -82,6 +83,8 @@ export function EndPlanButton({ plan }: { plan: AwayPlan }) {
   const [asking, setAsking] = useState(false);
   const held = isHeldByServer(view, plan.id);
   const action = held || awayState(view, plan, now) === 'active' ? 'endNow' : 'delete';
+
+  const icon = action === 'delete' ? 'trash-outline' : 'stop-circle-outline';
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
@@ -95,18 +98,14 @@ export function EndPlanButton({ plan }: { plan: AwayPlan }) {
     onSettled: () => setAsking(false),
     onError: toast.error,
   });
-  if (held && (!isOwner || plan.endedAt)) return null;
+  if (held && (!isOwner || plan.endedAt || now >= accessEndsAt(view, plan))) return null;
   return (
     <>
-      <Button
-        variant="danger-text"
-        icon={action === 'delete' ? 'trash-outline' : 'stop-circle-outline'}
-        label={t(action)}
-        onPress={() => setAsking(true)}
-      />
+      <Button variant="danger-text" icon={icon} label={t(action)} onPress={() => setAsking(true)} />
       <ConfirmDialog
         destructive
         open={asking}
+        icon={icon}
         title={t(action)}
         message={held ? t('endWarning') : undefined}
         confirmLabel={t(action)}

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, DetailHeader, EmptyState, Screen, type IconName } from '@/components/ui';
 import { useRunOrToast } from '@/hooks/use-run';
 
-/** Stands in for an editor that a link or another person's change has left with nothing to edit. */
-export function NothingToEdit({ reason }: { reason: 'gone' | 'sitter' }) {
+/** Stands in for a screen whose record a link names but the household does not have. */
+export function GoneScreen() {
   const { t } = useTranslation(['routines', 'common']);
   const navigation = useNavigation();
   return (
-    <Screen header={<DetailHeader modal />}>
+    <Screen header={<DetailHeader />}>
       <EmptyState
         level={1}
-        icon={reason === 'gone' ? 'help-outline' : 'lock-closed-outline'}
-        title={t(`editor.${reason}Title`)}
-        message={t(`editor.${reason}Message`)}
+        icon="help"
+        title={t('editor.goneTitle')}
+        message={t('editor.goneMessage')}
         action={{ label: t('common:actions.back'), onPress: navigation.goBack }}
       />
     </Screen>

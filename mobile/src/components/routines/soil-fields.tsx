@@ -10,7 +10,7 @@ import { useTrialDraft, type RoutineForm } from './routine-form';
 const FACTORS = ['potMaterial', 'soilMix', 'light', 'location'] as const;
 
 export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: string }) {
-  const { t } = useTranslation(['routines', 'members']);
+  const { t } = useTranslation(['routines', 'members', 'today']);
   const format = useFormat();
   const household = useHousehold();
   const now = useNow();
@@ -23,17 +23,6 @@ export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: st
     form.setValue('kind', 'daily', { shouldDirty: true });
     form.setValue('every', String(interval?.days ?? 7), { shouldDirty: true });
   }
-
-  const sum =
-    interval &&
-    interval.factors.length > 0 &&
-    [
-      format.number(interval.baseDays),
-      ...interval.factors.map(
-        ({ reason, multiplier }) => `× ${format.number(multiplier)} (${t(`soil.factors.${reason}`)})`,
-      ),
-      `= ${format.number(interval.exactDays)}`,
-    ].join(' ');
 
   return (
     <>
@@ -66,7 +55,11 @@ export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: st
         tone="mild"
         icon="water-outline"
         title={interval && t('soil.interval', { count: interval.days })}
-        message={sum || undefined}
+        message={interval?.factors
+          .map(
+            ({ reason, multiplier }) => `${t(`today:soil.factors.${reason}`)} × ${format.number(multiplier)}`,
+          )
+          .join('\n')}
         action={{ label: t('soil.fixedInstead'), onPress: switchToFixedDays }}
       />
     </>

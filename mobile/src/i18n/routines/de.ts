@@ -4,8 +4,6 @@ export const de: typeof en = {
   editor: {
     new: 'Neue Routine',
     edit: 'Routine bearbeiten',
-    when: 'Wann',
-    whoAndNotes: 'Wer und wie',
     saved: 'Routine gespeichert',
     pause: 'Pausieren',
     resume: 'Fortsetzen',
@@ -15,8 +13,6 @@ export const de: typeof en = {
     deleteMessage: 'Ihre Aufgaben und Erinnerungen enden für alle. Erledigtes bleibt im Verlauf.',
     goneTitle: 'Das gibt es nicht mehr',
     goneMessage: 'Vielleicht hat es jemand gelöscht.',
-    sitterTitle: 'Das kann nur der Haushalt ändern',
-    sitterMessage: 'Als Betreuung kannst du Aufgaben und Notizen eintragen.',
   },
   fields: {
     title: 'Titel',
@@ -111,17 +107,6 @@ export const de: typeof en = {
     interval_one: 'Einen Tag nach dem Gießen prüfen',
     interval_other: '{{count}} Tage nach dem Gießen prüfen',
     fixedInstead: 'Stattdessen festen Plan verwenden',
-    factors: {
-      terracotta: 'Terrakotta',
-      'no-drainage': 'ohne Abfluss',
-      gritty: 'sandige Erde',
-      'moisture-retentive': 'wasserspeichernde Erde',
-      bright: 'helles Licht',
-      direct: 'direkte Sonne',
-      'low-light': 'wenig Licht',
-      outdoor: 'draußen',
-      winter: 'Winter',
-    },
   },
   list: {
     add: 'Routine hinzufügen',

@@ -2,8 +2,6 @@ export const en = {
   editor: {
     new: 'New routine',
     edit: 'Edit routine',
-    when: 'When',
-    whoAndNotes: 'Who and how',
     saved: 'Routine saved',
     pause: 'Pause',
     resume: 'Resume',
@@ -13,8 +11,6 @@ export const en = {
     deleteMessage: 'Its tasks and reminders stop for everyone. What was done stays in the log.',
     goneTitle: 'This is no longer here',
     goneMessage: 'Someone may have deleted it.',
-    sitterTitle: 'Only the household can change this',
-    sitterMessage: 'As a sitter you can log tasks and notes.',
   },
   fields: {
     title: 'Title',
@@ -108,17 +104,6 @@ export const en = {
     interval_one: 'Check a day after watering',
     interval_other: 'Check {{count}} days after watering',
     fixedInstead: 'Use a fixed schedule instead',
-    factors: {
-      terracotta: 'terracotta',
-      'no-drainage': 'no drainage',
-      gritty: 'gritty soil',
-      'moisture-retentive': 'soil that holds moisture',
-      bright: 'bright light',
-      direct: 'direct sun',
-      'low-light': 'low light',
-      outdoor: 'outdoors',
-      winter: 'winter',
-    },
   },
   list: {
     add: 'Add a routine',

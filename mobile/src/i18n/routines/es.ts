@@ -4,8 +4,6 @@ export const es: typeof en = {
   editor: {
     new: 'Nueva rutina',
     edit: 'Editar rutina',
-    when: 'Cuándo',
-    whoAndNotes: 'Quién y cómo',
     saved: 'Rutina guardada',
     pause: 'Pausar',
     resume: 'Reanudar',
@@ -15,8 +13,6 @@ export const es: typeof en = {
     deleteMessage: 'Sus tareas y recordatorios terminan para todos. Lo ya hecho sigue en el historial.',
     goneTitle: 'Esto ya no está aquí',
     goneMessage: 'Puede que alguien lo haya eliminado.',
-    sitterTitle: 'Solo el hogar puede cambiar esto',
-    sitterMessage: 'Durante el cuidado puedes registrar tareas y notas.',
   },
   fields: {
     title: 'Título',
@@ -110,17 +106,6 @@ export const es: typeof en = {
     interval_one: 'Revisar un día después de regar',
     interval_other: 'Revisar {{count}} días después de regar',
     fixedInstead: 'Usar un horario fijo',
-    factors: {
-      terracotta: 'terracota',
-      'no-drainage': 'sin drenaje',
-      gritty: 'tierra arenosa',
-      'moisture-retentive': 'tierra que retiene humedad',
-      bright: 'mucha luz',
-      direct: 'sol directo',
-      'low-light': 'poca luz',
-      outdoor: 'exterior',
-      winter: 'invierno',
-    },
   },
   list: {
     add: 'Añadir una rutina',
