@@ -4,6 +4,9 @@ const { colorVariables, tailwindColors } = require('./src/theme/color-variables'
 // Text is in rem and follows the reader's text size; space is in px and does not.
 const rem = (px) => `${px / 16}rem`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
+// Titles stop growing before a word has to break. On phones `Text` sets the same limit.
+const onWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+const titleType = (...sizes) => sizes.map((px) => (onWeb ? `min(${rem(px)}, ${px * 1.4}px)` : rem(px)));
 const steps = [0.5, 1.5, 2.5, 3.5, ...Array.from({ length: 97 }, (_, step) => step)];
 
 // Dialogs sit outside the app's root element, and the page is painted before the app starts.
@@ -32,8 +35,8 @@ module.exports = {
       full: '9999px',
     },
     fontSize: {
-      display: type(26, 32),
-      title: type(22, 28),
+      display: titleType(26, 32),
+      title: titleType(22, 28),
       hand: type(20, 24),
       heading: type(17, 23),
       input: type(16, 22),

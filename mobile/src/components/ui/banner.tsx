@@ -54,7 +54,10 @@ export function Banner({
         ) : null}
         {children}
         {action && (
-          <Tappable onPress={action.onPress} className="-mb-3 -mt-1 max-w-full justify-center self-start">
+          <Tappable
+            onPress={action.onPress}
+            className="-mb-3 -mt-1 max-w-full justify-center self-start py-2.5"
+          >
             <Text variant="strong" color={tone === 'neutral' ? 'brandInk' : ink} className="underline">
               {action.label}
             </Text>

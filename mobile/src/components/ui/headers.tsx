@@ -15,7 +15,7 @@ function Titles({ title, subtitle, variant }: HeaderProps & { variant: 'display'
   return (
     <View className="min-h-11 flex-1 justify-center">
       {/* The header never scrolls away, so a long name must leave room for the screen. */}
-      <Text variant={variant} level={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+      <Text variant={variant} level={1} numberOfLines={2}>
         {title}
       </Text>
       {subtitle ? (

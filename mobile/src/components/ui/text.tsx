@@ -32,6 +32,7 @@ export function Text({ variant = 'body', color = 'ink', level, className, style,
     <NativeText
       role={level && 'heading'}
       aria-level={level}
+      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.4 : undefined}
       className={classes('max-w-full', variants[variant], className)}
       style={[{ color: palette[color] }, style]}
       {...props}

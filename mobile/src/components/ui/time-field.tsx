@@ -78,7 +78,7 @@ function TimeSheet({ title, value, onChange, onClose }: TimeProps & { title: str
           {HOURS.map((option) => (
             <GridCell
               key={option}
-              columns={6}
+              columns={format.twelveHour ? 4 : 6}
               text={format.twelveHour ? format.pattern(`2000-01-01T${option}`, 'h aaa') : option}
               chosen={option === hour}
               onPress={() => setText(format.time(`${option}:${minute ?? '00'}`))}
