@@ -24,7 +24,7 @@ test('iOS asks only for the camera, photos and the home network', () => {
   ).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
 });
 
-test('Android asks only for the camera, the network, vibration and punctual reminders', () => {
+test('the app’s own Android manifest asks only for the camera, the network, vibration and punctual reminders', () => {
   const asked = android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
