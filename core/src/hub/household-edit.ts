@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import { create, type Change, type NewValues } from '../model';
 import { BackendError } from '../sync/backend-error';
 import { historyMonth, liveSeriesOf } from '../sync/history';
@@ -86,6 +86,7 @@ export class HouseholdEdit {
         at: series && String(record.values.at),
       };
     });
+    size += sumBy(this.receipts, jsonSize);
     const mark = this.hub.newId();
     this.update({ seq, size, mark });
     await this.household.saveRecords(rows);

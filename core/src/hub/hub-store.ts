@@ -19,7 +19,7 @@ export interface HouseholdHead {
   /** New with every write. A cursor whose mark the store has never seen comes from before a restore. */
   mark: string;
   lastStamp: Stamp;
-  /** Characters of JSON in its records. */
+  /** Characters of JSON in its records and its operations' receipts. */
   size: number;
   access: Access;
   /** Person ids by account id, including people who have left. */

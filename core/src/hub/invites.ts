@@ -115,6 +115,8 @@ export async function previewInvite(hub: HubContext, token: string): Promise<Inv
 
 export async function acceptInvite(hub: HubContext, accountId: string, token: string, displayName: string) {
   const { householdId } = splitToken(token);
+  const others = (await hub.store.householdIdsOf(accountId)).filter((id) => id !== householdId);
+  if (others.length >= LIMITS.householdsPerAccount) throw new BackendError('limit-reached');
   return editHousehold(
     hub,
     householdId,

@@ -1,15 +1,16 @@
 import { membershipOf } from '../model';
 import type { Actor } from '../sync/actor';
 import { firstRecentMonth, LATEST_PER_SERIES } from '../sync/history';
-import { LIMITS } from '../sync/limits';
+import { jsonSize, LIMITS } from '../sync/limits';
 import type { StampedRecord } from '../sync/merge';
 import { accessAsSeenBy, recordAsSeenBy } from '../sync/read-rules';
 import type { Page, PullRequest } from '../sync/wire';
 import { readCursor, writeCursor, type Cursor } from './cursor';
 import { editAsMember } from './household-edit';
-import type { HouseholdHead, HubContext } from './hub-store';
+import type { HouseholdHead, HubContext, RecordRow } from './hub-store';
 import { checkMembership, requireOpen } from './membership-check';
 
+const ROWS_PER_READ = 200;
 const SITTER_PRESENCE_STEP_MS = 5 * 60_000;
 
 /** Owners and carers see the same records, so a hand-over needs no new snapshot. */
@@ -26,6 +27,21 @@ const snapshotCursor = (hub: HubContext, head: HouseholdHead, actor: Actor): Cur
   recentMonth: firstRecentMonth(hub.now()),
   historyBefore: actor.role === 'sitter' ? 0 : head.seq + 1,
 });
+
+/** Reads a little at a time, so that a page of very large records is cut short before it fills the memory. */
+async function readPage(read: (limit: number, fromSeq?: number) => Promise<RecordRow[]>) {
+  const records: StampedRecord[] = [];
+  let stoppedAt: number | undefined;
+  let size = 0;
+  do {
+    const limit = Math.min(ROWS_PER_READ, LIMITS.recordsPerPage - records.length);
+    const rows = await read(limit, stoppedAt);
+    records.push(...rows.map((row) => row.record));
+    stoppedAt = rows[limit - 1]?.seq;
+    if (stoppedAt) size += jsonSize(rows.map((row) => row.record.values));
+  } while (stoppedAt && records.length < LIMITS.recordsPerPage && size < LIMITS.pageSize);
+  return { records, stoppedAt };
+}
 
 async function noteSitterPresence(
   hub: HubContext,
@@ -60,30 +76,32 @@ export async function pull(
   const resumed = given?.scope === scopeOf(hub, actor) ? given : undefined;
   const cursor = resumed ?? snapshotCursor(hub, head, actor);
   const { after, snapshotSeq, recentMonth: beforeMonth, historyBefore } = cursor;
-  const limit = LIMITS.recordsPerPage;
 
   const latest = resumed ? [] : await household.latestOfEachSeries({ beforeMonth, count: LATEST_PER_SERIES });
   const skip = { through: snapshotSeq, beforeMonth };
-  const changes = after < head.seq ? await household.changes({ after, through: head.seq, skip, limit }) : [];
-  const lastOfFullPage = changes[limit - 1];
-  const next = { ...cursor, mark: head.mark, after: lastOfFullPage?.seq ?? head.seq };
+  const changes = await readPage(async (limit, from = after) =>
+    from < head.seq ? household.changes({ after: from, through: head.seq, skip, limit }) : [],
+  );
+  const next = { ...cursor, mark: head.mark, after: changes.stoppedAt ?? head.seq };
 
   // A record that was edited since the head was read has moved past this page, which then has a gap.
-  const current = !lastOfFullPage && (after >= head.seq || (await household.head())?.seq === head.seq);
+  const current = !changes.stoppedAt && (after >= head.seq || (await household.head())?.seq === head.seq);
 
   const sendsHistory = actor.role !== 'sitter' && after >= snapshotSeq && current && historyBefore > 0;
-  const history = sendsHistory ? await household.history({ before: historyBefore, beforeMonth, limit }) : [];
-  if (sendsHistory) next.historyBefore = history[limit - 1]?.seq ?? 0;
+  const history = await readPage(async (limit, before = historyBefore) =>
+    sendsHistory ? household.history({ before, beforeMonth, limit }) : [],
+  );
+  if (sendsHistory) next.historyBefore = history.stoppedAt ?? 0;
 
   if (actor.role === 'sitter') await noteSitterPresence(hub, accountId, actor);
-  const records = [...latest, ...alsoSend, ...changes.map((row) => row.record)];
+  const records = [...latest, ...alsoSend, ...changes.records];
   return {
     cursor: writeCursor(next),
     scope: next.scope,
     current,
     more: !current || next.historyBefore > 0,
     records: records.flatMap((record) => recordAsSeenBy(actor, record) ?? []),
-    history: history.map((row) => row.record),
+    history: history.records,
     meId: actor.personId,
     access: accessAsSeenBy(actor),
     lastStamp: head.lastStamp,

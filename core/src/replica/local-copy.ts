@@ -73,7 +73,7 @@ export class LocalCopy {
   /** Patches the state on disk. A cursor speaks of one copy, so it is dropped if another tab has moved on. */
   async saveState(patch: Partial<ReplicaState>) {
     const stored = await readState(this.device.storage, this.householdId);
-    if (stored.generation !== this.state.generation) return this.load();
+    if (stored.generation !== this.state.generation || stored.copy !== this.state.copy) return this.load();
     await writeState(this.device.storage, this.householdId, { ...stored, ...patch });
     this.adopt({ ...this.state, ...patch });
   }
@@ -113,24 +113,26 @@ export class LocalCopy {
   /** Swaps every record for these, and keeps the outbox. The old ones show until the new are on disk. */
   async replace(records: StampedRecord[], state: Partial<ReplicaState> & Pick<ReplicaState, 'scope'>) {
     const generation = this.state.generation + 1;
-    const copy = state.scope && `${generation}.${state.scope}`;
+    // A new name each time, so nothing that a crashed try left behind is mixed in.
+    const copy = state.scope && `${generation}.${this.device.newId()}`;
     const files = this.filesOf(copy);
-    await files.freshlyListed(() => files.shelve(records));
+    await files.shelve(records);
     await this.saveState({ ...state, generation, copy });
     if (this.state.copy !== copy) return;
     this.switchTo(files);
     this.index.merge(records);
     this.showUnsent();
-    await this.removeOldCopies();
+    // Another tab may still be about to switch to its own folder of this generation.
+    await this.removeCopiesUpTo(copy ? generation - 1 : generation);
   }
 
   /** A later generation is left alone: another tab may be filling it. */
-  async removeOldCopies() {
+  async removeCopiesUpTo(generation: number) {
     const all = `${folderOf(this.householdId)}records/`;
     const isOld = (key: string) =>
       key.startsWith(all) &&
       !key.startsWith(this.files.prefix) &&
-      parseInt(key.slice(all.length)) <= this.state.generation;
+      parseInt(key.slice(all.length)) <= generation;
     const old = (await this.device.storage.keys()).filter(isOld);
     if (old.length > 0) await this.device.storage.removeMany(old);
   }

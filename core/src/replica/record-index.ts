@@ -35,6 +35,8 @@ export class RecordIndex {
   private readonly slotsByType = new Map<string, Map<string, Slot>>();
   private readonly groups = new Map<string, Group>();
   private awayTerms: Access['awayTerms'] = {};
+  /** Kept until a record or the access changes, so that an idle sync redraws nothing. */
+  private currentView?: HouseholdView;
 
   confirmed = (key: RecordKey) => this.find(key)?.confirmed;
   shown = (key: RecordKey) => this.find(key)?.shown;
@@ -65,6 +67,7 @@ export class RecordIndex {
   }
 
   view(householdId: string, meId: string, access: Access): HouseholdView {
+    if (this.currentView?.meId === meId && this.currentView.access === access) return this.currentView;
     if (!isEqual(access.awayTerms, this.awayTerms)) {
       this.awayTerms = access.awayTerms;
       for (const slot of this.slotsByType.get('awayPlan')?.values() ?? NONE)
@@ -72,7 +75,7 @@ export class RecordIndex {
     }
     const live = <Type extends RecordType>(groupKey: string) =>
       this.live(groupKey) as readonly Entity<Type>[];
-    return {
+    this.currentView = {
       householdId,
       meId,
       access,
@@ -88,6 +91,7 @@ export class RecordIndex {
           slot.shown && !this.entityOf(slot) ? [slot.shown.values] : [],
         ),
     };
+    return this.currentView;
   }
 
   private find({ type, id }: RecordKey) {
@@ -117,6 +121,7 @@ export class RecordIndex {
     for (const key of shown ? groupKeysOf(shown) : NONE) this.changedGroup(key).slots.add(slot);
     slot.shown = shown;
     slot.entity = entity;
+    this.currentView = undefined;
   }
 
   private changedGroup(key: string) {

@@ -54,7 +54,9 @@ export class SyncSteps {
     if (state.cursor !== since) return true;
     const unlessOvertaken = (more: boolean, save: () => Promise<void>) =>
       this.exclusively(async () => {
-        if (this.copy.state.cursor !== since || this.copy.state.generation !== state.generation) return true;
+        const now = this.copy.state;
+        if (now.cursor !== since || now.generation !== state.generation || now.copy !== state.copy)
+          return true;
         await save();
         return more;
       });
@@ -196,7 +198,6 @@ export class SyncSteps {
 
   private async close(code: BackendCode) {
     const { index, outbox, state, householdId } = this.copy;
-    if (state.closure) return this.copy.removeOldCopies();
     const unsent = outbox.entries.flatMap((operation) => operation.changes);
     const named = [
       { type: 'household', id: householdId },
@@ -212,7 +213,7 @@ export class SyncSteps {
       cursor: null,
       owes: null,
       access,
-      closure: { code, namesById },
+      closure: state.closure ?? { code, namesById },
     });
   }
 }

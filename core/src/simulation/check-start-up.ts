@@ -35,7 +35,7 @@ export function seriesBehind(shown: Entry[], whole: Entry[]) {
 export async function checkStartUp(world: World, phone: Phone) {
   if (phone.disk.size === 0) return;
   const storage = new MemoryStorage(new Map(phone.disk));
-  const replica = await Replica.open({ storage, now: world.now, newId: world.random.newId }, HOUSEHOLD_ID);
+  const replica = await Replica.open({ storage, now: world.now, newId: world.newId }, HOUSEHOLD_ID);
   const { view } = replica.snapshot;
   if (!view) return;
   const failure = (what: string) => () => `start-up: ${phone.accountId} ${what}`;

@@ -5,7 +5,7 @@ import { checkStartUp } from './check-start-up';
 import { foundHousehold } from './edits';
 import { CLOCK_ERRORS_MS, eventsFor } from './events';
 import { Phone } from './phone';
-import { DAY_MS, linkOf, World } from './world';
+import { DAY_MS, HOUSEHOLD_ID, linkOf, World } from './world';
 
 /** A restore can need an upload, then a new invite, then a resend, and last a pull of what was resent. */
 const HEALING_ROUNDS = 4;
@@ -64,6 +64,10 @@ async function run(world: World) {
   await misbehave(world);
   if (world.failures.length > 0) return;
   await heal(world, founder);
+  // A backup from before the first upload ended needs an owner's copy, which may have changed hands and gone.
+  const head = await world.backend.store.reader(HOUSEHOLD_ID).head();
+  if (head?.state !== 'open' && world.ledger.rightsEverChanged(founder.accountId))
+    return world.note('nobody to upload');
   await checkOutcome(world);
   world.nowMs += 100 * DAY_MS;
   for (const phone of world.phones) await checkStartUp(world, phone);

@@ -19,6 +19,7 @@ interface Surroundings {
   random: SeededRandom;
   scheduler: Scheduler;
   now(): number;
+  newId(): string;
 }
 
 /** One run of the app. Once it has crashed, nothing that it asks for happens or is answered. */
@@ -43,7 +44,7 @@ export class Tab {
         }),
       removeMany: (keys) => this.use(() => this.write(keys.map((key) => () => disk.delete(key)))),
     };
-    this.device = { storage, newId: world.random.newId, now: () => world.now() + phone.clockErrorMs };
+    this.device = { storage, newId: world.newId, now: () => world.now() + phone.clockErrorMs };
   }
 
   crash() {

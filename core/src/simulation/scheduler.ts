@@ -3,10 +3,10 @@ const QUIET_TURNS = 100;
 
 /** Nothing in a simulation uses a timer, so promise order alone decides what happens and a seed replays exactly. */
 export class Scheduler {
-  private touches = 0;
+  private quietTurns = 0;
 
   touch() {
-    this.touches++;
+    this.quietTurns = 0;
   }
 
   /** Lets work in progress run a little, so that the next event lands in the middle of it. */
@@ -16,7 +16,7 @@ export class Scheduler {
 
   /** Runs until everything has finished or waits for the network. */
   async settle() {
-    for (let seen = -1; seen !== this.touches; await this.pass(QUIET_TURNS)) seen = this.touches;
+    while (this.quietTurns++ < QUIET_TURNS) await undefined;
   }
 }
 

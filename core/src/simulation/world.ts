@@ -19,6 +19,8 @@ const EXPECTED_REFUSALS = ['saveFailed', 'forbidden', 'householdGone'];
 export class World {
   nowMs = Date.parse('2027-01-06T12:00:00Z');
   readonly random: SeededRandom;
+  /** Apart from `random`, so that drawing one more id does not change a seed's events. */
+  readonly newId: () => string;
   readonly scheduler = new Scheduler();
   readonly ledger = new Ledger();
   readonly network: Network;
@@ -35,8 +37,9 @@ export class World {
     private readonly trace?: (line: string) => void,
   ) {
     this.random = seededRandom(seed);
+    this.newId = seededRandom(-seed).newId;
     this.network = new Network(this.random, this.scheduler);
-    this.backend = new StandInBackend({ now: this.now, newId: this.random.newId });
+    this.backend = new StandInBackend({ now: this.now, newId: this.newId });
   }
 
   now = () => this.nowMs;
@@ -52,6 +55,7 @@ export class World {
 
   /** Starts work without waiting for it. It may fail only in the ways that the app knows how to show. */
   start(work: Promise<unknown>) {
+    this.scheduler.touch();
     work.catch((error: unknown) => {
       const isExpected =
         error instanceof BackendError ||

@@ -9,6 +9,8 @@ export const LIMITS = {
   /** An operation is stored as one value, and Android reads no value over 2 MB. */
   operationSize: 500_000,
   pushSize: 1_000_000,
+  /** A page stops soon after this. */
+  pageSize: 2_000_000,
   householdSize: 1_000_000_000,
   householdsPerAccount: 50,
   peoplePerHousehold: 100,

@@ -4,11 +4,17 @@ import { accessSchema, idSchema, type Values } from '../model';
 import { LIMITS } from './limits';
 import { STAMP_PATTERN } from './stamp';
 
-const stampSchema = z.string().regex(STAMP_PATTERN);
+// Otherwise a malformed body makes zod list an issue for every entry, and exhausts the server's memory.
+const STOP_AT_FIRST = { abort: true };
+
+const stampSchema = z.string().regex(STAMP_PATTERN, STOP_AT_FIRST);
 const cursorSchema = z.string().max(400);
 // Passed through whole: each change is judged by itself, so one bad value never fails a whole push.
-const valuesSchema = z.unknown().refine(isPlainObject).meta({ type: 'object' }) as z.ZodType<Values, Values>;
-const recordKey = { type: z.string().regex(/^[a-z]\w{0,39}$/), id: idSchema };
+const valuesSchema = z.unknown().refine(isPlainObject, STOP_AT_FIRST).meta({ type: 'object' }) as z.ZodType<
+  Values,
+  Values
+>;
+const recordKey = { type: z.string().regex(/^[a-z]\w{0,39}$/, STOP_AT_FIRST), id: idSchema };
 
 export const stampedRecordSchema = z.object({
   ...recordKey,
