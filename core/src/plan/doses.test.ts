@@ -111,6 +111,13 @@ describe('a missed dose', () => {
     expect(home.rows()[0].medication.lastGiven.at).toBe(home.instant('2027-04-05 19:00'));
   });
 
+  it('cannot be given after the course’s last day', async () => {
+    const home = await insulinHome();
+    await home.saveInsulin({ id: home.id, dates: { start: '2027-04-05', end: '2027-04-05' } });
+    home.setTime('2027-04-07 12:00');
+    expect(home.rows().map(({ medication }) => medication.recordOnly)).toEqual([true, true]);
+  });
+
   it('lets the dose that can be given stand above it', async () => {
     const home = await insulinHome();
     home.setTime('2027-04-06 07:00');

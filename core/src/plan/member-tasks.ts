@@ -3,8 +3,16 @@ import { CareError, type HouseholdView, type Values } from '../model';
 import { settles } from './attempts';
 import { neighbouringDose } from './dose-gaps';
 import { routinesOfMedication } from './doses';
-import { recentAttemptsByDate, scheduleOf, stoppedAtOf, type Routine } from './schedules';
+import {
+  lastDayOf,
+  recentAttemptsByDate,
+  scheduleOf,
+  stoppedAtOf,
+  timeZoneOf,
+  type Routine,
+} from './schedules';
 import { isOpen, type TaskInstance } from './task';
+import { dayOf } from './zone';
 
 /** A routine that cannot be planned. `code` is a message key. */
 export interface PlanProblem {
@@ -71,9 +79,11 @@ function answeredByTwin(view: HouseholdView, medicationId: string, task: TaskIns
   });
 }
 
-/** True once the next dose is due, or the course has been paused or stopped. */
+/** True once the next dose is due, or the course is paused, stopped or over. */
 export function isPastGiving(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
-  if (!scheduleOf(view, routine.id)?.active || stoppedAtOf(view, routine)) return true;
+  const schedule = scheduleOf(view, routine.id);
+  if (!schedule?.active || stoppedAtOf(view, routine)) return true;
+  if (lastDayOf(view, routine, schedule) < dayOf(now, timeZoneOf(view))) return true;
   const next = dueAt < now ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
   return next !== undefined && next <= now;
 }

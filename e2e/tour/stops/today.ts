@@ -1,3 +1,5 @@
+import { buildToday, completeTask } from '@household-care/core/plan';
+import { DEMO_NOW, openDemo, setTime } from '../../support';
 import { taps, type Stop } from '../stop';
 
 const optionsFor = (title: string, member: string): [string, object] => [
@@ -7,12 +9,48 @@ const optionsFor = (title: string, member: string): [string, object] => [
 const walk = optionsFor('Morning walk', 'Bruno');
 const today = (name: string, steps?: Stop['steps']): Stop => ({ name, route: 'Today', steps });
 
+const giveTheEveningDose = taps(optionsFor('Insulin', 'Miso'), 'today:sheet.do.given');
+
+const recordADoseTwice: NonNullable<Stop['steps']> = async (page, t) => {
+  const { owner } = await openDemo(page);
+  const rows = buildToday(owner.view, DEMO_NOW).animals.flatMap(({ tasks }) => tasks);
+  await owner.run(
+    completeTask(
+      rows.find(({ medication }) => medication)!,
+      { confirmed: true },
+    ),
+  );
+  await owner.sync();
+  await page.getByText(t('today:double.help')).waitFor();
+};
+
 export const stops: Stop[] = [
   today('today'),
   today('today-task', taps(walk)),
   today('today-snooze', taps(walk, 'today:sheet.snooze')),
   today('today-done-earlier', taps(walk, 'today:sheet.otherTime.done')),
   today('today-dose', taps(optionsFor('Insulin', 'Miso'))),
+  today('today-dose-too-soon', giveTheEveningDose),
+  { ...today('today-double-dose', recordADoseTwice), fresh: true },
+  {
+    ...today('today-call-the-vet', async (page, t) => {
+      await recordADoseTwice(page, t);
+      await taps('today:double.givenTwice')(page, t);
+    }),
+    fresh: true,
+  },
+  today('today-days-later-offline', async (page) => {
+    await page.getByTestId('task-row').first().waitFor();
+    await page.context().setOffline(true);
+    await setTime('2027-01-09T12:20:00.000Z', page);
+  }),
+  today('today-why', async (page, t) => {
+    await taps(optionsFor('Check the soil', 'Basil'))(page, t);
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /\d.*\?/ })
+      .click();
+  }),
   today('today-several-plants', taps('today:plants.several')),
   { name: 'coming-up', route: 'ComingUp', path: '/coming-up' },
   {

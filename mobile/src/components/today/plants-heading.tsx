@@ -31,7 +31,7 @@ export function PlantsHeading({
       <Tappable
         aria-expanded={!hidden}
         onPress={() => useTodayOptions.setState({ plantsHidden: !hidden })}
-        className="max-w-full grow flex-row flex-wrap items-center gap-x-2 pl-1"
+        className="max-w-full grow flex-row flex-wrap content-center items-center gap-x-2 pl-1"
       >
         <Text variant="heading">{t('plants.title')}</Text>
         <Text variant="small" color={left > 0 ? 'inkHint' : 'doneInk'}>

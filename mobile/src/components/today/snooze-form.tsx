@@ -2,7 +2,9 @@ import { MAX_SNOOZE_HOURS, snoozeEnd, type TaskInstance } from '@household-care/
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, FieldFrame } from '@/components/ui';
+import { GridCell } from '@/components/ui/grid-cell';
 import type { Day } from './use-day';
 import { useTaskText } from './use-task-text';
 
@@ -20,17 +22,23 @@ export function SnoozeForm({ task, maxHours, day, onSnooze }: SnoozeFormProps) {
   const when = text.when(snoozeEnd(task, hours, day.minute));
   return (
     <>
-      <ChipGroup
+      <FieldFrame
         label={t('snooze.hours')}
         hint={maxHours < MAX_SNOOZE_HOURS ? t('snooze.beforeNextDose') : undefined}
-        value={hours}
-        onChange={setHours}
-        options={range(1, maxHours + 1).map((count) => ({
-          value: count,
-          label: String(count),
-          description: t('snooze.length', { count }),
-        }))}
-      />
+      >
+        <View role="radiogroup" aria-label={t('snooze.hours')} className="flex-row flex-wrap">
+          {range(1, maxHours + 1).map((count) => (
+            <GridCell
+              key={count}
+              columns={6}
+              text={String(count)}
+              label={t('snooze.length', { count })}
+              chosen={count === hours}
+              onPress={() => setHours(count)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
       <Button
         label={t('snooze.confirm', { when })}
         onPress={() => onSnooze(hours, t('badge.snoozed', { when }))}

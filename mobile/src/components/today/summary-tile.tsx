@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/art';
-import { ProgressBar, Text } from '@/components/ui';
+import { classes, ProgressBar, Text } from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 import type { Day } from './use-day';
 import { joinDetails, useTaskText } from './use-task-text';
@@ -22,7 +22,12 @@ export const SummaryTile = memo(function SummaryTile({ progress, day }: { progre
   }
 
   return (
-    <View className="flex-row items-center gap-2 rounded-tile bg-brand-wash py-3 pl-4 pr-2">
+    <View
+      className={classes(
+        'flex-row items-center gap-2 rounded-tile py-3 pl-4 pr-2',
+        left === 0 ? 'bg-done-wash' : 'bg-brand-wash',
+      )}
+    >
       <View className="flex-1 gap-2">
         <View className="gap-0.5">
           <Text variant="title">{headline()}</Text>

@@ -21,10 +21,10 @@ function lookOf({ status, isLate, medication, routine }: Task): {
 } {
   const icon = typeIcons[routine.type];
   if (status === 'done')
-    return { icon: 'checkmark-sharp', ink: 'onDone', frame: 'border-transparent bg-done-solid' };
+    return { icon: 'checkmark-sharp', ink: 'doneInk', frame: 'border-transparent bg-done-wash' };
   if (status === 'skipped') return { icon: 'remove', ink: 'inkQuiet', frame: 'border-transparent bg-well' };
   if (medication?.recordOnly) return { icon: 'help', ink: 'lateInk', frame: 'border-dashed border-late-ink' };
-  if (isLate) return { icon, ink: 'brandInk', frame: 'border-brand-ink bg-brand-wash' };
+  if (isLate) return { icon, ink: 'brandInk', frame: 'border-brand-ink bg-panel' };
   return { icon, ink: 'inkQuiet', frame: 'border-control-edge' };
 }
 

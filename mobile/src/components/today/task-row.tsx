@@ -3,7 +3,7 @@ import { isOpen, markStillMoist, mayUndo, type Task } from '@household-care/core
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
-import { Badge, Chip, IconButton, Tappable, Text } from '@/components/ui';
+import { Badge, Chip, classes, IconButton, Tappable, Text } from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 import { TaskMark } from './task-mark';
 import type { Day } from './use-day';
@@ -58,7 +58,7 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
   ];
 
   return (
-    <View testID="task-row">
+    <View testID="task-row" className={classes(completes && task.isLate && 'bg-brand-wash')}>
       <View className="flex-row items-center pr-1">
         <Tappable
           aria-label={spoken.filter(Boolean).join('. ')}

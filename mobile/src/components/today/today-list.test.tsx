@@ -1,0 +1,55 @@
+import { addAnimal, testHome } from '@household-care/core/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TodayScreen } from '@app/today/today-screen';
+import { tickClock } from '@/stores/clock';
+import { useHouseholds } from '@/stores/households';
+import { renderScreen } from '@/testing/render';
+
+// Every card and the summary draw exactly one picture, so a drawing is a render.
+const mockDrawn = [];
+jest.mock('@/components/art', () => ({
+  MemberPicture: ({ member }) => void mockDrawn.push(member.name),
+  Illustration: () => void mockDrawn.push('summary'),
+}));
+
+async function openToday(prepare) {
+  const home = await testHome('2027-04-05 06:00', 'UTC');
+  await prepare(home);
+  home.setTime('2027-04-05 07:10');
+  jest.useFakeTimers({ now: home.world.nowMs, advanceTimers: true });
+  const { replica } = home.phone;
+  replica.subscribe(tickClock);
+  tickClock();
+  useHouseholds.setState({ replicas: [replica], active: replica });
+  await renderScreen(<TodayScreen />);
+  return home;
+}
+
+const tap = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+afterEach(() => jest.useRealTimers());
+
+it('redraws only the tapped member’s card and the summary', async () => {
+  await openToday(async (home) => {
+    await home.phone.run(addAnimal('dog'));
+    await home.phone.run(addAnimal('rabbit'));
+    for (const memberId of ['cat', 'dog', 'rabbit']) await home.addRoutine({ memberId });
+  });
+  await screen.findByRole('button', { name: /^Feed for rabbit/ });
+  mockDrawn.length = 0;
+
+  await tap(/^Feed for dog/);
+  await screen.findByRole('button', { name: /^Feed for dog.*Done .* by Owner/ });
+  expect(mockDrawn.sort()).toEqual(['dog', 'summary']);
+});
+
+it('asks before a second dose, and records nothing if the answer is no', async () => {
+  const home = await openToday((home) => home.saveInsulin());
+  await tap(/^Insulin for cat.*10 min late/);
+  await screen.findByText(/^Last given .* by Owner/);
+
+  await tap(/^Insulin for cat.*Last given/);
+  await screen.findByText('Another dose so soon?');
+  await tap('Cancel');
+  expect(home.phone.view.all('attempt')).toHaveLength(1);
+});
