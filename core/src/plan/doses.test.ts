@@ -122,6 +122,7 @@ describe('a missed dose', () => {
     const home = await insulinHome();
     home.setTime('2027-04-06 07:00');
     expect(home.rows()[0]).toMatchObject({ date: '2027-04-06', medication: { recordOnly: false } });
+    expect(home.today().progress.late).toBe(1);
   });
 
   it('stays after later doses until someone clears it', async () => {

@@ -19,6 +19,7 @@ export interface MemberGroup {
 export interface Progress {
   total: number;
   finished: number;
+  /** Leaves out missed doses, which are not to be caught up on. */
   late: number;
   /** The most pressing open task. */
   next: Task | null;
@@ -69,7 +70,7 @@ function progressOf(groups: MemberGroup[], tomorrow: string): Progress {
   const finished = tasks.filter((task) => !isOpen(task)).length;
   const doable = open.filter((task) => !task.medication?.recordOnly);
   const next = doable.find(isLateDose) ?? doable.sort((a, b) => compareText(a.showsAt, b.showsAt))[0] ?? null;
-  return { total: open.length + finished, finished, late: open.filter((task) => task.isLate).length, next };
+  return { total: open.length + finished, finished, late: doable.filter((task) => task.isLate).length, next };
 }
 
 const reuse = <Value>(fresh: Value, previous: Value | undefined): Value =>

@@ -1,5 +1,6 @@
 import type { Entity } from '@household-care/core/model';
 import { isOpen, markStillMoist, mayUndo, type Task } from '@household-care/core/plan';
+import { upperFirst } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
@@ -33,9 +34,9 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
   const canUndo = useFromView((view) => !open && attempt !== null && mayUndo(view, attempt));
   const names = { title: routine.title, member: member.name };
 
-  const title = named ? member.name : joinDetails(routine.title, medication?.dose);
+  const title = named ? member.name : joinDetails(routine.title, !medication?.recordOnly && medication?.dose);
   const status = text.outcome(task) ?? joinDetails(text.when(task.dueAt), text.assignee(task));
-  const line = joinDetails(named && (open || doneVerb(task) === 'done') && routine.title, status);
+  const line = upperFirst(joinDetails(named && (open || doneVerb(task) === 'done') && routine.title, status));
   const badges = text.badges(task);
   const details = [
     isNextDose && medication && text.lastGiven(medication.lastGiven),
