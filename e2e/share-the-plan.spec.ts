@@ -47,7 +47,7 @@ test('Acceptance check 6: one carer completes a task, and the other sees it done
   await expect(b.getByTestId('feed-entry').filter({ hasText: 'Completed Breakfast' })).toContainText('Alex');
 
   await b.goto(link);
-  await expect(b.getByText(/already been used/)).toBeVisible();
+  await expect(b.getByText('This invite has been used')).toBeVisible();
 });
 
 test('Acceptance check 7: a task completed offline goes from pending to synced, once', async ({
@@ -129,6 +129,7 @@ test('joining a second household leaves one’s own on the device only, and the 
   const { owner } = await homeWithPet();
   const uploads: string[] = [];
   page.on('request', (request) => request.url().includes('/upload') && uploads.push(request.url()));
+  await setTime(MONDAY, page);
   await onboard(page, { household: 'Own flat', name: 'Sam' });
   await joinByLink(page, (await owner.api.invite(owner.replica.householdId)).url);
   await expect(task(page, /^Breakfast for Miso/)).toBeVisible();
