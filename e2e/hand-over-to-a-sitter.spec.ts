@@ -1,10 +1,12 @@
 import { addAwayPlan } from '@household-care/core/away';
 import { addAcknowledged } from './demo/members';
 import {
+  addMemberByHand,
   dialog,
   expect,
   homeWithPet,
   joinByLink,
+  onboard,
   openAs,
   openTab,
   press,
@@ -41,13 +43,13 @@ test('Acceptance check 8: a sitter sees the handoff, logs care, cannot delete, a
   await task(sitter, /^Breakfast for Miso/).click();
   await press(sitter, 'Open the handoff');
   const handoff = sitter.getByTestId('route-Handoff');
-  await expect(handoff).toContainText(/The key is under the fern.*Miso.*Breakfast.*ASPCA/);
+  await expect(handoff).toContainText(/The key is under the fern.*Miso.*Breakfast.*ASPCA/s);
   await expect(handoff).not.toContainText('Bruno');
   await press(sitter, 'Add a note about Miso');
   await dialog(sitter).getByRole('textbox').fill('Ate everything');
   await press(sitter, 'Save');
   await expect(page.getByTestId('route-Handoff')).toContainText(
-    /Last synced.*Ate everything.*Completed Breakfast/,
+    /Last synced.*Ate everything.*Completed Breakfast/s,
   );
 
   await sitter.goto('/members/pet/edit');
@@ -101,4 +103,69 @@ test('the owner ends a plan at once, and the sitter loses access without touchin
   await press(page, 'End now');
   await page.getByRole('button', { name: 'End now' }).last().click();
   await expect(sitter.getByText('Access to Sample home has ended')).toBeVisible();
+});
+
+test('a plan is extended with no new invite, and its sitter is warned of a lily that is not in their care', async ({
+  page,
+  newDevice,
+}) => {
+  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
+  const dates = { start: '2027-03-14', end: '2027-03-20' };
+  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
+  const sitter = await newDevice();
+  await openAs(sitter, await invite('Robin', 'trip'));
+  await openTab(sitter, 'Household');
+  await press(sitter, /^Away Mode/);
+  await expect(sitter.getByText(/^Your access lasts until Mar 21, 2027, 11:59\sPM/)).toBeVisible();
+
+  await openAs(page, owner);
+  await page.goto('/away/trip');
+  await press(page, 'Edit the plan');
+  const setLastDay = async (day: string) => {
+    await press(page, /^Last day/);
+    await dialog(page).getByLabel(day).click();
+    await press(page, 'Save');
+  };
+  await setLastDay('March 13');
+  await expect(page.getByText('The end cannot be before the start.')).toBeVisible();
+  await setLastDay('March 25');
+  await expect(sitter.getByText(/^Your access lasts until Mar 26, 2027/)).toBeVisible();
+
+  await owner.run(addAcknowledged({ kind: 'plant', speciesId: 'lilium', name: 'Bouquet', cutFlowers: true }));
+  await owner.sync();
+  await expect(sitter.getByText(/^Hazard: .*lil/i)).toBeVisible();
+  await expect(sitter.getByText('Bouquet')).toHaveCount(0);
+});
+
+test('a device-only household hands over as text, and is told of medication that it left out', async ({
+  page,
+  context,
+}) => {
+  await setTime(FIRST_DAY, page);
+  await onboard(page);
+  await addMemberByHand(page, { kind: 'Animal', search: 'Cat', name: 'Miso' });
+  await openTab(page, 'Members');
+  await press(page, /^Miso/);
+  await page.getByRole('tab', { name: 'Health' }).click();
+  await press(page, 'Add a medication');
+  await page.getByLabel('Name').fill('Tablet');
+  await page.getByLabel('Dose', { exact: true }).fill('½');
+  await page.getByLabel('Every').fill('3');
+  await press(page, 'Save');
+  await expect(page.getByText('Medication saved')).toBeVisible();
+
+  await page.goto('/away');
+  await press(page, 'Plan a trip');
+  await page.getByLabel('Sitter’s name').fill('Robin');
+  await page.getByRole('checkbox', { name: 'Miso' }).click();
+  await expect(page.getByText(/^Miso is on medication and is left out/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Miso' }).click();
+  await press(page, 'Save');
+  await press(page, /^Robin/);
+  await expect(page.getByRole('button', { name: 'Invite the sitter' })).toHaveCount(0);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await press(page, 'Share as text');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Tablet\n {2}½ · Every 3 days at 8:00\sAM\n {2}Due on: Sun, Mar 14; Wed, Mar 17; Sat, Mar 20\n/);
 });

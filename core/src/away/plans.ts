@@ -16,6 +16,7 @@ import { dayOf, isMedicationOver, timeZoneOf } from '../plan';
 import { sitterAccessEndsAt } from '../sync';
 
 export type AwayPlan = Entity<'awayPlan'>;
+export type AwayState = 'draft' | 'active' | 'ended';
 
 export interface AwayInput {
   sitterName: string;
@@ -24,7 +25,7 @@ export interface AwayInput {
   memberIds: string[];
 }
 
-export function awayState(view: HouseholdView, { dates, endedAt }: AwayPlan, now: string) {
+export function awayState(view: HouseholdView, { dates, endedAt }: AwayPlan, now: string): AwayState {
   const today = dayOf(now, timeZoneOf(view));
   if (endedAt || today > dates.end) return 'ended';
   return today < dates.start ? 'draft' : 'active';

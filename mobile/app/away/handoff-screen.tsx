@@ -16,6 +16,7 @@ import {
   Card,
   DetailHeader,
   IconButton,
+  Link,
   Row,
   Screen,
   Section,
@@ -28,7 +29,7 @@ import { shareText } from '@/services/share-text';
 import { useNow } from '@/stores/clock';
 import type { ScreenProps } from '../navigation/route-types';
 
-function Line({ line: { title, details, icon, tone, phone } }: { line: HandoffLine }) {
+function Line({ line: { title, details, icon, tone, phone, source } }: { line: HandoffLine }) {
   const { t } = useTranslation('safety');
   const call = phone ? (
     <IconButton
@@ -38,7 +39,11 @@ function Line({ line: { title, details, icon, tone, phone } }: { line: HandoffLi
       onPress={() => dial(phone)}
     />
   ) : undefined;
-  return <Row {...{ title, icon, tone }} subtitle={details.join('\n')} action={call} />;
+  return (
+    <Row {...{ title, icon, tone }} subtitle={details.join('\n')} action={call}>
+      {source && <Link href={source.url} label={source.publisher} />}
+    </Row>
+  );
 }
 
 /** "Until 23:59" names the last day, where "until 00:00" would name the one after. */
@@ -105,7 +110,7 @@ export function Handoff({ planId }: { planId: string }) {
         const { id: memberId, name } = each.member;
         const addNote = (
           <IconButton
-            icon="create-outline"
+            icon="chatbox-ellipses-outline"
             color="brandInk"
             label={t('addNote', { name })}
             onPress={() => setNote({ memberId, type: 'note' })}

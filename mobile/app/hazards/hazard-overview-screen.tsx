@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
+import { SitterHazardsNotice } from '@/components/away/sitter-hazards-notice';
 import { ExposedRow } from '@/components/hazards/exposed-row';
 import { startsFolded } from '@/components/hazards/hazard-card';
 import { StandingHazard } from '@/components/hazards/standing-hazard';
@@ -52,7 +53,7 @@ export function HazardOverviewScreen() {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ExposedRow />
-            {isSitter ? <Banner message={t('profile.sitter')} /> : <PinnedHazards />}
+            {isSitter ? <SitterHazardsNotice /> : <PinnedHazards />}
           </View>
         }
         ListEmptyComponent={<Banner title={t('overview.emptyTitle')} message={t('overview.emptyMessage')} />}

@@ -16,13 +16,14 @@ export function AwayNotice() {
 
   return view
     .all('awayPlan')
-    .filter((plan) => sitting || awayState(view, plan, now) === 'active')
-    .map(({ id, sitterName, dates }) => (
+    .map((plan) => ({ ...plan, state: awayState(view, plan, now) }))
+    .filter(({ state }) => sitting || state === 'active')
+    .map(({ id, sitterName, dates, state }) => (
       <Banner
         key={id}
         tone="brand"
         icon="airplane-outline"
-        title={sitting ? t('bannerForSitter') : t('banner', { name: sitterName })}
+        title={sitting ? t(`bannerForSitter.${state}`) : t('banner', { name: sitterName })}
         message={datesText(dates)}
         action={{ label: t('openHandoff'), onPress: () => navigation.navigate('Handoff', { planId: id }) }}
       />

@@ -8,11 +8,13 @@ import {
 } from '@household-care/core/catalog';
 import { householdOf, type HouseholdView } from '@household-care/core/model';
 import { dayOf } from '@household-care/core/plan';
+import { uniqBy } from 'es-toolkit';
 import { mealText } from '@/components/records/meals-tab';
 import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
 import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
 import { routineIcons } from '@/components/routines/routine-icons';
 import type { IconName, Tone } from '@/components/ui';
+import { toneIcons } from '@/components/ui/badge';
 import { currentFormat, currentLanguage, i18n } from '@/i18n';
 import { datesText } from './plan-text';
 
@@ -24,22 +26,32 @@ export interface HandoffLine {
   icon: IconName;
   tone?: Tone;
   phone?: string;
+  source?: { url: string; publisher: string };
 }
 
 const present = (...details: (string | undefined)[]) => details.flatMap((detail) => detail || []);
 
 function hazardLine(hazard: Hazard): HandoffLine {
   const source = speciesById(hazard.sourceSpeciesId);
-  const { summary, action } = describeHazard(hazard, currentLanguage());
+  const { summary, condition, action, links } = describeHazard(hazard, currentLanguage());
   const levels = `${i18n.t(`hazards:severity.${hazard.severity}`)} · ${i18n.t(`hazards:evidence.${hazard.evidence}`)}`;
   return {
-    icon: 'warning',
+    icon: toneIcons[hazard.severity] ?? 'warning',
     tone: hazard.severity,
-    title: i18n.t('away:keepFrom', {
-      name: source ? speciesName(source, currentLanguage()) : hazard.sourceSpeciesId,
-    }),
-    details: [`${levels}. ${summary}`, action],
+    title: source ? speciesName(source, currentLanguage()) : hazard.sourceSpeciesId,
+    details: present(`${levels}. ${summary}`, condition ?? undefined, action),
+    source: links[0],
   };
+}
+
+/** Hazards that read the same, such as a dog's flea treatment and a rabbit's, share a line. */
+function hazardLines(hazards: Hazard[]): HandoffLine[] {
+  const lines = hazards.map(hazardLine);
+  const wording = ({ details, source }: HandoffLine) => [...details, source?.url].join();
+  return uniqBy(lines, wording).map((line) => {
+    const names = lines.filter((other) => wording(other) === wording(line)).map(({ title }) => title);
+    return { ...line, title: i18n.t('away:hazardFrom', { names: currentFormat().list(names) }) };
+  });
 }
 
 function dueDaysText({ schedule, dueDays }: Pick<HandoffMember['routines'][number], 'schedule' | 'dueDays'>) {
@@ -85,7 +97,7 @@ export function memberLines(
       title: meal.food,
       details: [mealText(meal)],
     })),
-    ...hazards.map(hazardLine),
+    ...hazardLines(hazards),
   ];
 }
 
@@ -122,7 +134,12 @@ export function contactLines(view: HouseholdView, now: string): HandoffLine[] {
 
 export function handoffAsText(view: HouseholdView, plan: AwayPlan, now: string) {
   const block = (heading: string, lines: HandoffLine[]) =>
-    [heading, ...lines.map(({ title, details }) => `• ${[title, ...details].join('\n  ')}`)].join('\n');
+    [
+      heading,
+      ...lines.map(
+        ({ title, details, source }) => `• ${present(title, ...details, source?.url).join('\n  ')}`,
+      ),
+    ].join('\n');
   return present(
     `${householdOf(view).name}: ${i18n.t('away:handoffFor', { name: plan.sitterName })}\n${datesText(plan.dates)}`,
     plan.instructions,

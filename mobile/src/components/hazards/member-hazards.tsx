@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SitterHazardsNotice } from '@/components/away/sitter-hazards-notice';
 import { Banner, Button, SectionTitle, Text } from '@/components/ui';
 import { useRole, useView } from '@/hooks/use-household';
 import { IdentityNotes, PairNotes } from './check-notes';
@@ -43,7 +44,7 @@ export function MemberHazards({ memberId }: { memberId: string }) {
           onPress={() => setShowAll(true)}
         />
       )}
-      {isSitter ? <Banner message={t('profile.sitter')} /> : <PairNotes check={check} />}
+      {isSitter ? <SitterHazardsNotice /> : <PairNotes check={check} />}
       {cards.length > 0 && (
         <>
           <ExposedRow />

@@ -41,7 +41,7 @@ function describeRepeat(repeat: Repeat, start: string): string {
 export function describeSchedule(repeat: Repeat, start: string, times: readonly string[]): string {
   if (times.length === 0) return i18n.t('routines:kinds.as-needed');
   const format = currentFormat();
-  return i18n.t('routines:rule.atTimes', {
+  return i18n.t(repeat.kind === 'fixed' ? 'routines:rule.atTimes' : 'routines:rule.thenAtTimes', {
     rule: describeRepeat(repeat, start),
     times: format.list([...new Set(times)].sort().map(format.time)),
   });

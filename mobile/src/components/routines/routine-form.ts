@@ -18,7 +18,7 @@ import {
   WEEKDAYS,
   type Recurrence,
 } from '@household-care/core/plan';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -126,12 +126,15 @@ export const newDraft = (today: string): RoutineDraft => ({
 export function useRoutineForm(draft: RoutineDraft) {
   const saved = valuesOf(draft);
   const form = useZodForm(routineFormSchema, saved);
-  const { defaultValues, dirtyFields } = form.formState;
+  const { defaultValues, isSubmitting } = form.formState;
 
-  // Untouched fields follow other people's edits, so saving a note never brings back an old dose.
+  // Untouched fields follow other people's edits, so saving a note never brings back an old dose or time.
   useEffect(() => {
-    if (!isEqual(saved, defaultValues)) form.reset(saved, { keepDirtyValues: true, keepErrors: true });
-  }, [form, saved, defaultValues, dirtyFields]);
+    if (isSubmitting || isEqual(saved, defaultValues)) return;
+    const edited = pickBy(form.getValues(), (value, field) => !isEqual(value, defaultValues?.[field]));
+    form.reset(saved);
+    form.reset({ ...saved, ...edited }, { keepDefaultValues: true });
+  }, [form, saved, defaultValues, isSubmitting]);
 
   return form;
 }

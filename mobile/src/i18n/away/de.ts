@@ -21,7 +21,7 @@ export const de: typeof en = {
   leftOut_one: '{{names}} bekommt Medikamente und ist nicht dabei. Der Sitter sieht diese Dosen nicht.',
   leftOut_other: '{{names}} bekommen Medikamente und sind nicht dabei. Der Sitter sieht diese Dosen nicht.',
   handoffFor: 'Übergabe für {{name}}',
-  keepFrom: 'Fernhalten von: {{name}}',
+  hazardFrom: 'Gefahr: {{names}}',
   dueOn: 'Fällig am: {{days}}',
   nextDue: 'Nächstes Mal: {{days}}',
   notDue: 'Während der Betreuung nicht fällig',
@@ -36,7 +36,12 @@ export const de: typeof en = {
   endWarning: 'Der Sitter verliert sofort den Zugriff. Die Einträge bleiben.',
   delete: 'Plan löschen',
   banner: 'Abwesenheit: {{name}} kümmert sich',
-  bannerForSitter: 'Du bist hier Sitter',
+  bannerForSitter: {
+    draft: 'Deine Betreuung hat noch nicht begonnen',
+    active: 'Du bist hier Sitter',
+    ended: 'Deine Betreuung ist vorbei',
+  },
+  otherHazards: 'Ihre bekannten Gefahren stehen in der Übergabe.',
   openHandoff: 'Übergabe öffnen',
   activity: {
     planned: 'Übergabe an {{name}} geplant',

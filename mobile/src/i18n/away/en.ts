@@ -19,7 +19,7 @@ export const en = {
   leftOut_one: '{{names}} is on medication and is left out. The sitter will not see those doses.',
   leftOut_other: '{{names}} are on medication and are left out. The sitter will not see those doses.',
   handoffFor: 'Handoff for {{name}}',
-  keepFrom: 'Keep away from: {{name}}',
+  hazardFrom: 'Hazard: {{names}}',
   dueOn: 'Due on: {{days}}',
   nextDue: 'Next due: {{days}}',
   notDue: 'Not due during the stay',
@@ -34,7 +34,12 @@ export const en = {
   endWarning: 'The sitter loses access at once. What they logged stays.',
   delete: 'Delete the plan',
   banner: 'Away Mode: {{name}} is sitting',
-  bannerForSitter: 'You are the sitter here',
+  bannerForSitter: {
+    draft: 'Your stay has not begun',
+    active: 'You are the sitter here',
+    ended: 'Your stay is over',
+  },
+  otherHazards: 'The handoff lists their known hazards.',
   openHandoff: 'Open the handoff',
   activity: {
     planned: 'Planned a handoff to {{name}}',

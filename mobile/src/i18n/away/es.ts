@@ -21,7 +21,7 @@ export const es: typeof en = {
   leftOut_one: '{{names}} toma medicación y no está incluido. El cuidador no verá esas dosis.',
   leftOut_other: '{{names}} toman medicación y no están incluidos. El cuidador no verá esas dosis.',
   handoffFor: 'Traspaso para {{name}}',
-  keepFrom: 'Mantener lejos de: {{name}}',
+  hazardFrom: 'Peligro: {{names}}',
   dueOn: 'Toca el: {{days}}',
   nextDue: 'Próxima vez: {{days}}',
   notDue: 'No toca durante la estancia',
@@ -36,7 +36,12 @@ export const es: typeof en = {
   endWarning: 'El cuidador pierde el acceso al instante. Sus registros se conservan.',
   delete: 'Eliminar el plan',
   banner: 'Modo ausencia: cuida {{name}}',
-  bannerForSitter: 'Aquí eres el cuidador temporal',
+  bannerForSitter: {
+    draft: 'Tu estancia aún no ha empezado',
+    active: 'Aquí eres el cuidador temporal',
+    ended: 'Tu estancia ha terminado',
+  },
+  otherHazards: 'Sus peligros conocidos están en el traspaso.',
   openHandoff: 'Abrir el traspaso',
   activity: {
     planned: 'Preparó un traspaso para {{name}}',

@@ -88,7 +88,7 @@ export const es: typeof en = {
   exposed: { title: '¿Ya hubo contacto?', subtitle: 'No esperes a ver signos. Mira a quién llamar.' },
   profile: {
     showAll: 'Ver los {{count}} peligros',
-    sitter: 'Solo ves a los miembros de tu relevo. Los demás del hogar no se revisan aquí.',
+    sitter: 'Solo ves a los miembros de tu traspaso. Los demás del hogar no se revisan aquí.',
     title: 'Peligros',
     archived: 'Los miembros archivados se revisan de nuevo cuando vuelven.',
   },

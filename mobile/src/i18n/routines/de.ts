@@ -86,6 +86,7 @@ export const de: typeof en = {
     'after-done_other': '{{count}} Tage nach dem letzten Mal',
     soil: 'Wenn die Erde trocken sein könnte',
     unreadable: 'Ein Plan aus einer neueren Version',
+    thenAtTimes: '{{rule}}, um {{times}}',
     atTimes: '{{rule}} um {{times}}',
   },
   dates: {

@@ -83,6 +83,7 @@ export const en = {
     'after-done_other': '{{count}} days after it was last done',
     soil: 'When the soil may be dry',
     unreadable: 'A schedule from a newer version',
+    thenAtTimes: '{{rule}}, at {{times}}',
     atTimes: '{{rule}} at {{times}}',
   },
   dates: {

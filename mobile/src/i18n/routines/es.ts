@@ -85,6 +85,7 @@ export const es: typeof en = {
     'after-done_other': '{{count}} días después de la última vez',
     soil: 'Cuando la tierra pueda estar seca',
     unreadable: 'Un horario de una versión más nueva',
+    thenAtTimes: '{{rule}} · {{times}}',
     atTimes: '{{rule}} · {{times}}',
   },
   dates: {
