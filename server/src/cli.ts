@@ -13,9 +13,9 @@ import { installModel } from './identify/install-model';
 import { startServer } from './index';
 import { DEFAULT_PORT } from './options';
 
-// The same from server/src in a checkout and from server/dist in the installed package.
 const { version } = manifest;
 
+// The same from server/src in a checkout and from server/dist in the installed package.
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
 const parsedBy = (schema: z.ZodType, expected: string) => (typed: string) => {
@@ -37,7 +37,7 @@ const program = new Command('household-care')
       .argParser(parsedBy(portSchema, 'a number from 0 to 65535')),
   )
   .option('--host <address>', 'address to listen on; 0.0.0.0 admits other devices', '127.0.0.1')
-  .option('--data <folder>', 'where the SQLite database is kept', 'data')
+  .option('--data <folder>', 'where the SQLite database and the plant model are kept', 'data')
   .option(
     '--public-url <origin>',
     'the address that other devices use, which invite links carry',
