@@ -24,7 +24,7 @@ test.each(['es', 'de'])('every %s message has the blanks of its English one', (l
 });
 
 test('no error code is worded in two areas, where one would hide the other', () => {
-  const codes = Object.values(namespaces).flatMap((area) => Object.keys(area.en.errors));
+  const codes = Object.values(namespaces).flatMap((area) => Object.keys(area.en.errors ?? {}));
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
 });
 
