@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import {
   CareError,
   create,
@@ -6,10 +7,12 @@ import {
   logActivity,
   remove,
   type Command,
+  type CommandContext,
   type Entity,
   type HouseholdView,
   type LogType,
 } from '../model';
+import { isSitter } from '../plan';
 import { deletePhoto } from './photos';
 import type { Weight } from './weights';
 
@@ -18,6 +21,7 @@ export interface LogInput {
   at?: string;
   text: string;
   weight?: Weight;
+  dose?: string;
 }
 
 const NEEDS_TEXT: readonly LogType[] = ['note', 'symptom', 'vet-visit'];
@@ -45,27 +49,26 @@ export const addLogEntry =
     ];
   };
 
+/** A sitter may write notes only, so their corrections have no feed line. */
+const feedLine = (context: CommandContext, what: 'corrected' | 'removed', memberId: string) =>
+  isSitter(context.view) ? [] : [logActivity(context, `records.${what}`, { memberId })];
+
 /** `before` is the entry as it was shown, so that only what this person changed is written. */
 export const correctLogEntry =
   (before: Entity<'logEntry'>, input: LogInput): Command =>
   (context) => {
+    liveRecord(context.view, 'logEntry', before.id);
     assertComplete(before.type, input, context.now);
     const changes = edit('logEntry', before, input);
-    // A sitter writes notes only, and no feed lines of their own.
-    const isOwnNote = before.type === 'note' && before.personId === context.view.meId;
-    if (changes.length === 0 || isOwnNote) return changes;
-    return [...changes, logActivity(context, 'records.corrected', { memberId: before.memberId })];
+    return changes.length > 0 ? [...changes, ...feedLine(context, 'corrected', before.memberId)] : [];
   };
 
 export const removeLogEntry =
-  ({ id, type, personId, memberId, photoId }: Entity<'logEntry'>): Command =>
+  (id: string): Command =>
   (context) => {
+    const { memberId, photoId } = liveRecord(context.view, 'logEntry', id);
     if (photoId) return deletePhoto(photoId)(context);
-    const isOwnNote = type === 'note' && personId === context.view.meId;
-    return [
-      remove(context, 'logEntry', id),
-      ...(isOwnNote ? [] : [logActivity(context, 'records.removed', { memberId })]),
-    ];
+    return [remove(context, 'logEntry', id), ...feedLine(context, 'removed', memberId)];
   };
 
 export type LogLine =
@@ -85,5 +88,5 @@ export function memberLog(view: HouseholdView, memberId: string, afterMonth = ''
         record.outcome !== 'snoozed' && record.at.slice(0, 7) > afterMonth ? { kind: 'attempt', record } : [],
       ),
   ];
-  return lines.sort((a, b) => (a.record.at < b.record.at ? 1 : -1));
+  return sortBy(lines, [({ record }) => record.at]).reverse();
 }

@@ -24,6 +24,8 @@ export const mealsOf = (view: HouseholdView, memberId: string) =>
 export const saveMeal =
   (memberId: string, { food, amount, unit, time }: MealInput, before?: Entity<'mealItem'>): Command =>
   (context) => {
+    liveRecord(context.view, 'member', memberId);
+    if (before) liveRecord(context.view, 'mealItem', before.id);
     const values = { food, time, portion: { thousandths: toThousandths(amount), unit } };
     const changes = before
       ? edit('mealItem', before, values)

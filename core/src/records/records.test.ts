@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { addAwayPlan } from '../away';
 import { addMember, deleteMember } from '../members';
 import { TestWorld } from '../testing';
 import {
@@ -8,8 +9,12 @@ import {
   choosePicture,
   correctLogEntry,
   deletePhoto,
+  mealsOf,
   memberLog,
   pictureIdOf,
+  removeLogEntry,
+  removeMeal,
+  saveMeal,
   weighings,
   weightOf,
 } from '.';
@@ -60,4 +65,52 @@ it('keeps both photos when two people each add one offline, and deletes them wit
   expect(pictureIdOf(a.view, 'cat')).toBe('first');
   await a.run(deleteMember('cat'));
   expect(a.view.all('photo')).toEqual([]);
+});
+
+it('gives every correction and removal a feed line with its person', async () => {
+  const { world, a } = await homeWithCat();
+  const b = await world.invite(a, 'Carer');
+  await b.run(addLogEntry('cat', 'note', { text: 'first' }));
+  const [note] = b.view.all('logEntry');
+  await b.run(correctLogEntry(note, { text: ' first ' }));
+  await b.run(correctLogEntry(note, { text: 'second' }));
+  await b.run(removeLogEntry(note.id));
+  await b.run(saveMeal('cat', { food: 'Kibble', amount: 0.5, unit: 'cup', time: '08:00' }));
+  await b.run(removeMeal(mealsOf(b.view, 'cat')[0].id));
+  for (const phone of [b, a]) await phone.sync();
+  const lines = a.view.all('activity').filter(({ actionKey }) => actionKey.startsWith('records.'));
+  expect(lines.map(({ actionKey, personId }) => [actionKey, personId])).toEqual(
+    ['corrected', 'removed', 'mealSaved', 'mealRemoved'].map((what) => [`records.${what}`, b.view.meId]),
+  );
+});
+
+it('says so when the entry or meal being corrected was removed meanwhile', async () => {
+  const { a } = await homeWithCat();
+  const kibble = { food: 'Kibble', amount: 40, unit: 'g', time: '08:00' };
+  await a.run(addLogEntry('cat', 'note', { text: 'first' }));
+  await a.run(saveMeal('cat', kibble));
+  const [[note], [meal]] = [a.view.all('logEntry'), mealsOf(a.view, 'cat')];
+  await a.run(removeLogEntry(note.id));
+  await a.run(removeMeal(meal.id));
+  await expect(a.run(correctLogEntry(note, { text: 'second' }))).rejects.toThrow('noLongerExists');
+  await expect(a.run(saveMeal('cat', { ...kibble, amount: 50 }, meal))).rejects.toThrow('noLongerExists');
+});
+
+it('lets a sitter add, correct and remove their own notes, and nothing else', async () => {
+  const { world, a } = await homeWithCat();
+  const dates = { start: '2027-01-06', end: '2027-01-09' };
+  await a.run(addAwayPlan('trip', { sitterName: 'Sitter', instructions: '', dates, memberIds: ['cat'] }));
+  const sitter = await world.invite(a, 'Sitter', 'trip');
+  await sitter.run(addLogEntry('cat', 'note', { text: 'first' }));
+  const [note] = sitter.view.all('logEntry');
+  await sitter.run(correctLogEntry(note, { text: 'second' }));
+  for (const phone of [sitter, a]) await phone.sync();
+  expect(a.view.all('logEntry')).toMatchObject([{ text: 'second' }]);
+  await sitter.run(removeLogEntry(note.id));
+  for (const phone of [sitter, a]) await phone.sync();
+  expect(a.view.all('logEntry')).toEqual([]);
+
+  for (const command of [addLogEntry('cat', 'symptom', { text: 'cough' }), addPhoto('cat', 'photo')]) {
+    await expect(sitter.run(command)).rejects.toThrow('forbidden');
+  }
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
 import { MemberHazards } from '@/components/hazards';
+import { DeleteMemberDialog } from '@/components/members/member-removal';
 import { UnavailableScreen } from '@/components/members/unavailable-screen';
 import { CareCard } from '@/components/records/care-card';
 import { HealthTab } from '@/components/records/health-tab';
@@ -28,10 +29,10 @@ import type { ScreenProps } from '../navigation/route-types';
 
 export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDetail'>) {
   const { t, i18n } = useTranslation(['records', 'members']);
-  const { memberId } = route.params;
+  const { memberId, tab = 'overview' } = route.params;
   const member = useFromView((view) => view.get('member', memberId));
   const canEdit = useRole() !== 'sitter';
-  const [tab, setTab] = useState(route.params.tab ?? 'overview');
+  const [deleting, setDeleting] = useState(false);
   const [draft, setDraft] = useState<LogDraft>();
   if (!member || member.deletedAt) return <UnavailableScreen reason="member" />;
 
@@ -73,11 +74,18 @@ export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDet
       <DetailHeader
         actions={
           canEdit && (
-            <IconButton
-              icon="create-outline"
-              label={t('members:edit.title', { name: member.name })}
-              onPress={() => navigation.navigate('EditMember', { memberId })}
-            />
+            <>
+              <IconButton
+                icon="trash-outline"
+                label={t('deleteMember', { name: member.name })}
+                onPress={() => setDeleting(true)}
+              />
+              <IconButton
+                icon="create-outline"
+                label={t('members:edit.title', { name: member.name })}
+                onPress={() => navigation.navigate('EditMember', { memberId })}
+              />
+            </>
           )
         }
       />
@@ -104,8 +112,9 @@ export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDet
 
   return (
     <Screen header={header} scroll={false}>
-      <Pager<string> tabs={tabs} value={tab} onChange={setTab} />
+      <Pager<string> tabs={tabs} value={tab} onChange={(key) => navigation.setParams({ tab: key })} />
       {draft && <LogEntrySheet draft={draft} onClose={() => setDraft(undefined)} />}
+      {deleting && <DeleteMemberDialog member={member} onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

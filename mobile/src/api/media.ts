@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { path, request, type Connection } from './client';
 
+// A hotspot's sign-in page answers 200 too, and would be kept as the photo for good.
+const jpegSchema = z
+  .instanceof(ArrayBuffer)
+  .transform((buffer) => new Uint8Array(buffer))
+  .refine(([first, second]) => first === 0xff && second === 0xd8);
+
 export function mediaApi(connection: Connection, household: string) {
   const params = { household };
   return {
@@ -18,10 +24,6 @@ export function mediaApi(connection: Connection, household: string) {
         z.unknown(),
       ),
     download: (photoId: string) =>
-      request(
-        connection,
-        { url: path`/media/${photoId}`, params, responseType: 'arraybuffer' },
-        z.instanceof(ArrayBuffer).transform((buffer) => new Uint8Array(buffer)),
-      ),
+      request(connection, { url: path`/media/${photoId}`, params, responseType: 'arraybuffer' }, jpegSchema),
   };
 }

@@ -32,7 +32,8 @@ export const photoFiles = {
   },
 
   async remove(householdId: string, photoId: string) {
-    fileOf(householdId, photoId).delete();
+    const file = fileOf(householdId, photoId);
+    if (file.exists) file.delete();
   },
 
   async removeHousehold(householdId: string) {

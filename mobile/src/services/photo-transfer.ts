@@ -1,54 +1,90 @@
 import { isSitter } from '@household-care/core/plan';
 import { addPhoto } from '@household-care/core/records';
 import type { Replica } from '@household-care/core/replica';
+import { BackendError, type FailureCode } from '@household-care/core/sync';
 import { base64 } from '@scure/base';
 import { useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { mediaApi } from '@/api/media';
 import { useSnapshotOf } from '@/hooks/use-household';
+import { replicaOf } from '@/stores/households';
 import { findSession, useSessions, type Session } from '@/stores/sessions';
 import { device } from './device';
 import type { CapturedPhoto } from './photo-capture';
 import { photoFiles } from './photo-files';
 
 const RETRY_MS = 20_000;
+/** Answers about one picture, after which the next may still be taken. */
+const REFUSALS: readonly FailureCode[] = ['invalid', 'too-large', 'not-found', 'household-full'];
+
+const useRefusals = create<Record<string, FailureCode | undefined>>(() => ({}));
+
+/** Why the server did not take a photo at the last try. */
+export const usePhotoRefusal = ({ householdId }: Replica) => useRefusals((refusals) => refusals[householdId]);
 
 /** The file goes first, so no record ever names a picture that was not saved. */
 export async function savePhoto(replica: Replica, memberId: string, photo: CapturedPhoto) {
   const photoId = device.newId();
   await photoFiles.write(replica.householdId, photoId, base64.decode(photo.base64));
-  await replica.run(addPhoto(memberId, photoId));
+  await replica.run(addPhoto(memberId, photoId)).catch(async (error: unknown) => {
+    await photoFiles.remove(replica.householdId, photoId);
+    throw error;
+  });
 }
 
+const isWanted = ({ snapshot }: Replica, photoId: string) =>
+  snapshot.view?.get('photo', photoId)?.deletedAt === null;
+
 /** From this device, or else from the server, after which it stays here. Undefined if neither has it now. */
-export async function loadPhotoBytes({ householdId, snapshot }: Replica, photoId: string) {
+export async function loadPhotoBytes(replica: Replica, photoId: string) {
+  const { householdId, snapshot } = replica;
   const stored = await photoFiles.read(householdId, photoId);
   const session = findSession(useSessions.getState().sessions, snapshot.status.link);
   if (stored || !session) return stored;
   const downloaded = await mediaApi(session, householdId)
     .download(photoId)
     .catch(() => undefined);
-  if (downloaded) await photoFiles.write(householdId, photoId, downloaded);
+  // The photo, or its whole household, may have left this device during the download.
+  if (!downloaded || !isWanted(replica, photoId) || replicaOf(householdId) !== replica) return undefined;
+  await photoFiles.write(householdId, photoId, downloaded);
   return downloaded;
 }
 
-/** The queue is whatever is here and not on the server, which also covers an import and a restored server. */
-export async function uploadPhotos({ householdId, view }: Replica, session: Session) {
-  const here = (await photoFiles.list(householdId)).filter((id) => view.get('photo', id)?.deletedAt === null);
-  if (here.length === 0 || isSitter(view)) return;
+/**
+ * The queue is whatever is here and not on the server, which also covers an import and a restored server.
+ * Resolves with the server's reason if it refused any; the others are still sent.
+ */
+export async function uploadPhotos(replica: Replica, session: Session) {
+  const { householdId } = replica;
+  const here = (await photoFiles.list(householdId)).filter((id) => isWanted(replica, id));
+  if (here.length === 0 || isSitter(replica.view)) return undefined;
   const media = mediaApi(session, householdId);
   const stored = new Set(await media.listStored());
+  let refusal: FailureCode | undefined;
   for (const photoId of here.filter((id) => !stored.has(id))) {
     const bytes = await photoFiles.read(householdId, photoId);
-    if (bytes) await media.upload(photoId, bytes);
+    try {
+      if (bytes) await media.upload(photoId, bytes);
+    } catch (error) {
+      if (!(error instanceof BackendError && REFUSALS.includes(error.code))) throw error;
+      if (isWanted(replica, photoId)) refusal = error.code;
+    }
   }
+  return refusal;
 }
 
-/** A picture can follow only once its record has synced. */
+/** A picture can follow only once its record has synced. A refused one is offered again after the next edit. */
 export function usePhotoUploads(replica: Replica, session: Session) {
   const { view, status } = useSnapshotOf(replica);
+  const counts = [view?.all('photo').length, view?.allWithDeleted('photo').length];
   useQuery({
-    queryKey: ['photo-uploads', replica.householdId, view?.allWithDeleted('photo').length],
-    queryFn: () => uploadPhotos(replica, session).then(() => null),
+    queryKey: ['photo-uploads', replica.householdId, ...counts],
+    queryFn: async () => {
+      useRefusals.setState({ [replica.householdId]: await uploadPhotos(replica, session) });
+      return null;
+    },
     enabled: status.state === 'synced' && status.failure === null,
     staleTime: RETRY_MS,
     retry: true,
@@ -57,22 +93,23 @@ export function usePhotoUploads(replica: Replica, session: Session) {
   });
 }
 
-async function removeUnwantedPhotos({ householdId, snapshot: { view, status } }: Replica) {
-  if (status.closure) return photoFiles.removeHousehold(householdId);
-  if (!view) return;
+async function removeUnwantedPhotos(replica: Replica) {
+  const { householdId } = replica;
+  if (replica.snapshot.status.closure) return photoFiles.removeHousehold(householdId);
   for (const photoId of await photoFiles.list(householdId)) {
-    const photo = view.get('photo', photoId);
+    const { view } = replica.snapshot;
+    const photo = view?.get('photo', photoId);
     // A file with no record is one being saved, unless this is a sitter whose handoff has narrowed.
-    if (photo ? photo.deletedAt : isSitter(view)) await photoFiles.remove(householdId, photoId);
+    if (photo ? photo.deletedAt : view && isSitter(view)) await photoFiles.remove(householdId, photoId);
   }
 }
 
 export function usePhotoCleanup(replica: Replica) {
   const { view, status } = useSnapshotOf(replica);
-  const counts = [view?.all('photo').length, view?.allWithDeleted('photo').length];
-  useQuery({
-    queryKey: ['photo-cleanup', replica.householdId, status.closure?.code, ...counts],
-    queryFn: () => removeUnwantedPhotos(replica).then(() => null),
-    gcTime: 0,
-  });
+  const photos = view?.allWithDeleted('photo');
+  const closed = status.closure !== null;
+  useEffect(() => {
+    // What cannot be removed now is tried again at the next change or launch.
+    removeUnwantedPhotos(replica).catch(noop);
+  }, [replica, photos, closed]);
 }

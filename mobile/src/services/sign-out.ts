@@ -9,7 +9,7 @@ async function isWhollyOnServer(replica: Replica, session: Session) {
   const { link, state } = replica.snapshot.status;
   if (!findSession([session], link) || state !== 'synced') return false;
   return uploadPhotos(replica, session).then(
-    () => true,
+    (refusal) => refusal === undefined,
     () => false,
   );
 }

@@ -30,7 +30,8 @@ export function StoredPhoto({ replica, photoId, fit = 'cover', placeholder }: St
     queryKey: ['photo', replica.householdId, photoId],
     queryFn: () => photoAddress(replica, photoId),
     staleTime: Infinity,
-    gcTime: Infinity,
+    // The file can leave with its household and be needed again, so an address is not kept once off screen.
+    gcTime: 0,
     retry: true,
   });
   if (!uri) return placeholder;

@@ -1,5 +1,6 @@
 import {
   dateSchema,
+  nameSchema,
   textSchema,
   timeOfDaySchema,
   typedAmountSchema,
@@ -16,13 +17,11 @@ import {
   weighings,
   weightOf,
 } from '@household-care/core/records';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Bound,
   Button,
-  ConfirmDialog,
   DateField,
   FormField,
   Segmented,
@@ -31,9 +30,10 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
-import { useRun, useRunOrToast } from '@/hooks/use-run';
+import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
 import { useNow } from '@/stores/clock';
+import { RemoveButton } from './remove-button';
 
 const unitSchema = weightSchema.shape.unit;
 
@@ -44,6 +44,7 @@ const entrySchema = (type: LogType, language: string) =>
       date: dateSchema,
       time: timeOfDaySchema,
       unit: unitSchema,
+      dose: type === 'medication-dose' ? nameSchema : z.string().transform(() => undefined),
       amount: type === 'weight' ? typedAmountSchema(language) : z.string().transform(() => null),
     })
     .transform(({ amount, unit, ...rest }) => ({
@@ -73,12 +74,11 @@ export function LogEntrySheet({
   const view = useView();
   const now = useNow();
   const run = useRun();
-  const runOrToast = useRunOrToast();
-  const [removing, setRemoving] = useState(false);
   const timeZone = timeZoneOf(view);
   const weight = entry?.weight;
   const form = useZodForm(entrySchema(type, format.language), {
     text: entry?.text ?? '',
+    dose: entry?.dose ?? '',
     date: dayOf(entry?.at ?? now, timeZone),
     time: timeOf(entry?.at ?? now, timeZone),
     unit: (weight ?? weighings(view, memberId).at(-1)?.weight)?.unit ?? 'kg',
@@ -86,9 +86,11 @@ export function LogEntrySheet({
   });
   const { dirtyFields } = form.formState;
   const save = form.submit(async ({ date, time, ...values }) => {
+    // The fields round to minutes and three decimals, so what was not touched is not written back.
     const input = {
       ...values,
       at: dirtyFields.date || dirtyFields.time ? instantAt(date, time, timeZone) : undefined,
+      weight: dirtyFields.amount || dirtyFields.unit ? values.weight : undefined,
     };
     await run(entry ? correctLogEntry(entry, input) : addLogEntry(memberId, type, input));
     onClose();
@@ -118,6 +120,9 @@ export function LogEntrySheet({
           </Bound>
         </>
       )}
+      {type === 'medication-dose' && (
+        <FormField form={form} name="dose" label={t('log.types.medication-dose')} />
+      )}
       <FormField
         form={form}
         name="text"
@@ -139,22 +144,12 @@ export function LogEntrySheet({
         {(input) => <TimeField label={t('common:clock.time')} {...input} />}
       </Bound>
       {entry && (
-        <>
-          <Button
-            variant="danger-text"
-            icon="trash-outline"
-            label={t('common:actions.remove')}
-            onPress={() => setRemoving(true)}
-          />
-          <ConfirmDialog
-            destructive
-            open={removing}
-            title={t('log.removeQuestion')}
-            confirmLabel={t('common:actions.remove')}
-            onCancel={() => setRemoving(false)}
-            onConfirm={() => void runOrToast(removeLogEntry(entry)).then(onClose)}
-          />
-        </>
+        <RemoveButton
+          label={t('common:actions.remove')}
+          question={t(entry.photoId ? 'photos.deleteQuestion' : 'log.removeQuestion')}
+          command={removeLogEntry(entry.id)}
+          onRemoved={onClose}
+        />
       )}
     </Sheet>
   );

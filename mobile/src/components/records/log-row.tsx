@@ -1,22 +1,38 @@
-import type { HouseholdView } from '@household-care/core/model';
-import { doerOf, isSitter, timeZoneOf } from '@household-care/core/plan';
+import type { Entity, HouseholdView } from '@household-care/core/model';
+import { doerOf, isSitter, mayUndo, timeZoneOf } from '@household-care/core/plan';
 import type { LogLine } from '@household-care/core/records';
 import { useTranslation } from 'react-i18next';
-import { Row, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { StoredPhoto } from '@/components/art/stored-photo';
+import { Icon, Row, Text } from '@/components/ui';
+import { useReplica } from '@/hooks/use-household';
 import { personName } from '@/hooks/use-person-name';
 import { useFormat } from '@/i18n';
 import type { LogDraft } from './log-entry-sheet';
-import { LOG_ICONS, weightText } from './log-text';
+import { attemptTitle, LOG_ICONS, weightText } from './log-text';
 
 interface LogRowProps {
   view: HouseholdView;
   line: LogLine;
   flush?: boolean;
   onEdit: (draft: LogDraft) => void;
+  onOpenAttempt?: (attempt: Entity<'attempt'>) => void;
 }
 
-export function LogRow({ view, line: { kind, record }, flush, onEdit }: LogRowProps) {
-  const { t } = useTranslation(['records', 'household']);
+function Thumbnail({ photoId }: { photoId: string }) {
+  return (
+    <View className="size-10 items-center justify-center overflow-hidden rounded-box bg-well">
+      <StoredPhoto
+        replica={useReplica()}
+        photoId={photoId}
+        placeholder={<Icon name={LOG_ICONS.photo} color="inkHint" />}
+      />
+    </View>
+  );
+}
+
+export function LogRow({ view, line: { kind, record }, flush, onEdit, onOpenAttempt }: LogRowProps) {
+  const { t } = useTranslation('records');
   const format = useFormat();
   const by = personName(view, kind === 'log' ? record.personId : doerOf(record));
   const subtitle = `${format.dateTimeAt(record.at, timeZoneOf(view))} · ${by}`;
@@ -25,31 +41,31 @@ export function LogRow({ view, line: { kind, record }, flush, onEdit }: LogRowPr
 
   if (kind === 'attempt') {
     const done = record.outcome === 'done';
-    const what = t(`household:feed.attempt.${record.outcome}`, {
-      title: view.get('routine', record.routineId)?.title ?? '',
-    });
     return (
       <Row
         {...{ flush, subtitle }}
         icon={done ? 'checkmark' : 'remove'}
         tone={done ? 'done' : 'neutral'}
-        title={[what, record.dose].filter(Boolean).join(' · ')}
+        title={attemptTitle(view, record)}
+        onPress={mayUndo(view, record) ? () => onOpenAttempt?.(record) : undefined}
       >
         {body}
       </Row>
     );
   }
-  const { memberId, type, weight, dose, medicationId, personId } = record;
+  const { memberId, type, weight, dose, medicationId, personId, photoId } = record;
   const details = [
     weight && weightText(weight),
     medicationId && view.get('medication', medicationId)?.name,
     dose,
+    photoId && view.get('photo', photoId)?.caption,
   ];
   const editable = !isSitter(view) || personId === view.meId;
   return (
     <Row
       {...{ flush, subtitle }}
       icon={LOG_ICONS[type]}
+      leading={photoId ? <Thumbnail photoId={photoId} /> : undefined}
       title={[t(`log.types.${type}`), ...details].filter(Boolean).join(' · ')}
       onPress={editable ? () => onEdit({ memberId, type, entry: record }) : undefined}
     >

@@ -1,7 +1,7 @@
-import type { LogType } from '@household-care/core/model';
+import type { Entity, HouseholdView, LogType } from '@household-care/core/model';
 import { amountIn, type Weight } from '@household-care/core/records';
 import type { IconName } from '@/components/ui';
-import { currentFormat } from '@/i18n';
+import { currentFormat, i18n } from '@/i18n';
 
 export const LOG_ICONS: Record<LogType, IconName> = {
   note: 'create-outline',
@@ -16,3 +16,8 @@ export const LOG_ICONS: Record<LogType, IconName> = {
 
 export const weightText = (weight: Weight) =>
   `${currentFormat().number(amountIn(weight, weight.unit))} ${weight.unit}`;
+
+export function attemptTitle(view: HouseholdView, { outcome, routineId, dose }: Entity<'attempt'>) {
+  const title = view.get('routine', routineId)?.title ?? '';
+  return [i18n.t(`household:feed.attempt.${outcome}`, { title }), dose].filter(Boolean).join(' · ');
+}

@@ -19,8 +19,9 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
-import { useRun, useRunOrToast } from '@/hooks/use-run';
+import { useRun } from '@/hooks/use-run';
 import { currentFormat, useFormat } from '@/i18n';
+import { RemoveButton } from './remove-button';
 
 type Meal = Entity<'mealItem'>;
 
@@ -33,7 +34,6 @@ function MealSheet({ memberId, meal, onClose }: { memberId: string; meal?: Meal;
   const { t } = useTranslation(['records', 'common']);
   const format = useFormat();
   const run = useRun();
-  const runOrToast = useRunOrToast();
   const form = useZodForm(
     z.object({
       food: nameSchema,
@@ -78,11 +78,11 @@ function MealSheet({ memberId, meal, onClose }: { memberId: string; meal?: Meal;
         {(input) => <TimeField label={t('common:clock.time')} {...input} />}
       </Bound>
       {meal && (
-        <Button
-          variant="danger-text"
-          icon="trash-outline"
+        <RemoveButton
           label={t('common:actions.remove')}
-          onPress={() => void runOrToast(removeMeal(meal.id)).then(onClose)}
+          question={t('meals.removeQuestion')}
+          command={removeMeal(meal.id)}
+          onRemoved={onClose}
         />
       )}
     </Sheet>

@@ -1,15 +1,15 @@
 import { textSchema, type Entity } from '@household-care/core/model';
 import { captionPhoto, choosePicture, deletePhoto, pictureIdOf } from '@household-care/core/records';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { StoredPhoto } from '@/components/art/stored-photo';
-import { Button, ConfirmDialog, FormField, Sheet, Text, useZodForm } from '@/components/ui';
+import { Button, FormField, Sheet, Text, useZodForm } from '@/components/ui';
 import { useFromView, useHousehold, useReplica, useRole } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useRun, useRunOrToast } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
+import { RemoveButton } from './remove-button';
 
 const captionSchema = z.object({ caption: textSchema });
 
@@ -21,7 +21,6 @@ export function PhotoSheet({ photo, onClose }: { photo: Entity<'photo'>; onClose
   const runOrToast = useRunOrToast();
   const canEdit = useRole() !== 'sitter';
   const isPicture = useFromView((view) => pictureIdOf(view, photo.memberId)) === photo.id;
-  const [deleting, setDeleting] = useState(false);
   const form = useZodForm(captionSchema, { caption: photo.caption });
   const save = form.submit(({ caption }) => run(captionPhoto(photo.id, caption)).then(onClose));
   const waiting = (
@@ -52,19 +51,11 @@ export function PhotoSheet({ photo, onClose }: { photo: Entity<'photo'>; onClose
               onPress={() => void runOrToast(choosePicture(photo.id))}
             />
           )}
-          <Button
-            variant="danger-text"
-            icon="trash-outline"
+          <RemoveButton
             label={t('common:actions.delete')}
-            onPress={() => setDeleting(true)}
-          />
-          <ConfirmDialog
-            destructive
-            open={deleting}
-            title={t('photos.deleteQuestion')}
-            confirmLabel={t('common:actions.delete')}
-            onCancel={() => setDeleting(false)}
-            onConfirm={() => void runOrToast(deletePhoto(photo.id)).then(onClose)}
+            question={t('photos.deleteQuestion')}
+            command={deletePhoto(photo.id)}
+            onRemoved={onClose}
           />
         </>
       ) : (

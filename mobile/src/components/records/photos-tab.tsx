@@ -1,14 +1,13 @@
-import type { Entity } from '@household-care/core/model';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoredPhoto } from '@/components/art/stored-photo';
 import { usePhotoCapture } from '@/components/photo-capture';
-import { Button, EmptyState, Icon, Tappable, Text } from '@/components/ui';
+import { Banner, Button, EmptyState, Icon, Tappable, Text } from '@/components/ui';
 import { useFromView, useHousehold, useReplica, useRole } from '@/hooks/use-household';
-import { useFormat } from '@/i18n';
-import { savePhoto } from '@/services/photo-transfer';
+import { errorText, useFormat } from '@/i18n';
+import { savePhoto, usePhotoRefusal } from '@/services/photo-transfer';
 import { PhotoSheet } from './photo-sheet';
 
 const PHOTOS_AT_ONCE = 10;
@@ -21,7 +20,9 @@ export function PhotosTab({ memberId }: { memberId: string }) {
   const { timeZone } = useHousehold();
   const canAdd = useRole() !== 'sitter';
   const photos = useFromView((view) => view.ofMember('photo', memberId));
-  const [enlarged, setEnlarged] = useState<Entity<'photo'>>();
+  const [enlargedId, setEnlargedId] = useState<string>();
+  const enlarged = photos.find(({ id }) => id === enlargedId);
+  const refusal = usePhotoRefusal(replica);
   const capture = usePhotoCapture({
     limit: PHOTOS_AT_ONCE,
     onPhoto: (photo) => savePhoto(replica, memberId, photo),
@@ -50,6 +51,7 @@ export function PhotosTab({ memberId }: { memberId: string }) {
         />
       </View>
       {capture.element}
+      {refusal && <Banner tone="moderate" title={t('photos.notUploaded')} message={errorText(refusal)} />}
     </View>
   );
 
@@ -70,7 +72,7 @@ export function PhotosTab({ memberId }: { memberId: string }) {
           return (
             <Tappable
               aria-label={t('photos.open', { caption })}
-              onPress={() => setEnlarged(item)}
+              onPress={() => setEnlargedId(item.id)}
               className="m-[7px] rounded-print border border-hairline bg-paper p-2"
               testID="photo"
             >
@@ -88,7 +90,7 @@ export function PhotosTab({ memberId }: { memberId: string }) {
           );
         }}
       />
-      {enlarged && <PhotoSheet photo={enlarged} onClose={() => setEnlarged(undefined)} />}
+      {enlarged && <PhotoSheet photo={enlarged} onClose={() => setEnlargedId(undefined)} />}
     </>
   );
 }

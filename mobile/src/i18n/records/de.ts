@@ -3,6 +3,7 @@ import type { en } from './en';
 export const de: typeof en = {
   unit: 'Einheit',
   aboutSpecies: 'Über die Art',
+  deleteMember: '{{name}} löschen',
   tabs: {
     overview: 'Übersicht',
     routines: 'Routinen',
@@ -51,8 +52,10 @@ export const de: typeof en = {
     amount: 'Menge',
     empty: 'Keine Mahlzeiten geplant',
     emptyHelp: 'Halte fest, was, wie viel und wann, damit alle gleich füttern.',
+    removeQuestion: 'Diese Mahlzeit für alle entfernen?',
   },
   photos: {
+    notUploaded: 'Einige Fotos sind nur auf diesem Gerät',
     empty: 'Noch keine Fotos',
     emptyHelp: 'Das erste wird zum Profilbild. Standortdaten werden entfernt.',
     open: 'Foto: {{caption}}',

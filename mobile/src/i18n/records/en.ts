@@ -1,6 +1,7 @@
 export const en = {
   unit: 'Unit',
   aboutSpecies: 'About the species',
+  deleteMember: 'Delete {{name}}',
   tabs: {
     overview: 'Overview',
     routines: 'Routines',
@@ -49,8 +50,10 @@ export const en = {
     amount: 'Amount',
     empty: 'No meals planned',
     emptyHelp: 'Write down what, how much and when, so that everyone feeds alike.',
+    removeQuestion: 'Remove this meal for everyone?',
   },
   photos: {
+    notUploaded: 'Some photos are only on this device',
     empty: 'No photos yet',
     emptyHelp: 'The first one becomes the profile picture. Location data is removed.',
     open: 'Photo: {{caption}}',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const es: typeof en = {
   unit: 'Unidad',
   aboutSpecies: 'Sobre la especie',
+  deleteMember: 'Eliminar a {{name}}',
   tabs: {
     overview: 'Resumen',
     routines: 'Rutinas',
@@ -51,8 +52,10 @@ export const es: typeof en = {
     amount: 'Cantidad',
     empty: 'No hay comidas planificadas',
     emptyHelp: 'Anota qué, cuánto y cuándo, para que todos den lo mismo.',
+    removeQuestion: '¿Quitar esta comida para todos?',
   },
   photos: {
+    notUploaded: 'Algunas fotos solo están en este dispositivo',
     empty: 'Aún no hay fotos',
     emptyHelp: 'La primera será la foto de perfil. Se eliminan los datos de ubicación.',
     open: 'Foto: {{caption}}',
