@@ -2,6 +2,7 @@ import { MAX_WAIT_SECONDS } from '@household-care/core/account';
 import { pull, push, upload } from '@household-care/core/hub';
 import { idSchema } from '@household-care/core/model';
 import {
+  BackendError,
   LIMITS,
   pageSchema,
   pullRequestSchema,
@@ -10,6 +11,8 @@ import {
   uploadRequestSchema,
   uploadResponseSchema,
 } from '@household-care/core/sync';
+import { isPlainObject } from 'es-toolkit';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { seconds } from '../durations';
@@ -26,6 +29,15 @@ const waitSchema = z.coerce
   .min(0)
   .default(0)
   .describe(`Seconds to hold the answer while nothing is new, cut to ${MAX_WAIT_SECONDS}`);
+
+const hasHugeStampMap = (record?: { stamps?: unknown } | null) =>
+  isPlainObject(record?.stamps) && Object.keys(record.stamps).length > LIMITS.fieldsPerRecord;
+
+/** Zod lists every fault in a map even when asked to stop at the first, so their size is checked before it. */
+async function refuseHugeStampMaps({ body }: FastifyRequest) {
+  const records = isPlainObject(body) && body.records;
+  if (Array.isArray(records) && records.some(hasHugeStampMap)) throw new BackendError('invalid');
+}
 
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
   const { hub, wakeUps } = services;
@@ -75,6 +87,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     '/households/:householdId/upload',
     {
       bodyLimit: SYNC_BODY_LIMIT,
+      preValidation: refuseHugeStampMaps,
       schema: {
         tags,
         summary: "Send a part of a new household's records",
