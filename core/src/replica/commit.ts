@@ -15,6 +15,7 @@ import {
   type Stamp,
 } from '../sync';
 import type { LocalCopy } from './local-copy';
+import { refillSeries } from './series-refill';
 
 /** Judges a command's changes as the server will, and stamps them after everything that they follow. */
 export function prepareOperation(
@@ -41,6 +42,7 @@ export function prepareOperation(
 
 /** With no account there is nobody to send it to, so the operation folds straight into the records. */
 export async function saveOperation(copy: LocalCopy, operation: Operation) {
+  await refillSeries(copy, operation.changes);
   if (!copy.state.link) {
     const before = operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
     const edits = operation.changes.map((change) => stampChange(change, operation.stamp));

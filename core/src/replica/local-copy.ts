@@ -3,6 +3,7 @@ import {
   firstRecentMonth,
   mergeRecords,
   mergeVersions,
+  seriesOf,
   stampChange,
   type Operation,
   type StampedRecord,
@@ -104,7 +105,12 @@ export class LocalCopy {
     const changed = mergeVersions([...received, ...known])
       .map((record) => mergeRecords(this.index.confirmed(record), record))
       .filter((record) => !isEqual(this.index.confirmed(record), record));
+    // A time that a restored server corrected anew keeps its stamp, so a checkpoint would not see it as edited.
+    const retimed = changed.filter(
+      (record) => !record.stamps && seriesOf(record) && this.index.confirmed(record),
+    );
     await this.files.appendMany(changed);
+    await this.files.keepAsLatest(retimed);
     this.index.merge(changed);
     await this.files.shelve(unseen, { superseded: true });
     this.index.merge(unseen.filter((record) => this.isLoaded(shelfOf(record))));
@@ -126,15 +132,13 @@ export class LocalCopy {
     await this.removeCopiesUpTo(copy ? generation - 1 : generation);
   }
 
-  /** A later generation is left alone: another tab may be filling it. */
-  async removeCopiesUpTo(generation: number) {
-    const all = `${folderOf(this.householdId)}records/`;
-    const isOld = (key: string) =>
-      key.startsWith(all) &&
-      !key.startsWith(this.files.prefix) &&
-      parseInt(key.slice(all.length)) <= generation;
-    const old = (await this.device.storage.keys()).filter(isOld);
-    if (old.length > 0) await this.device.storage.removeMany(old);
+  /** What a crash left of another copy may be more than this person may now see. */
+  async removeLeftovers() {
+    if ((await this.otherCopiesUpTo(Infinity)).length === 0) return;
+    // A tab that is still filling one of them finds the generation moved on, and starts again.
+    await this.saveState({ generation: this.state.generation + 1 });
+    await this.catchUp();
+    await this.removeCopiesUpTo(this.state.generation);
   }
 
   /** Newest first. */
@@ -158,6 +162,21 @@ export class LocalCopy {
       changes.map((change) => stampChange(change, stamp)),
     );
     return mergeVersions((await this.files.readEverything()).concat(unsent));
+  }
+
+  private async otherCopiesUpTo(generation: number) {
+    const all = `${folderOf(this.householdId)}records/`;
+    return (await this.device.storage.keys()).filter(
+      (key) =>
+        key.startsWith(all) &&
+        !key.startsWith(this.files.prefix) &&
+        parseInt(key.slice(all.length)) <= generation,
+    );
+  }
+
+  private async removeCopiesUpTo(generation: number) {
+    const keys = await this.otherCopiesUpTo(generation);
+    if (keys.length > 0) await this.device.storage.removeMany(keys);
   }
 
   private isLoaded = (shelf: string) =>

@@ -120,6 +120,10 @@ export class RecordFiles {
     for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, shelved);
   }
 
+  keepAsLatest(records: StampedRecord[]) {
+    return this.writeShelf(LATEST, records);
+  }
+
   get needsCheckpoint() {
     const journal = this.on(JOURNAL);
     return journal.length >= LIMITS.journalFiles || sumBy(journal, (file) => file.size) > LIMITS.fileSize;

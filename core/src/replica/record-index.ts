@@ -41,6 +41,10 @@ export class RecordIndex {
   confirmed = (key: RecordKey) => this.find(key)?.confirmed;
   shown = (key: RecordKey) => this.find(key)?.shown;
 
+  confirmedOfType(type: string) {
+    return [...(this.slotsByType.get(type)?.values() ?? NONE)].flatMap((slot) => slot.confirmed ?? NONE);
+  }
+
   merge(records: readonly StampedRecord[], { olderThanMemory = false } = {}) {
     for (const record of records) {
       const slot = this.slotFor(record);

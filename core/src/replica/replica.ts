@@ -103,8 +103,7 @@ export class Replica {
   /** Pushes, then pulls, until nothing is left. A failure is thrown and also kept in the status. */
   sync(transport: SyncTransport) {
     return this.exchange(transport, async (steps) => {
-      // What a crash left of a replaced copy may be more than this person may now see.
-      await this.exclusively(() => this.copy.removeCopiesUpTo(this.copy.state.generation));
+      await this.exclusively(() => this.copy.removeLeftovers());
       while (await steps.next());
     });
   }

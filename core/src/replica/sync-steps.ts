@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { membershipOf } from '../model';
 import {
   BackendError,
@@ -14,6 +15,7 @@ import type { LocalCopy } from './local-copy';
 import type { RefusedOperation } from './operation-folder';
 import type { ReplicaState } from './replica-state';
 import { operationsToResend, pushBatches, uploadBatches } from './send-records';
+import { isOfShortSeries, refillSeries } from './series-refill';
 
 /** Runs one change to the local copy, with no edit in between, and tells the screen. */
 export type Exclusively = <Result>(work: () => Promise<Result>) => Promise<Result>;
@@ -52,6 +54,11 @@ export class SyncSteps {
   async takePage(first: Page, since: string | null): Promise<boolean> {
     const { state } = this.copy;
     if (state.cursor !== since) return true;
+    if (state.scope === null && since !== null) {
+      // The copy is due to be replaced, and a page that follows a cursor may not be a whole snapshot.
+      await this.saveState({ cursor: null });
+      return true;
+    }
     const unlessOvertaken = (more: boolean, save: () => Promise<void>) =>
       this.exclusively(async () => {
         const now = this.copy.state;
@@ -62,7 +69,9 @@ export class SyncSteps {
       });
     if (first.scope === state.scope && first.meId === state.meId) {
       return unlessOvertaken(first.more, async () => {
-        await this.copy.receive(first.records, first.history);
+        await refillSeries(this.copy, first.records);
+        const [needed, history] = partition(first.history, isOfShortSeries(this.copy));
+        await this.copy.receive(first.records.concat(needed), history);
         await this.copy.saveState(this.stateAfter(first));
       });
     }
@@ -70,7 +79,9 @@ export class SyncSteps {
     // Nothing shows until all that Today needs is here: half a snapshot would make a given dose look missed.
     let page = first;
     let records: StampedRecord[] = first.records;
-    while (!page.current) {
+    // A copy that was just uploaded may be the only other one, so it stays until all its history is back.
+    const needsHistory = state.scope === null && state.copy !== null;
+    while (!page.current || (needsHistory && page.more)) {
       const next = await this.transport.pull({ household: this.copy.householdId, since: page.cursor });
       records = next.scope === page.scope ? records.concat(next.records, next.history) : next.records;
       page = next;

@@ -30,14 +30,13 @@ async function freshDevice(world: World, accountId: string) {
 }
 
 function checkEdits(world: World, server: Contents, isOrphaned: (key: string) => boolean) {
-  const statuses = world.phones.flatMap((phone) =>
-    phone.tabs.flatMap((tab) => tab.replica?.snapshot.status ?? []),
-  );
-  const listed = statuses
-    .flatMap(({ refused, unsent }) => [...refused, ...unsent])
-    .flatMap(({ changes }) => changes);
   const isListed = (edit: Edit) =>
-    listed.some((change) => keyOf(change) === keyOf(edit) && change.values[edit.field] === edit.value);
+    world.phones
+      .flatMap((phone) => (phone.accountId === edit.accountId ? phone.tabs : []))
+      .flatMap((tab) => tab.replica?.snapshot.status ?? [])
+      .flatMap(({ refused, unsent }) => [...refused, ...unsent])
+      .flatMap(({ changes }) => changes)
+      .some((change) => keyOf(change) === keyOf(edit) && change.values[edit.field] === edit.value);
 
   for (const edits of Object.values(groupBy(world.ledger.edits, (edit) => `${keyOf(edit)} ${edit.field}`))) {
     const withValue = (value: unknown) => edits.find((edit) => edit.value === value);
@@ -119,7 +118,9 @@ export async function checkOutcome(world: World) {
       await replica.loadHistory(HISTORY_TYPES);
       const held = await contentsOf(replica);
       // A sitter gets no old history, but keeps what has grown old since it arrived.
-      const expected = (key: string) => fresh.contents.get(key) ?? server.contents.get(key);
+      // After a restore nothing brings those up to date.
+      const aged = isSitter && ledger.restored ? held : server.contents;
+      const expected = (key: string) => fresh.contents.get(key) ?? aged.get(key);
       const differing = uniq([...held.keys(), ...fresh.contents.keys()]).find(
         (key) =>
           !isOrphaned(key) &&

@@ -1,0 +1,113 @@
+import { expect, it } from 'vitest';
+import { pull, removePerson, setAwayTerms } from '../hub';
+import { create, remove } from '../model';
+import { jsonSize, LIMITS } from '../sync';
+import { addAnimal, editMember, TestWorld } from '../testing';
+import { Replica } from './replica';
+
+const DAY = 24 * 3_600_000;
+const dose =
+  (id, values = {}) =>
+  ({ view, now }) => {
+    const when = { dueAt: now, at: now, personId: view.meId };
+    return [create('attempt', id, { routineId: 'r', memberId: 'cat', outcome: 'done', ...when, ...values })];
+  };
+const doseIds = (phone) => phone.view.all('attempt').map(({ id }) => id);
+const freshPhone = (world, { accountId, view }) =>
+  world.signIn(accountId, { householdId: view.householdId, personId: view.meId });
+
+async function homeWithCat() {
+  const world = new TestWorld();
+  const owner = await world.startHousehold();
+  await owner.run(addAnimal('cat'));
+  return { world, owner };
+}
+
+async function homeWithPlan() {
+  const { world, owner } = await homeWithCat();
+  const terms = { dates: { start: '2027-01-01', end: '2027-02-01' }, memberIds: ['cat'], endedAt: null };
+  await owner.run(() => [
+    create('awayPlan', 'trip', { ...terms, createdAt: world.now, sitterName: 'Sitter' }),
+  ]);
+  return { world, owner, terms, sitter: await world.invite(owner, 'Sitter', 'trip') };
+}
+
+it('finds the dose before, once the latest three are undone', async () => {
+  const { world, owner } = await homeWithCat();
+  for (const month of [1, 2, 3, 4, 5]) {
+    await owner.run(dose(`month-${month}`));
+    world.nowMs += 70 * DAY;
+  }
+  await owner.sync();
+  const phone = await freshPhone(world, owner);
+  for (const month of [5, 4, 3]) {
+    await phone.restart();
+    await phone.run((context) => [remove(context, 'attempt', `month-${month}`)]);
+  }
+  await phone.restart();
+  expect(doseIds(phone).at(-1)).toBe('month-2');
+});
+
+it('uploads an edit from a tab that has not heard of the sign-in', async () => {
+  const { world, owner } = await homeWithCat();
+  const otherTab = await Replica.open(owner.device, owner.view.householdId);
+  await owner.sync();
+  await otherTab.run(dose('other-tab'));
+  await otherTab.sync(owner.transport);
+  expect(doseIds(await freshPhone(world, owner))).toEqual(['other-tab']);
+});
+
+it('shows changed away terms, and keeps the view while nothing changes', async () => {
+  const { world, owner, terms } = await homeWithPlan();
+  const dates = { ...terms.dates, end: '2027-03-01' };
+  await setAwayTerms(world.backend.hub, owner.accountId, owner.view.householdId, 'trip', { ...terms, dates });
+  await owner.sync();
+  const { view } = owner;
+  expect(view.get('awayPlan', 'trip').dates).toEqual(dates);
+  await owner.sync();
+  expect(owner.view).toBe(view);
+});
+
+it("takes a sitter's dose that reaches a restored server before its routine", async () => {
+  const { world, owner, sitter } = await homeWithPlan();
+  const restore = world.backend.store.backUp();
+  await owner.run(({ now }) => [
+    create('routine', 'r', { memberId: 'cat', createdAt: now, title: 'Insulin', type: 'medicate' }),
+  ]);
+  await owner.sync();
+  await sitter.sync();
+  await sitter.run(dose('by-sitter'));
+  await sitter.sync();
+  restore();
+  await sitter.sync();
+  await owner.sync();
+  expect(doseIds(await freshPhone(world, owner))).toEqual(['by-sitter']);
+});
+
+it('restores a rename whose author never returns', async () => {
+  const { world, owner } = await homeWithCat();
+  const carer = await world.invite(owner, 'Carer');
+  const restore = world.backend.store.backUp();
+  await carer.run(editMember('cat', { name: 'Renamed' }));
+  await carer.sync();
+  await removePerson(world.backend.hub, owner.accountId, owner.view.householdId, carer.view.meId);
+  await owner.sync();
+  restore();
+  await owner.sync();
+  expect((await freshPhone(world, owner)).view.get('member', 'cat').name).toBe('Renamed');
+});
+
+it('cuts a page of large records short, and still delivers them all', async () => {
+  const { world, owner } = await homeWithCat();
+  for (let batch = 0; batch < 15; batch++) {
+    await owner.run((context) =>
+      Array.from({ length: 100 }, (_, n) =>
+        dose(`${batch}-${n}`, { note: 'x'.repeat(4000) })(context),
+      ).flat(),
+    );
+  }
+  await owner.sync();
+  const page = await pull(world.backend.hub, owner.accountId, { household: owner.view.householdId });
+  expect(jsonSize(page)).toBeLessThan(1.5 * LIMITS.pageSize);
+  expect(doseIds(await freshPhone(world, owner))).toHaveLength(1500);
+});

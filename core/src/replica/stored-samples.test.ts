@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { MemoryStorage, seededRandom } from '../testing';
+import { listHouseholds } from './households-on-device';
+import { Replica } from './replica';
+import deviceOnly from './samples/format-1-device-only.json';
+import shared from './samples/format-1-shared.json';
+
+// Sample data as format 1 stored it. Never regenerate these: every later release must open them whole.
+
+it.each([
+  ['device-only', deviceOnly, { state: 'local', unsent: [], refused: [] }, 'dose-6'],
+  [
+    'shared',
+    shared,
+    { state: 'pending', unsent: [{ changes: [{ id: 'dose-7' }] }], refused: [{ refusal: 'forbidden' }] },
+    'dose-7',
+  ],
+])('opens a %s household in format 1 whole', async (_name, sample, status, lastDose) => {
+  const storage = new MemoryStorage(new Map(Object.entries(sample.storage)));
+  const [householdId] = await listHouseholds(storage);
+  const device = { storage, now: () => Date.parse(sample.now), newId: seededRandom(9).newId };
+  const replica = await Replica.open(device, householdId);
+  expect(replica.snapshot.status).toMatchObject(status);
+  expect(replica.view.all('attempt').at(-1).id).toBe(lastDose);
+  expect(replica.view.get('member', 'cat').name).toBe('Sample cat, renamed');
+
+  await replica.loadHistory(['attempt', 'logEntry', 'activity']);
+  expect(new Set(sample.records.map(({ type }) => type)).size).toBe(18);
+  for (const { type, id, values } of sample.records) expect(replica.view.get(type, id)).toMatchObject(values);
+  expect(await replica.allRecords()).toHaveLength(sample.records.length);
+});
