@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 import { startServer } from '../server/src';
-import { lanAddress } from '../server/src/lan-address';
+import { acceptsPlainHttp, lanAddress } from '../server/src/lan-address';
 import { DEFAULT_PORT } from '../server/src/options';
 
 const { values: options } = parseArgs({
@@ -16,7 +16,9 @@ const { values: options } = parseArgs({
   },
 });
 
-const serverUrl = `http://${options.address}:${options.port}`;
+// The app refuses plain HTTP outside a home network, so there the server stays on this computer.
+const isAtHome = acceptsPlainHttp(options.address);
+const serverUrl = `http://${isAtHome ? options.address : 'localhost'}:${options.port}`;
 const expoUrl = `exp://${options.address}:${options['expo-port']}`;
 
 console.log('Building the web app. The first time takes a minute or two.');
@@ -24,7 +26,7 @@ execSync('npm run --silent build:web', { stdio: ['ignore', 'ignore', 'inherit'] 
 
 const server = await startServer({
   port: Number(options.port),
-  host: '0.0.0.0',
+  host: isAtHome ? '0.0.0.0' : '127.0.0.1',
   publicUrl: serverUrl,
   dataDir: resolve(options.data),
   databaseUrl: process.env.DATABASE_URL,
@@ -64,11 +66,14 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 
 const qrCode = (text: string) => QRCode.toString(text, { type: 'terminal', small: true });
 
+const phoneBrowser = isAtHome
+  ? `On a phone on this network, in its browser: ${serverUrl}\n${await qrCode(serverUrl)}`
+  : `${options.address} is not a home-network address, so phones cannot sign in. See docs/self-hosting.md.\n`;
+
 console.log(`
 On a phone on this network, in Expo Go: ${expoUrl}
 ${await qrCode(expoUrl)}
-On a phone on this network, in its browser: ${serverUrl}
-${await qrCode(serverUrl)}
-On this computer: ${server.url}
+${phoneBrowser}
+On this computer: http://localhost:${options.port}
 
 Press Ctrl+C to stop.`);

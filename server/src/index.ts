@@ -3,7 +3,7 @@ import { createAccount } from './accounts/accounts';
 import { randomToken } from './accounts/secrets';
 import { createSession } from './accounts/sessions';
 import { createApp, registerRoutes } from './app';
-import { lanAddress } from './lan-address';
+import { acceptsPlainHttp, lanAddress } from './lan-address';
 import type { ServerOptions } from './options';
 import { openServices } from './services';
 
@@ -27,9 +27,9 @@ export async function startServer(given: ServerOptions) {
   const urlAt = (name: string) =>
     `http://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
   const listensEverywhere = EVERY_ADDRESS.includes(host);
-  const homeAddress = listensEverywhere ? lanAddress() : undefined;
+  const address = listensEverywhere ? lanAddress() : undefined;
   // An owner who browses to localhost still needs invite links that open on someone else's phone.
-  options.publicUrl ??= homeAddress && urlAt(homeAddress);
+  if (address && acceptsPlainHttp(address)) options.publicUrl ??= urlAt(address);
 
   return {
     url: urlAt(listensEverywhere ? 'localhost' : host),

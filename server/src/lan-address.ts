@@ -1,13 +1,17 @@
 import { networkInterfaces } from 'node:os';
+import { parseServerAddress } from '@household-care/core/sync';
 
 // Container bridges and VPNs usually sit in the later ranges.
-const HOME_RANGES = ['192.168.', '10.', '172.', ''];
+const LIKELIEST_FIRST = ['192.168.', '10.', '172.', ''];
 
-/** This machine's likeliest address on the home network. */
+export const acceptsPlainHttp = (address: string) => parseServerAddress(address).startsWith('http:');
+
+/** This machine's likeliest address on its network, and a home address if it has one. */
 export function lanAddress(interfaces = networkInterfaces()) {
   const addresses = Object.values(interfaces)
     .flatMap((list) => list ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);
-  return HOME_RANGES.flatMap((range) => addresses.filter((address) => address.startsWith(range)))[0];
+  const ranked = LIKELIEST_FIRST.flatMap((range) => addresses.filter((address) => address.startsWith(range)));
+  return ranked.find(acceptsPlainHttp) ?? ranked[0];
 }
