@@ -1,15 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import type { Values } from '../model';
+import { MOMENTS_ALREADY_PAST } from '../sync/merge';
 import { MAX_CLOCK_LEAD_MS, stampTime, type Stamp } from '../sync/stamp';
-
-const MOMENTS_ALREADY_PAST = new Set([
-  'at',
-  'ackAt',
-  'createdAt',
-  'effectiveAt',
-  'deletedAt',
-  'unarchivedAt',
-]);
 
 /** Nothing has happened in the future, so a fast clock's times are pulled back to their arrival. */
 export function withoutFutureTimes(values: Values, nowMs: number): Values {

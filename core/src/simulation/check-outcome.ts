@@ -10,6 +10,8 @@ import type { Edit } from './ledger';
 import { Phone, Tab } from './phone';
 import { DAY_MS, linkOf, type World } from './world';
 
+const RECENT_DAYS = 35;
+
 type Contents = Map<string, Values>;
 
 const contentsOf = async (replica: Replica): Promise<Contents> =>
@@ -121,9 +123,14 @@ export async function checkOutcome(world: World) {
       // After a restore nothing brings those up to date.
       const aged = isSitter && ledger.restored ? held : server.contents;
       const expected = (key: string) => fresh.contents.get(key) ?? aged.get(key);
+      const isOldHistory = (key: string) => {
+        const values = fresh.contents.get(key);
+        return Date.parse(`${values?.at}`) < world.nowMs - RECENT_DAYS * DAY_MS;
+      };
+      const isExcused = (key: string) => isOrphaned(key) || (isSitter && !held.has(key) && isOldHistory(key));
       const differing = uniq([...held.keys(), ...fresh.contents.keys()]).find(
         (key) =>
-          !isOrphaned(key) &&
+          !isExcused(key) &&
           !(isSitter && key.startsWith('awayPlan/')) &&
           !isEqual(held.get(key), expected(key)),
       );
@@ -145,7 +152,7 @@ export async function checkOutcome(world: World) {
           .allWithDeleted(type)
           .find(
             (entity) =>
-              !isOrphaned(`${type}/${entity.id}`) && !isEqual(replica.view.get(type, entity.id), entity),
+              !isExcused(`${type}/${entity.id}`) && !isEqual(replica.view.get(type, entity.id), entity),
           );
         world.expect(!unlike, () => `diverged on screen: ${accountId} ${type} ${unlike?.id}`);
       }

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import type { StampedRecord } from './merge';
 
 // History grows with the years, so it is filed by month and only its recent part is read at start-up.
@@ -39,7 +38,15 @@ export function seriesOf({ type, values }: StampedRecord): string | null {
 export const liveSeriesOf = (record: StampedRecord) => (record.values.deletedAt ? null : seriesOf(record));
 
 export function latestOfEachSeries(records: readonly StampedRecord[]): StampedRecord[] {
-  const { '': _unrelated, ...series } = groupBy(records, (record) => liveSeriesOf(record) ?? '');
-  const newestFirst = (a: StampedRecord, b: StampedRecord) => (`${a.values.at}` < `${b.values.at}` ? 1 : -1);
-  return Object.values(series).flatMap((entries) => entries.sort(newestFirst).slice(0, LATEST_PER_SERIES));
+  const latest = new Map<string, StampedRecord[]>();
+  for (const record of records) {
+    const series = liveSeriesOf(record);
+    if (series === null) continue;
+    const newestFirst = latest.get(series) ?? [];
+    const position = newestFirst.findIndex((kept) => `${kept.values.at}` <= `${record.values.at}`);
+    newestFirst.splice(position < 0 ? newestFirst.length : position, 0, record);
+    if (newestFirst.length > LATEST_PER_SERIES) newestFirst.pop();
+    latest.set(series, newestFirst);
+  }
+  return [...latest.values()].flat();
 }

@@ -13,6 +13,16 @@ export interface StampedRecord extends RecordKey {
   stamps?: Record<string, Stamp>;
 }
 
+/** The fields that the server pulls back when a fast clock put them in the future. */
+export const MOMENTS_ALREADY_PAST = new Set([
+  'at',
+  'ackAt',
+  'createdAt',
+  'effectiveAt',
+  'deletedAt',
+  'unarchivedAt',
+]);
+
 export const keyOf = ({ type, id }: RecordKey) => `${type}/${id}`;
 
 export const stampOfField = (record: StampedRecord, field: string) => record.stamps?.[field] ?? record.stamp;
@@ -40,6 +50,8 @@ export function withFieldStamps(
     : { type, id, stamp, values };
 }
 
+const isEarlier = (a: unknown, b: unknown) => typeof a === 'string' && typeof b === 'string' && a < b;
+
 /** The one merge: per field, the higher stamp wins. On a tie `newer` does, as it holds the server's last word. */
 export function mergeRecords(older: StampedRecord | undefined, newer: StampedRecord): StampedRecord {
   if (!older) return newer;
@@ -48,6 +60,9 @@ export function mergeRecords(older: StampedRecord | undefined, newer: StampedRec
   for (const [field, value] of Object.entries(newer.values)) {
     const stamp = stampOfField(newer, field);
     if (stamp < (stamps[field] ?? '')) continue;
+    // An operation that arrives again after a restore is pulled back less far, under the same stamp.
+    if (stamp === stamps[field] && MOMENTS_ALREADY_PAST.has(field) && isEarlier(value, values[field]))
+      continue;
     values[field] = value;
     stamps[field] = stamp;
   }
