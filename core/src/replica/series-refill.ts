@@ -1,4 +1,4 @@
-import { countBy, uniq } from 'es-toolkit';
+import { countBy, once, uniq } from 'es-toolkit';
 import type { Change } from '../model';
 import { keyOf, LATEST_PER_SERIES, latestOfEachSeries, liveSeriesOf, type StampedRecord } from '../sync';
 import type { LocalCopy } from './local-copy';
@@ -37,10 +37,12 @@ export async function refillSeries(copy: LocalCopy, changes: readonly Change[]) 
 
 /** Tells which arriving history belongs to a series that has run short, and so may hold its latest entry. */
 export function isOfShortSeries(copy: LocalCopy) {
-  const counts = countBySeries(['attempt', 'logEntry'].flatMap((type) => copy.index.confirmedOfType(type)));
+  const counts = once(() =>
+    countBySeries(['attempt', 'logEntry'].flatMap((type) => copy.index.confirmedOfType(type))),
+  );
   return (record: StampedRecord) => {
     const series = liveSeriesOf(record);
-    return series !== null && (counts[series] ?? 0) < LATEST_PER_SERIES;
+    return series !== null && (counts()[series] ?? 0) < LATEST_PER_SERIES;
   };
 }
 
