@@ -10,7 +10,7 @@ import { scenario } from './scenario';
 const folder = '.cache/hermes';
 const NEWER_THAN_THIS_VM = `
   import 'core-js/actual/array/at'; import 'core-js/actual/array/find-last'; import 'core-js/actual/array/find-last-index';
-  import 'core-js/actual/object/has-own'; import 'core-js/actual/string/at'; import 'core-js/actual/promise/all-settled';`;
+  import 'core-js/actual/object/has-own'; import 'core-js/actual/string/at'; import 'core-js/actual/promise/finally';`;
 const NO_INTL = `
   var Intl = { DateTimeFormat: function () {} };
   Intl.DateTimeFormat.prototype.resolvedOptions = function () { return { timeZone: 'UTC', calendar: 'iso8601' }; };`;
