@@ -45,6 +45,7 @@ test('Acceptance check 8: a sitter sees the handoff, logs care, cannot delete, a
   const handoff = sitter.getByTestId('route-Handoff');
   await expect(handoff).toContainText(/The key is under the fern.*Miso.*Breakfast.*ASPCA/s);
   await expect(handoff).not.toContainText('Bruno');
+  await setTime('2027-03-14T10:05:00Z', page, sitter);
   await press(sitter, 'Add a note about Miso');
   await dialog(sitter).getByRole('textbox').fill('Ate everything');
   await press(sitter, 'Save');

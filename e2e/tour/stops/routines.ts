@@ -33,12 +33,6 @@ export const stops: Stop[] = [
     steps: (page) => tap(page, /^\d /),
   },
   {
-    name: 'dose-extra',
-    route: 'MemberDetail',
-    path: '/members/cat?tab=health',
-    steps: taps('routines:dose.logExtra'),
-  },
-  {
     name: 'routine-time',
     route: 'RoutineEditor',
     path: '/members/dog/routine',
