@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { chunk } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { CareError, membershipOf } from '../model';
 import type { Replica } from '../replica';
@@ -26,7 +26,8 @@ export async function exportArchive(replica: Replica, { now, loadPhoto, onProgre
   const { householdId, meId, access } = replica.view;
   if (membershipOf(access, meId)?.role === 'sitter') throw new CareError('forbidden');
   if (!replica.snapshot.status.historyComplete) throw new CareError('historyStillArriving');
-  const records = (await replica.allRecords()).map(({ type, id, values }) => ({
+  // Stamps are left out, so their order, which breaks ties in every list, is kept as the records' own.
+  const records = sortBy(await replica.allRecords(), ['stamp', 'id']).map(({ type, id, values }) => ({
     type,
     id,
     values: type === 'awayPlan' ? { ...values, ...access.awayTerms[id] } : values,

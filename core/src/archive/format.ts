@@ -8,7 +8,7 @@ export const MAX_ARCHIVE_BYTES = 500_000_000;
 export const MANIFEST = 'manifest.json';
 export const recordsFile = (part: number) => `records/${part}.json`;
 export const photoFile = (photoId: string) => `photos/${photoId}.jpg`;
-export const PHOTO_FILE = /^photos\/([\w-]+)\.jpg$/;
+export const PHOTO_FILE = /^photos\/([\w:.-]+)\.jpg$/;
 
 export const manifestSchema = z.object({
   format: z.literal(ARCHIVE_FORMAT),

@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+import { mapKeys } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 import { CareError, recordDefinitions, type Change } from '../model';
@@ -18,13 +19,15 @@ const isZip = (bytes: Uint8Array) => strFromU8(bytes.subarray(0, 2)) === 'PK';
 
 function unpack(bytes: Uint8Array) {
   let unpackedBytes = 0;
-  const files = unzipSync(bytes, {
+  const unzipped = unzipSync(bytes, {
     filter({ originalSize }) {
       unpackedBytes += originalSize;
       if (unpackedBytes > MAX_ARCHIVE_BYTES) throw new CareError('archiveTooLarge');
       return true;
     },
   });
+  // Windows PowerShell packs paths with backslashes.
+  const files = mapKeys(unzipped, (_, name) => String(name).replaceAll('\\', '/'));
   // Some browsers unpack a download, and packing it again puts everything inside a folder.
   const manifestName = Object.keys(files).find((name) => `/${name}`.endsWith(`/${MANIFEST}`));
   if (!manifestName) throw new CareError('archiveUnknown');

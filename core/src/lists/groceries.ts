@@ -1,19 +1,29 @@
-import { create, edit, liveRecord, logActivity, remove, toThousandths, type Command } from '../model';
+import {
+  create,
+  edit,
+  liveRecord,
+  logActivity,
+  remove,
+  toThousandths,
+  type Command,
+  type Entity,
+} from '../model';
 
 export interface GroceryInput {
-  id?: string;
   text: string;
   qty: number;
 }
 
+/** `before` is the item as it was shown, so that only what this person changed is written. */
 export const saveGrocery =
-  ({ id, text, qty }: GroceryInput): Command =>
+  ({ text, qty }: GroceryInput, before?: Entity<'groceryItem'>): Command =>
   (context) => {
     const values = { text, qtyThousandths: toThousandths(qty) };
-    const changes = id
-      ? edit('groceryItem', liveRecord(context.view, 'groceryItem', id), values)
+    if (before) liveRecord(context.view, 'groceryItem', before.id);
+    const changes = before
+      ? edit('groceryItem', before, values)
       : [create('groceryItem', context.newId(), values)];
-    const line = logActivity(context, id ? 'lists.groceryEdited' : 'lists.groceryAdded', {
+    const line = logActivity(context, before ? 'lists.groceryEdited' : 'lists.groceryAdded', {
       params: { text: text.trim() },
     });
     return changes.length > 0 ? [...changes, line] : [];

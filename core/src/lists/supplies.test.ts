@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { TestWorld } from '../testing';
-import { checkGrocery, clearCheckedGroceries } from './groceries';
+import { checkGrocery, clearCheckedGroceries, saveGrocery } from './groceries';
 import { addSupplyToGroceries, adjustStock, saveSupply, stocks } from './supplies';
 
 async function homeWithHay(qty) {
@@ -44,4 +44,18 @@ it('offers a low supply for the grocery list once, until it is restocked', async
   await a.run(adjustStock(id, -6));
   await a.run(addSupplyToGroceries(id));
   expect(a.view.all('groceryItem')).toMatchObject([{ text: 'Hay', checked: false }]);
+});
+
+it('keeps what a housemate changed while the editor was open', async () => {
+  const { a, b, syncBoth } = await homeWithHay(10);
+  await a.run(saveGrocery({ text: 'Litter', qty: 1 }));
+  await syncBoth();
+  const [[supply], [item]] = [a.view.all('supply'), a.view.all('groceryItem')];
+  await b.run(saveSupply({ name: 'Hay', unit: 'kg', lowThreshold: 5 }, supply));
+  await b.run(saveGrocery({ text: 'Litter', qty: 3 }, item));
+  await syncBoth();
+  await a.run(saveSupply({ name: 'Meadow hay', unit: 'kg', lowThreshold: 2 }, supply));
+  await a.run(saveGrocery({ text: 'Cat litter', qty: 1 }, item));
+  expect(a.view.all('supply')).toMatchObject([{ name: 'Meadow hay', lowThousandths: 5000 }]);
+  expect(a.view.all('groceryItem')).toMatchObject([{ text: 'Cat litter', qtyThousandths: 3000 }]);
 });

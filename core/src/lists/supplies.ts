@@ -3,6 +3,7 @@ import {
   CareError,
   create,
   edit,
+  liveRecord,
   logActivity,
   remove,
   toThousandths,
@@ -21,7 +22,6 @@ export interface Stock {
 }
 
 export interface SupplyInput {
-  id?: string;
   name: string;
   unit: string;
   lowThreshold: number;
@@ -75,19 +75,18 @@ const stockChange = (
     at: now,
   });
 
+/** `before` is the supply as it was shown, so that only what this person changed is written. */
 export const saveSupply =
-  ({ id, name, unit, lowThreshold, qty }: SupplyInput): Command =>
+  ({ name, unit, lowThreshold, qty }: SupplyInput, before?: Entity<'supply'>): Command =>
   (context) => {
     if (qty !== undefined && qty < 0) throw new CareError('amountNegative', 'qty');
-    const supplyId = id ?? context.newId();
+    const supplyId = before ? liveRecord(context.view, 'supply', before.id).id : context.newId();
     const values = { name, unit, lowThousandths: toThousandths(lowThreshold) };
     const changes = [
-      ...(id
-        ? edit('supply', stockById(context.view, id).supply, values)
-        : [create('supply', supplyId, values)]),
+      ...(before ? edit('supply', before, values) : [create('supply', supplyId, values)]),
       ...(qty === undefined ? [] : [stockChange(context, supplyId, 'recount', qty)]),
     ];
-    const line = logActivity(context, id ? 'lists.supplyEdited' : 'lists.supplyAdded', {
+    const line = logActivity(context, before ? 'lists.supplyEdited' : 'lists.supplyAdded', {
       params: { name: name.trim() },
     });
     return changes.length > 0 ? [...changes, line] : [];

@@ -17,6 +17,7 @@ export async function offerArchive(parts: Uint8Array[]) {
   await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
 }
 
+/** The picker hands over a copy in the cache, never the person's own file. */
 export async function readPickedFile({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
   const copy = new File(uri);
   return copy.bytes().finally(() => copy.delete());

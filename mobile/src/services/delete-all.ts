@@ -3,6 +3,7 @@ import { deleteAccount } from '@/api/account';
 import { forgetHousehold, useHouseholds } from '@/stores/households';
 import { forgetSession, useSessions } from '@/stores/sessions';
 import { removeExportedArchive } from './archive-file';
+import { photoFiles } from './photo-files';
 import { queryClient } from './query-client';
 import { secrets } from './secrets';
 import { BEGUN_SIGN_IN_KEY } from './sign-in';
@@ -15,6 +16,7 @@ export async function deleteAllData() {
     await forgetSession(session.server);
   }
   for (const replica of useHouseholds.getState().replicas) await forgetHousehold(replica);
+  await photoFiles.removeAll();
   removeExportedArchive();
   await secrets.remove(BEGUN_SIGN_IN_KEY);
   await storage.removeMany([...(await storage.keys())]);

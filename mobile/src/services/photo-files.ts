@@ -4,6 +4,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 const folderOf = (householdId: string) => new Directory(Paths.document, 'photos', householdId);
 const fileOf = (householdId: string, photoId: string) => new File(folderOf(householdId), `${photoId}.jpg`);
 
+/** Where Expo's camera, picker and manipulator leave their copies. The first two may still hold a location. */
+const CAPTURE_CACHES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
+function deleteFolder(folder: Directory) {
+  if (folder.exists) folder.delete();
+}
+
 export const photoFiles = {
   async list(householdId: string): Promise<string[]> {
     const folder = folderOf(householdId);
@@ -37,7 +44,12 @@ export const photoFiles = {
   },
 
   async removeHousehold(householdId: string) {
-    const folder = folderOf(householdId);
-    if (folder.exists) folder.delete();
+    deleteFolder(folderOf(householdId));
+  },
+
+  /** Also the photos of a household that could not be opened. */
+  async removeAll() {
+    deleteFolder(new Directory(Paths.document, 'photos'));
+    for (const name of CAPTURE_CACHES) deleteFolder(new Directory(Paths.cache, name));
   },
 };

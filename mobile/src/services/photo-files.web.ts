@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import type { photoFiles as phoneFiles } from './photo-files';
 
 const photos = createStore('household-care-photos', 'photos');
@@ -32,4 +32,5 @@ export const photoFiles: typeof phoneFiles = {
   async removeHousehold(householdId) {
     for (const photoId of await photoFiles.list(householdId)) await photoFiles.remove(householdId, photoId);
   },
+  removeAll: () => clear(photos),
 };

@@ -16,7 +16,7 @@ export function GrocerySheet({ item, onClose }: { item: Entity<'groceryItem'>; o
     text: item.text,
     qty: format.inputNumber(item.qtyThousandths / 1000),
   });
-  const save = form.submit((values) => run(saveGrocery({ id: item.id, ...values })).then(onClose));
+  const save = form.submit((values) => run(saveGrocery(values, item)).then(onClose));
   return (
     <Sheet
       open

@@ -1,11 +1,11 @@
 import { removeSupply, saveSupply, type Stock } from '@household-care/core/lists';
 import { nameSchema } from '@household-care/core/model';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button, ConfirmDialog, FormField, Sheet, useZodForm } from '@/components/ui';
-import { useRun, useRunOrToast } from '@/hooks/use-run';
+import { RemoveButton } from '@/components/records/remove-button';
+import { Button, FormField, Sheet, useZodForm } from '@/components/ui';
+import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
 import { amountFromZero } from './amount-fields';
 
@@ -13,8 +13,6 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
   const { t } = useTranslation(['lists', 'common']);
   const format = useFormat();
   const run = useRun();
-  const runOrToast = useRunOrToast();
-  const [deleting, setDeleting] = useState(false);
   const supply = stock?.supply;
   const amount = amountFromZero(format.language);
   const form = useZodForm(
@@ -27,7 +25,7 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
     },
   );
   const save = form.submit(({ qty, ...values }) =>
-    run(saveSupply({ id: supply?.id, ...values, qty: qty === stock?.qty ? undefined : qty })).then(onClose),
+    run(saveSupply({ ...values, qty: qty === stock?.qty ? undefined : qty }, supply)).then(onClose),
   );
 
   return (
@@ -64,22 +62,12 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
         inputMode="decimal"
       />
       {supply && (
-        <>
-          <Button
-            variant="danger-text"
-            icon="trash-outline"
-            label={t('common:actions.delete')}
-            onPress={() => setDeleting(true)}
-          />
-          <ConfirmDialog
-            destructive
-            open={deleting}
-            title={t('supplies.deleteQuestion', { name: supply.name })}
-            confirmLabel={t('common:actions.delete')}
-            onCancel={() => setDeleting(false)}
-            onConfirm={() => void runOrToast(removeSupply(supply.id)).then(onClose)}
-          />
-        </>
+        <RemoveButton
+          label={t('common:actions.delete')}
+          question={t('supplies.deleteQuestion', { name: supply.name })}
+          command={removeSupply(supply.id)}
+          onRemoved={onClose}
+        />
       )}
     </Sheet>
   );

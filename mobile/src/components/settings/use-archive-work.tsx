@@ -43,7 +43,7 @@ export function useExport() {
 export function useImport() {
   const { t } = useTranslation('settings');
   return useArchiveWork(t('data.import'), async (onProgress) => {
-    const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    const [picked] = (await getDocumentAsync({ base64: false, copyToCacheDirectory: true })).assets ?? [];
     if (!picked) return;
     await onProgress(0);
     const { householdId } = await importHousehold(picked, onProgress);
