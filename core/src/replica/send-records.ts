@@ -29,9 +29,13 @@ export function operationsToResend(
   newId: () => string,
 ): Operation[] {
   const speaksForOthers = membershipOf(access, meId)?.role !== 'sitter';
-  const mayResend = (stamp: string, fields: [string, unknown][]) =>
-    isStampedBy(stamp, meId) ||
-    (speaksForOthers && !fields.some(([field]) => NAMES_ITS_AUTHOR.includes(field)));
+  const mayResend = (stamp: string, fields: [string, unknown][]) => {
+    const authors = fields.flatMap(([field, value]) => (NAMES_ITS_AUTHOR.includes(field) ? [value] : []));
+    // The stamp alone does not tell: a founder who is invited back after a restore has a new id.
+    return (
+      isStampedBy(stamp, meId) || (authors.length > 0 ? authors.every((id) => id === meId) : speaksForOthers)
+    );
+  };
   return records.flatMap((record) => {
     const { type, id } = record;
     const fieldsByStamp = groupBy(Object.entries(record.values), ([field]) => stampOfField(record, field));
