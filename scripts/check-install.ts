@@ -59,8 +59,8 @@ async function check(command: string, folder: string) {
 }
 
 try {
-  const gitUrl = `git+${pathToFileURL(process.cwd())}`;
-  const tarball = join(scratch, run('npm', ['pack', '--silent', '--pack-destination', scratch], '.'));
+  const gitUrl = () => `git+${pathToFileURL(process.cwd())}`;
+  const tarball = () => join(scratch, run('npm', ['pack', '--silent', '--pack-destination', scratch], '.'));
   const ways = {
     tarball: [tarball, 'global'],
     'git-global': [gitUrl, 'global'],
@@ -70,7 +70,7 @@ try {
   for (const [way, [source, scope]] of Object.entries(ways)) {
     if (chosen.length > 0 && !chosen.includes(way)) continue;
     const folder = join(scratch, way);
-    await check(install(source, folder, scope), folder);
+    await check(install(source(), folder, scope), folder);
     console.log(`${way}: installed, served the app, and shared a plan`);
   }
 } finally {

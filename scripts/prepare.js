@@ -1,27 +1,36 @@
 // npm runs this when it packs the project, from a checkout or a git URL, and also after a plain install.
 import { execSync } from 'node:child_process';
-import { lstatSync, mkdirSync, unlinkSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 const { env } = process;
 const isGlobal = env.npm_config_global === 'true';
 const isReadyingGitClone = Boolean(env._PACOTE_NO_PREPARE_);
-const isPacking = ['pack', 'publish'].includes(env.npm_command);
-const isDependency = isGlobal || env.npm_config_local_prefix !== process.cwd();
+const isPackingCheckout = ['pack', 'publish'].includes(env.npm_command);
+const isPackingGitClone = !isPackingCheckout && env.npm_package_resolved === process.cwd();
 
-/** For a global install, npm links its temporary clone over the folder it is about to fill, then deletes the clone. */
+/**
+ * During a global install from git, npm sets aside the folder that it is filling, links its temporary
+ * clone in that place, and then deletes both. This puts the folder back.
+ */
 function undoLinkToClone() {
+  if (existsSync('node_modules'))
+    throw new Error('npm unpacked files into its temporary clone. Install again.');
   const root = execSync('npm root --global', { encoding: 'utf8' }).trim();
-  const folder = join(root, env.npm_package_name);
-  if (!lstatSync(folder, { throwIfNoEntry: false })?.isSymbolicLink()) return;
-  unlinkSync(folder);
-  mkdirSync(folder);
+  const setAside = readdirSync(root).filter((name) => name.startsWith(`.${env.npm_package_name}-`));
+  if (setAside.length !== 1)
+    throw new Error(`Uninstall ${env.npm_package_name} first, or install a tarball.`);
+  unlinkSync(join(root, env.npm_package_name));
+  renameSync(join(root, setAside[0]), join(root, env.npm_package_name));
 }
 
 if (isReadyingGitClone) {
   if (isGlobal) undoLinkToClone();
-} else if (isPacking || isDependency) {
-  await import('./install-if-needed.js');
+} else if (isPackingCheckout || isPackingGitClone || isGlobal) {
   // Standard output is left to `npm pack`, which prints the file's name there.
-  execSync('npm run build', { env: { ...env, npm_config_global: 'false' }, stdio: ['ignore', 2, 2] });
+  const stdio = ['ignore', 2, 2];
+  // A clone is only built and thrown away, so its native addons need no compiling.
+  const installEnv = isPackingGitClone ? { ...env, npm_config_ignore_scripts: 'true' } : env;
+  execSync('node scripts/install-if-needed.js', { env: installEnv, stdio });
+  execSync('npm run build', { env: { ...env, npm_config_global: 'false' }, stdio });
 }
