@@ -45,19 +45,19 @@ export function checkEdit(view: HouseholdView, member: Member, edits: MemberEdit
 export const checkSavedMember = (view: HouseholdView, member: Member) =>
   checkMember(view, residentOf(view, member));
 
-/** The days follow a new species' estimate, unless someone had set their own. */
+/** The days follow a new species' estimate, unless someone had set their own. Null means ask. */
 export function waterDaysAfterSpeciesChange(days: number | null, from: string | null, to: string | null) {
   const ownChoice = days !== null && days !== estimatedWaterDays(from);
-  return ownChoice ? days : (estimatedWaterDays(to) ?? days);
+  return ownChoice ? days : estimatedWaterDays(to);
 }
 
 function potChanges(view: HouseholdView, { id, identity, cutFlowers }: Member, edits: MemberEdits): Change[] {
   if (identity.kind !== 'plant' || cutFlowers) return [];
   const setup = view.get('plantSetup', id);
   const { speciesId = identity.speciesId } = edits;
+  const days = setup?.baseWaterDays ?? null;
   const baseWaterDays =
-    edits.baseWaterDays ??
-    waterDaysAfterSpeciesChange(setup?.baseWaterDays ?? null, identity.speciesId, speciesId);
+    edits.baseWaterDays ?? waterDaysAfterSpeciesChange(days, identity.speciesId, speciesId) ?? days;
   const values = { ...edits.pot, baseWaterDays };
   return setup
     ? edit('plantSetup', setup, values)

@@ -4,7 +4,7 @@ import { checkNewMember } from '@household-care/core/members';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExposedRow } from '@/components/hazards/exposed-row';
-import { VerdictBadges } from '@/components/hazards/verdict-badges';
+import { Verdict } from '@/components/hazards/verdict';
 import { CareNotes } from '@/components/members/care-notes';
 import { SpeciesHazards } from '@/components/members/species-hazards';
 import { SpeciesPicture } from '@/components/members/species-picture';
@@ -46,7 +46,7 @@ export function SpeciesProfileScreen({ route, navigation }: ScreenProps<'Species
             {t('search.alsoCalled', { name: format.list(synonyms) })}
           </Text>
         )}
-        <VerdictBadges centered check={checkNewMember(view, { kind, speciesId, name })} />
+        <Verdict centered check={checkNewMember(view, { kind, speciesId, name })} />
       </View>
       {kind === 'animal' && <CareNotes species={species} />}
       <SpeciesHazards species={species} />

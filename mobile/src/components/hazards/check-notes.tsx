@@ -1,10 +1,13 @@
-import { matchMemberName, sourceLink, speciesName } from '@household-care/core/catalog';
+import { matchMemberName, sourceLink, speciesName, type SpeciesProfile } from '@household-care/core/catalog';
 import type { MemberCheck } from '@household-care/core/hazards';
+import { checkNewMember } from '@household-care/core/members';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
 import { SourceLinks } from './source-links';
 import { useNames } from './use-names';
+import { Verdict } from './verdict';
 
 const MOST_NAMES_WITH_LINKS = 4;
 
@@ -12,6 +15,33 @@ interface IdentityNotesProps {
   check: Pick<MemberCheck, 'subject' | 'listed'>;
   /** Takes the species that the member's name suggests. */
   onMatch?: (speciesId: string) => void;
+}
+
+interface MatchOfferProps extends Pick<IdentityNotesProps, 'onMatch'> {
+  subjectId: string;
+  match: SpeciesProfile;
+}
+
+/** Shows what is at stake before the match is taken, since nothing blocks Save until then. */
+function MatchOffer({ subjectId, match, onMatch }: MatchOfferProps) {
+  const { t, i18n } = useTranslation('hazards');
+  const species = speciesName(match, i18n.language);
+  const check = checkNewMember(useView(), {
+    id: subjectId,
+    kind: match.kind,
+    speciesId: match.id,
+    name: species,
+  });
+  return (
+    <Banner
+      tone="moderate"
+      title={t('match.title', { species, scientific: match.scientificName })}
+      message={t('match.message')}
+      action={onMatch && { label: t('match.accept', { species }), onPress: () => onMatch(match.id) }}
+    >
+      <Verdict check={check} />
+    </Banner>
+  );
 }
 
 /** Why the whole check may not apply: an unlisted species, or one guessed from a photo. */
@@ -25,18 +55,10 @@ export function IdentityNotes({ check: { subject, listed }, onMatch }: IdentityN
   }
 
   const match = matchMemberName(subject.name, i18n.language, kind);
-  const species = match && speciesName(match, i18n.language);
   return (
     <>
       <Banner icon="help-circle-outline" title={t('unlisted.title')} message={t('unlisted.message')} />
-      {match && (
-        <Banner
-          tone="moderate"
-          title={t('match.title', { species, scientific: match.scientificName })}
-          message={t('match.message')}
-          action={onMatch && { label: t('match.accept', { species }), onPress: () => onMatch(match.id) }}
-        />
-      )}
+      {match && <MatchOffer subjectId={subject.id} match={match} onMatch={onMatch} />}
     </>
   );
 }

@@ -41,7 +41,14 @@ export function HazardFrame({ hazard, label, header, folded, everyone, children 
       <View className="flex-1 gap-3 p-4">
         {header}
         <HazardLevels hazard={hazard} />
-        <Text>{[text.summary, text.condition].filter(Boolean).join(' ')}</Text>
+        <View className="gap-0.5">
+          <Text>{text.summary}</Text>
+          {text.condition ? (
+            <Text variant="small" color="inkQuiet">
+              {text.condition}
+            </Text>
+          ) : null}
+        </View>
         {folded && (
           <Tappable
             aria-expanded={unfolded}

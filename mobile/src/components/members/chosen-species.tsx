@@ -3,7 +3,7 @@ import { checkNewMember } from '@household-care/core/members';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IdentityNotes } from '@/components/hazards/check-notes';
-import { VerdictBadges } from '@/components/hazards/verdict-badges';
+import { Verdict } from '@/components/hazards/verdict';
 import { IconButton, Row, Section } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import type { MemberForm } from './member-form';
@@ -41,7 +41,7 @@ export function ChosenSpecies({ form, memberId, onChange, onMatch }: ChosenSpeci
           subtitle={species?.scientificName}
           action={<IconButton icon="swap-horizontal" label={t('fields.changeSpecies')} onPress={onChange} />}
         >
-          {species && <VerdictBadges check={check} />}
+          {species && <Verdict check={check} />}
         </Row>
       </Section>
       <IdentityNotes check={check} onMatch={onMatch} />

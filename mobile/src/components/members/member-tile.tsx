@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
 import { useNames } from '@/components/hazards/use-names';
-import { Badge, Icon, Tappable, Text } from '@/components/ui';
+import { VerdictLine } from '@/components/hazards/verdict';
+import { Icon, Tappable, Text } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 
 type Member = Entity<'member'>;
@@ -28,13 +29,13 @@ function WorstHazard({ member }: { member: Member }) {
   const names = useNames();
   const check = checkSavedMember(useView(), member);
   const [worst] = verdictLines(check);
-  if (!check.listed) return <Badge outline="dashed" icon="help" label={t('notReviewed')} />;
+  if (!check.listed) return <VerdictLine level="not-reviewed" text={t('notReviewed')} />;
   if (!worst) return null;
   const level = t(`hazards:verdict.${worst.confirmed ? 'confirmed' : 'possible'}.${worst.severity}`);
   return (
-    <Badge
-      tone={worst.severity}
-      label={t(`list.${worst.direction}`, { level, names: names(worst.others, 1) })}
+    <VerdictLine
+      level={worst.severity}
+      text={t(`list.${worst.direction}`, { level, names: names(worst.others, 1) })}
     />
   );
 }
@@ -49,13 +50,13 @@ export function MemberTile({ member, size }: { member: Member; size: number }) {
       style={{ width: size }}
     >
       <MemberPicture member={member} size={size} />
-      <View className="px-1">
+      <View className="gap-0.5 px-1">
         <Text variant="heading">{member.name}</Text>
         <Text variant="small" color="inkQuiet">
           {speciesLine(member)}
         </Text>
+        <WorstHazard member={member} />
       </View>
-      <WorstHazard member={member} />
     </Tappable>
   );
 }

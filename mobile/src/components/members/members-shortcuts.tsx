@@ -1,4 +1,4 @@
-import { householdHazards, unacknowledgedHazards } from '@household-care/core/hazards';
+import { householdHazards, unacknowledgedHazards, uncheckedPairs } from '@household-care/core/hazards';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row, Section } from '@/components/ui';
@@ -10,8 +10,11 @@ export function MembersShortcuts() {
   const hazards = useFromView(householdHazards);
   const open = useFromView(unacknowledgedHazards).length;
   const [worst] = hazards;
+  // "No hazards found" alone would pass for a verdict on pairs that nobody has reviewed.
+  const partlyUnchecked = useFromView((view) => !worst && uncheckedPairs(view).length > 0);
   const summary = [
     worst ? t('hazards:count.hazards', { count: hazards.length }) : t('hazards:overview.emptyTitle'),
+    partlyUnchecked && t('list.partlyUnchecked'),
     open > 0 && t('list.toAcknowledge', { count: open }),
   ];
 

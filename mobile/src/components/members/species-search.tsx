@@ -10,7 +10,7 @@ import { checkNewMember } from '@household-care/core/members';
 import type { MemberKind } from '@household-care/core/model';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VerdictBadges } from '@/components/hazards/verdict-badges';
+import { Verdict } from '@/components/hazards/verdict';
 import { Banner, Button, Field, IconButton, Row, Section } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { SpeciesPicture } from './species-picture';
@@ -52,7 +52,7 @@ function Result({ match: { species, matchedName }, exceptMemberId, onPress }: Re
       }
       onPress={onPress}
     >
-      <VerdictBadges check={check} />
+      <Verdict check={check} />
     </Row>
   );
 }
@@ -61,7 +61,6 @@ interface SpeciesSearchProps {
   kind: MemberKind;
   /** The member whose species is being changed, who is no hazard to itself. */
   exceptMemberId?: string;
-  /** `matchedName` is the species' name that the person searched by. */
   onPick: (match: SpeciesMatch) => void;
   onUnlisted?: (typed: string) => void;
   /** Shown until something is typed. */
