@@ -11,6 +11,7 @@ import {
   test,
   today,
 } from './support';
+import { homeFullOfPlants } from './support/hazard-homes';
 
 const lily = { kind: 'Plant', search: 'Easter lily', name: 'Bouquet' } as const;
 
@@ -98,4 +99,107 @@ test('a lily acknowledged for one cat must be acknowledged again for a kitten', 
   await reachHazardSheet(page, { kind: 'Animal', search: 'Cat', name: 'Kitten' });
   await expect(dialog(page).getByRole('checkbox', { name: /Bouquet.* can harm Kitten/ })).not.toBeChecked();
   await expect(dialog(page).getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a cat added to 35 plants sees the lily first, and ticks each hazard by itself', async ({ page }) => {
+  const { owner } = await homeFullOfPlants();
+  expect(owner.view.all('member')).toHaveLength(35);
+  await openAs(page, owner);
+  await reachHazardSheet(page, { kind: 'Animal', search: 'Cat', name: 'Miso' });
+  const save = dialog(page).getByRole('button', { name: 'Save' });
+  await expect(dialog(page).getByRole('group').first()).toHaveAccessibleName(/^Miso: At risk from Bouquet/);
+
+  const boxes = await dialog(page).getByRole('checkbox').all();
+  expect(boxes.length).toBeGreaterThan(3);
+  for (const box of boxes) {
+    await expect(save).toBeDisabled();
+    await box.click();
+  }
+  await save.click();
+  await expect.poll(() => owner.sync().then(() => owner.view.all('hazardAck'))).toHaveLength(boxes.length);
+});
+
+test('"lilies" with no species is not reviewed, is offered the match, and can be cancelled', async ({
+  page,
+}) => {
+  const { owner } = await homeWithPet();
+  await openAs(page, owner);
+  await page.goto('/add-member?kind=plant');
+  await press(page, /^Not in the list/);
+  await page.getByLabel('Name', { exact: true }).fill('lilies');
+  await page.getByRole('switch', { name: /^Cut flowers/ }).click();
+  await press(page, 'Check hazards');
+  await expect(dialog(page)).toContainText('Not reviewed – no hazard data.');
+  await expect(dialog(page)).toContainText(/Could not be checked.*Miso/);
+
+  await dialog(page)
+    .getByRole('button', { name: /^Check as/ })
+    .click();
+  await expect(dialog(page)).toContainText(/Miso.*Severe.*Confirmed/);
+  await expect(dialog(page).getByRole('button', { name: 'Save' })).toBeDisabled();
+  await press(page, 'Cancel');
+  await expect(page.getByText('lilies was not added')).toBeVisible();
+  await page.goto('/members');
+  await expect(page.getByText('Plants · 0')).toBeVisible();
+});
+
+test('changing a species and unarchiving pass the same gate', async ({ page }) => {
+  const { owner } = await homeWithPet();
+  await owner.run(
+    addAcknowledged({ id: 'gift', kind: 'plant', speciesId: 'ocimum-basilicum', name: 'Gift' }),
+  );
+  await owner.sync();
+  await openAs(page, owner);
+  const passGate = async () => {
+    const save = dialog(page).getByRole('button', { name: 'Save' });
+    await expect(save).toBeDisabled();
+    await dialog(page)
+      .getByRole('checkbox', { name: /Gift can harm Miso/ })
+      .click();
+    await save.click();
+    await expect(dialog(page)).toBeHidden();
+  };
+
+  await page.goto('/members/gift/edit');
+  await press(page, 'Change species');
+  await dialog(page).getByLabel('Search plants').fill('aloe vera');
+  await dialog(page)
+    .getByRole('button', { name: /Aloe vera/ })
+    .first()
+    .click();
+  await press(page, 'Save');
+  await passGate();
+
+  await page.goto('/members/gift/edit');
+  await press(page, 'Delete');
+  await press(page, 'Archive instead');
+  await press(page, 'Unarchive Gift');
+  await passGate();
+  await press(page, /^Hazards at home/);
+  await expect(page.getByText(/^Acknowledged by Alex/)).toBeVisible();
+  await expect.poll(() => owner.sync().then(() => owner.view.all('hazardAck'))).toHaveLength(2);
+});
+
+test('"add another" reuses the pot, and bad input is refused beside its field', async ({ page }) => {
+  const { owner } = await homeWithPet();
+  await openAs(page, owner);
+  await page.goto('/add-member?speciesId=ocimum-basilicum');
+  await page.getByRole('radio', { name: 'Terracotta' }).click();
+  await page.getByLabel('Pot width').fill('wide');
+  await page.getByLabel('Name', { exact: true }).fill('   ');
+  await press(page, 'Check hazards');
+  await expect(page.getByRole('alert').filter({ hasText: /Fill this in|Enter a number/ })).toHaveCount(2);
+
+  await page.getByLabel('Pot width').fill(' 12,5');
+  await page.getByLabel('Name', { exact: true }).fill('Basil');
+  for (const button of ['Check hazards', 'Save', 'Add another plant']) await press(page, button);
+  await page.getByLabel('Search plants').fill('spider plant');
+  await page
+    .getByRole('button', { name: /^Spider plant.*No known hazard to Miso/ })
+    .first()
+    .click();
+  for (const button of ['Check hazards', 'Save', 'Done']) await press(page, button);
+  await expect(today(page)).toBeVisible();
+  const pot = { potMaterial: 'terracotta', potDiameterCm: 12.5 };
+  await expect.poll(() => owner.sync().then(() => owner.view.all('plantSetup'))).toMatchObject([pot, pot]);
 });
