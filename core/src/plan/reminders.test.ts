@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addPlant, editMember, testHome } from '../testing';
-import { completeTask, planReminders, respondToReminder, snoozeTask, undoAttempts } from '.';
+import { completeTask, planReminders, respondToReminder, snoozeTask, stopMedication, undoAttempts } from '.';
 
 async function remindedHome() {
   const home = await testHome('2027-04-05 06:00');
@@ -71,6 +71,15 @@ describe('the plan', () => {
     expect(home.onTheFirstDay()).toMatchObject([{ at: home.instant('2027-04-05 10:00') }]);
     await home.phone.run(completeTask(home.rows()[0]));
     expect(home.onTheFirstDay()).toEqual([]);
+  });
+
+  it('drops a snoozed dose once its medication is stopped', async () => {
+    const home = await remindedHome();
+    const id = await home.saveInsulin();
+    home.setTime('2027-04-05 07:05');
+    await home.phone.run(snoozeTask(home.rows()[0], 3));
+    await home.phone.run(stopMedication(id));
+    expect(home.reminders()).toEqual([]);
   });
 
   it('leaves nothing pending on either phone once a pet is archived', async () => {

@@ -87,9 +87,11 @@ function plantDigests(view: HouseholdView, tasks: TaskInstance[], today: string)
 function householdReminders(view: HouseholdView, now: string): Reminder[] {
   const today = buildToday(view, now);
   const lastDay = addDays(today.date, DAYS_AHEAD);
-  const tasks = [...today.animals, ...today.plants, ...comingUp(view, now)]
-    .flatMap((group): TaskInstance[] => group.tasks)
-    .filter((task) => isMine(view, task) && task.date <= lastDay);
+  const rows = [...today.animals, ...today.plants].flatMap((group) => group.tasks);
+  const tasks = [
+    ...rows.filter((task) => !task.medication?.recordOnly),
+    ...comingUp(view, now).flatMap((day) => day.tasks),
+  ].filter((task) => isMine(view, task) && task.date <= lastDay);
   const [ofPlants, others] = partition(
     tasks,
     ({ routine }) => !routine.medicationId && view.get('member', routine.memberId)?.identity.kind === 'plant',

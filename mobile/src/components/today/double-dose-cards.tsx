@@ -80,8 +80,8 @@ function DoubleDoseCard({ double: { id, medication, doses }, day, onGivenTwice }
         {!sitting && (
           <Button
             compact
-            variant="danger-text"
-            className="grow border-danger-ink"
+            variant="outline"
+            className="grow"
             label={t('double.sameDose')}
             onPress={() => void run(answerDouble(medication.id, id, 'same-dose'))}
           />

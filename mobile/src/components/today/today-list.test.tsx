@@ -50,6 +50,6 @@ it('asks before a second dose, and records nothing if the answer is no', async (
 
   await tap(/^Insulin for cat.*Last given/);
   await screen.findByText('Another dose so soon?');
-  await tap('Cancel');
+  await tap('Go back');
   expect(home.phone.view.all('attempt')).toHaveLength(1);
 });

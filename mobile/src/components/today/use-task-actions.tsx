@@ -9,7 +9,7 @@ import {
 } from '@household-care/core/plan';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, toast } from '@/components/ui';
+import { Button, IconCircle, Sheet, Text, toast } from '@/components/ui';
 import { useReplica } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useRunOrToast } from '@/hooks/use-run';
@@ -101,15 +101,20 @@ function DoseQuestion({ question, day, actions, onClose }: DoseQuestionProps) {
 
   const kind = warning?.kind ?? 'undo';
   return (
-    <ConfirmDialog
+    <Sheet
       open
-      destructive
-      icon="warning"
+      onClose={onClose}
       title={t(`ask.${kind}.title`)}
-      message={message()}
-      confirmLabel={t(`ask.${kind}.confirm`)}
-      onConfirm={confirm}
-      onCancel={onClose}
-    />
+      leading={<IconCircle name="warning" tone="danger" />}
+      footer={
+        <>
+          {/* The safe answer is the one that a sleepy thumb finds. */}
+          <Button label={t('ask.goBack')} onPress={onClose} />
+          <Button compact variant="danger-text" label={t(`ask.${kind}.confirm`)} onPress={confirm} />
+        </>
+      }
+    >
+      <Text>{message()}</Text>
+    </Sheet>
   );
 }

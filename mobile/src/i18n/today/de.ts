@@ -18,8 +18,8 @@ export const de: typeof en = {
   anyone: 'Alle',
   taskOf: '{{title}} für {{member}}',
   optionsFor: 'Optionen: {{title}} für {{member}}',
-  undo: 'Zurück',
-  undoTask: 'Zurücknehmen: {{title}} für {{member}}',
+  undo: 'Rückgängig',
+  undoTask: 'Rückgängig: {{title}} für {{member}}',
   hint: {
     complete: 'Markiert die Aufgabe als erledigt',
     options: 'Öffnet die Optionen',
@@ -82,6 +82,7 @@ export const de: typeof en = {
     never: 'Noch nicht synchronisiert. Frag vor der Gabe nach.',
   },
   ask: {
+    goBack: 'Abbrechen',
     'too-soon': {
       title: 'Schon wieder eine Gabe?',
       message:

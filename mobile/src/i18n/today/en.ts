@@ -80,6 +80,7 @@ export const en = {
     never: 'Not synced yet. Ask before giving.',
   },
   ask: {
+    goBack: 'Go back',
     'too-soon': {
       title: 'Another dose so soon?',
       message: '{{title}} was already given {{when}} by {{name}}. If you are unsure, ask your vet first.',

@@ -82,6 +82,7 @@ export const es: typeof en = {
     never: 'Aún sin sincronizar. Pregunta antes de darla.',
   },
   ask: {
+    goBack: 'Volver',
     'too-soon': {
       title: '¿Otra dosis tan pronto?',
       message:
