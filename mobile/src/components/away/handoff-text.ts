@@ -8,7 +8,6 @@ import {
 } from '@household-care/core/catalog';
 import { householdOf, type HouseholdView } from '@household-care/core/model';
 import { dayOf } from '@household-care/core/plan';
-import { uniqBy } from 'es-toolkit';
 import { mealText } from '@/components/records/meals-tab';
 import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
 import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
@@ -38,20 +37,12 @@ function hazardLine(hazard: Hazard): HandoffLine {
   return {
     icon: toneIcons[hazard.severity] ?? 'warning',
     tone: hazard.severity,
-    title: source ? speciesName(source, currentLanguage()) : hazard.sourceSpeciesId,
+    title: i18n.t('away:hazardFrom', {
+      name: source ? speciesName(source, currentLanguage()) : hazard.sourceSpeciesId,
+    }),
     details: present(`${levels}. ${summary}`, condition ?? undefined, action),
     source: links[0],
   };
-}
-
-/** Hazards that read the same, such as a dog's flea treatment and a rabbit's, share a line. */
-function hazardLines(hazards: Hazard[]): HandoffLine[] {
-  const lines = hazards.map(hazardLine);
-  const wording = ({ details, source }: HandoffLine) => [...details, source?.url].join();
-  return uniqBy(lines, wording).map((line) => {
-    const names = lines.filter((other) => wording(other) === wording(line)).map(({ title }) => title);
-    return { ...line, title: i18n.t('away:hazardFrom', { names: currentFormat().list(names) }) };
-  });
 }
 
 function dueDaysText({ schedule, dueDays }: Pick<HandoffMember['routines'][number], 'schedule' | 'dueDays'>) {
@@ -97,7 +88,7 @@ export function memberLines(
       title: meal.food,
       details: [mealText(meal)],
     })),
-    ...hazardLines(hazards),
+    ...hazards.map(hazardLine),
   ];
 }
 

@@ -21,7 +21,7 @@ export const de: typeof en = {
   leftOut_one: '{{names}} bekommt Medikamente und ist nicht dabei. Der Sitter sieht diese Dosen nicht.',
   leftOut_other: '{{names}} bekommen Medikamente und sind nicht dabei. Der Sitter sieht diese Dosen nicht.',
   handoffFor: 'Übergabe für {{name}}',
-  hazardFrom: 'Gefahr: {{names}}',
+  hazardFrom: 'Gefahr: {{name}}',
   dueOn: 'Fällig am: {{days}}',
   nextDue: 'Nächstes Mal: {{days}}',
   notDue: 'Während der Betreuung nicht fällig',

@@ -19,7 +19,7 @@ export const en = {
   leftOut_one: '{{names}} is on medication and is left out. The sitter will not see those doses.',
   leftOut_other: '{{names}} are on medication and are left out. The sitter will not see those doses.',
   handoffFor: 'Handoff for {{name}}',
-  hazardFrom: 'Hazard: {{names}}',
+  hazardFrom: 'Hazard: {{name}}',
   dueOn: 'Due on: {{days}}',
   nextDue: 'Next due: {{days}}',
   notDue: 'Not due during the stay',

@@ -21,7 +21,7 @@ export const es: typeof en = {
   leftOut_one: '{{names}} toma medicación y no está incluido. El cuidador no verá esas dosis.',
   leftOut_other: '{{names}} toman medicación y no están incluidos. El cuidador no verá esas dosis.',
   handoffFor: 'Traspaso para {{name}}',
-  hazardFrom: 'Peligro: {{names}}',
+  hazardFrom: 'Peligro: {{name}}',
   dueOn: 'Toca el: {{days}}',
   nextDue: 'Próxima vez: {{days}}',
   notDue: 'No toca durante la estancia',

@@ -73,7 +73,7 @@ export const de: typeof en = {
     dateInvalid: 'Wähle ein Datum.',
     diameterRange: 'Gib einen Durchmesser über 0 und bis 500 cm ein.',
     endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen.',
-    intervalRange: 'Gib 1 bis 730 Tage ein.',
+    intervalRange: 'Gib eine ganze Zahl von 1 bis 730 ein.',
     linkFailed: 'Der Link konnte nicht geöffnet werden.',
     membersRequired: 'Wähle mindestens ein Tier oder eine Pflanze.',
     nameRequired: 'Fülle dieses Feld aus.',

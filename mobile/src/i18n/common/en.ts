@@ -70,7 +70,7 @@ export const en = {
     dateInvalid: 'Choose a date.',
     diameterRange: 'Enter a width above 0 and up to 500 cm.',
     endBeforeStart: 'The end cannot be before the start.',
-    intervalRange: 'Enter 1 to 730 days.',
+    intervalRange: 'Enter a whole number from 1 to 730.',
     linkFailed: 'The link could not be opened.',
     membersRequired: 'Choose at least one animal or plant.',
     nameRequired: 'Fill this in.',

@@ -72,7 +72,7 @@ export const es: typeof en = {
     dateInvalid: 'Elige una fecha.',
     diameterRange: 'Escribe un diámetro mayor que 0 y de hasta 500 cm.',
     endBeforeStart: 'El final no puede ser anterior al inicio.',
-    intervalRange: 'Escribe entre 1 y 730 días.',
+    intervalRange: 'Escribe un número entero entre 1 y 730.',
     linkFailed: 'No se ha podido abrir el enlace.',
     membersRequired: 'Elige al menos un animal o una planta.',
     nameRequired: 'Rellena este campo.',
