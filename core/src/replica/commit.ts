@@ -7,6 +7,7 @@ import {
   LIMITS,
   mergeVersions,
   newestStamp,
+  seriesOf,
   stampAfter,
   stampChange,
   stampOrigin,
@@ -15,6 +16,7 @@ import {
   type Stamp,
 } from '../sync';
 import type { LocalCopy } from './local-copy';
+import { JOURNAL, shelfOf } from './record-files';
 import { refillSeries } from './series-refill';
 
 /** Judges a command's changes as the server will, and stamps them after everything that they follow. */
@@ -44,9 +46,12 @@ export function prepareOperation(
 export async function saveOperation(copy: LocalCopy, operation: Operation) {
   await refillSeries(copy, operation.changes);
   if (!copy.state.link) {
-    const before = operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
+    const known = () => operation.changes.flatMap((change) => copy.index.confirmed(change) ?? []);
+    // Start-up may read this version alone, so it must include whatever another tab did to the entry.
+    const entries = known().filter(seriesOf);
+    if (entries.length > 0) await copy.loadShelves([JOURNAL, ...entries.map(shelfOf)]);
     const edits = operation.changes.map((change) => stampChange(change, operation.stamp));
-    await copy.append(mergeVersions([...before, ...edits]));
+    await copy.append(mergeVersions([...known(), ...edits]));
     // If another tab signed in meanwhile, its upload may have missed this edit.
     await copy.catchUp();
   }

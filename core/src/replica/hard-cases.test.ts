@@ -111,3 +111,16 @@ it('cuts a page of large records short, and still delivers them all', async () =
   expect(jsonSize(page)).toBeLessThan(1.5 * LIMITS.pageSize);
   expect(doseIds(await freshPhone(world, owner))).toHaveLength(1500);
 });
+
+it('keeps an entry undone when a tab that missed the undo edits it', async () => {
+  const { world, owner } = await homeWithCat();
+  await owner.run(dose('undone'));
+  const otherTab = await Replica.open(owner.device, owner.view.householdId);
+  await owner.run((context) => [remove(context, 'attempt', 'undone')]);
+  // Enough later edits for the undo to leave the journal and the latest entries.
+  for (let n = 0; n < 2500; n++) await owner.run(dose(`other-${n}`, { routineId: 'other' }));
+  await otherTab.run(() => [{ type: 'attempt', id: 'undone', values: { note: 'Late note' } }]);
+  world.nowMs += 100 * DAY;
+  await owner.restart();
+  expect(owner.view.ofRoutine('attempt', 'r')).toEqual([]);
+});

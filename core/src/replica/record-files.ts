@@ -11,7 +11,7 @@ import {
 } from '../sync';
 import { readAll, untilNothingVanishes, type KeyValueStore } from './key-value-store';
 
-const JOURNAL = 'journal';
+export const JOURNAL = 'journal';
 const DOCUMENTS = 'documents';
 /** Copies of each series' latest entries, so start-up finds them without reading old months. */
 const LATEST = 'latest';
