@@ -4,7 +4,7 @@ import { mapKeys, pickBy, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { stocks } from '../lists';
+import { saveGrocery, saveSupply, stocks } from '../lists';
 import { householdOf } from '../model';
 import { weighings } from '../records';
 import { listHouseholds } from '../replica';
@@ -124,4 +124,17 @@ it('leaves nothing behind when the disk fills during an import', async () => {
     ++writes > 2 ? Promise.reject(new Error('disk full')) : write(key, value);
   await expect(importArchive(device, await readArchive(SAMPLE), 'imported')).rejects.toThrow('disk full');
   expect([await listHouseholds(device.storage), [...(await device.storage.keys())]]).toEqual([[], []]);
+});
+
+it('keeps the order of lists, and of stock changes made at one moment', async () => {
+  const phone = await new TestWorld().startHousehold();
+  for (const text of 'abcdef') await phone.run(saveGrocery({ text, qty: 1 }));
+  for (const qty of [1, 2, 3, 4, 5, 6]) {
+    await phone.run(
+      saveSupply({ name: 'Hay', unit: 'kg', lowThreshold: 0, qty }, phone.view.all('supply')[0]),
+    );
+  }
+  const { view } = (await imported((await exported(phone, new Map())).bytes)).phone;
+  expect(view.all('groceryItem').map(({ text }) => text)).toEqual([...'abcdef']);
+  expect(stocks(view)).toMatchObject([{ qty: 6 }]);
 });

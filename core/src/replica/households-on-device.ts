@@ -23,7 +23,11 @@ export async function storeHousehold(
   { householdId, meId, records }: { householdId: string; meId: string; records: Change[] },
 ) {
   const writerId = device.newId();
-  const lastStamp = stampAfter('', device.now(), stampOrigin(writerId, meId));
+  const nowMs = device.now();
+  // A millisecond apart, because stamps break ties in every list.
+  const stampAt = (position: number) =>
+    stampAfter('', nowMs - records.length + position + 1, stampOrigin(writerId, meId));
+  const lastStamp = stampAt(records.length - 1);
   const files = new RecordFiles(device.storage, recordsFolder(householdId, DEVICE_ONLY_COPY), writerId);
   const access = soleOwnerAccess(meId, new Date(device.now()).toISOString());
   const state = newState({
@@ -35,7 +39,7 @@ export async function storeHousehold(
     historyComplete: true,
   });
   try {
-    await files.shelve(records.map((record) => stampChange(record, lastStamp)));
+    await files.shelve(records.map((record, position) => stampChange(record, stampAt(position))));
     await writeState(device.storage, householdId, state);
   } catch (error) {
     await removeHousehold(device.storage, householdId);
