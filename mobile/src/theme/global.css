@@ -39,3 +39,8 @@ input:autofill {
   background-clip: text;
   -webkit-text-fill-color: rgb(var(--ink));
 }
+
+/* Tailwind's reset would otherwise win over a field's own placeholder colour. */
+body :is(input, textarea)::placeholder {
+  color: rgb(var(--ink-hint));
+}

@@ -44,7 +44,7 @@ export function HazardCard({ card, folded, children }: HazardCardProps) {
         {sources[0] && <MemberPicture member={sources[0]} size={36} />}
       </View>
       <View className="shrink grow basis-36">
-        <Text variant="heading" level={3}>
+        <Text variant="heading" level={2}>
           {who}
         </Text>
         <Text variant="strong" color="inkQuiet">
