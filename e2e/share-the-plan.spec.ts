@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import base from '../playwright.config';
 import {
   addMemberByHand,
+  createAccount,
   createInviteLink,
   dialog,
   expect,
@@ -139,4 +140,25 @@ test('joining a second household leaves one’s own on the device only, and the 
   await press(page, /^Own flat/);
   await expect(today(page).getByText('Nothing due today')).toBeVisible();
   expect(uploads).toEqual([]);
+});
+
+test('a server that lost everything is refilled from the owner’s phone under a new account', async ({
+  page,
+  backend,
+}) => {
+  const { owner } = await homeWithPet();
+  await openAs(page, owner);
+  await page.goto('/health');
+  const { db } = backend.server.services;
+  for (const table of ['records', 'receipts', 'household_accounts', 'households', 'accounts'] as const)
+    await db.deleteFrom(table).execute();
+
+  await page.goto('/');
+  await press(page, 'Sign in');
+  await createAccount(page, 'alex');
+  await openTab(page, 'Household');
+  await expect(page.getByText('Sync on', { exact: true })).toBeVisible();
+  expect(await db.selectFrom('records').select('id').where('type', '=', 'member').execute()).toEqual([
+    { id: 'pet' },
+  ]);
 });

@@ -13,7 +13,7 @@ import { currentLanguage, i18n } from '@/i18n';
 import { replicaOf } from '@/stores/households';
 import { usePreferences } from '@/stores/preferences';
 import { saveSession, type Session } from '@/stores/sessions';
-import { addAccountHouseholds, addJoinedHousehold, linkOf } from './account-households';
+import { addAccountHouseholds, addJoinedHousehold, isFreeToLink, linkOf } from './account-households';
 import { device } from './device';
 import { navigationRef } from './navigation';
 import { secrets } from './secrets';
@@ -73,9 +73,7 @@ export async function fulfilPurpose(
 ) {
   const joined = invite && (await acceptInvite(session, invite.token, invite.displayName));
   const replica = joined ? await addJoinedHousehold(session, joined) : replicaOf(shareHouseholdId ?? '');
-  const { link } = replica?.snapshot.status ?? {};
-  // Signing in again as someone else must not send one person's waiting edits under another's name.
-  if (replica && (joined || !link)) await replica.link(linkOf(session));
+  if (replica && (joined || (await isFreeToLink(replica, session)))) await replica.link(linkOf(session));
   if (replica) restartSync(replica.householdId);
   return replica?.householdId ?? (await addAccountHouseholds(session))[0]?.householdId;
 }
