@@ -51,6 +51,7 @@ export default defineConfig(
     'mobile/{ios,android}/',
     'data/',
     'playwright-report/',
+    'test-results/',
   ]),
   js.configs.recommended,
   { files: ['mobile/**'], extends: [expo] },
