@@ -19,8 +19,9 @@ it(`loses and leaks nothing in ${SEEDS} simulated households`, { timeout: 600_00
 
 it('replays a seed exactly', async () => {
   const [first, second] = [[], []];
-  await simulate(7, (line) => first.push(line));
-  await simulate(7, (line) => second.push(line));
+  for (const trace of [first, second]) {
+    for (const seed of [7, 8, 9]) await simulate(seed, (line) => trace.push(line));
+  }
   expect(first.length).toBeGreaterThan(50);
   expect(second).toEqual(first);
 });
