@@ -1,8 +1,8 @@
 import { CareError, type HouseholdView, type Schedule } from '../model';
 import { routinesOfMedication } from './doses';
 import { ruleDays } from './occurrences';
-import { lastDayOf, scheduleOf, timeZoneOf, type Routine } from './schedules';
-import { addDays, addMilliseconds, DAY_MS, dayOf, earlierOf, instantAt, MINUTE_MS } from './zone';
+import { isFixed, lastDayOf, scheduleOf, stoppedAtOf, timeZoneOf, type Routine } from './schedules';
+import { addDays, addMilliseconds, DAY_MS, dayOf, earlierOf, instantAt, MINUTE_MS, toInstant } from './zone';
 
 /** Most medication is daily, so the search starts narrow. */
 const SEARCH_DAYS = [2, 32, 750];
@@ -27,7 +27,7 @@ function timesAround(view: HouseholdView, routine: Routine, schedule: Schedule, 
 }
 
 /** The scheduled dose just before or after this one, across all routines of its medication. */
-export function neighbouringDose(
+function neighbouringDose(
   view: HouseholdView,
   routine: Routine,
   dueAt: string,
@@ -57,4 +57,18 @@ export function minGapMinutes(view: HouseholdView, routine: Routine, dueAt: stri
   const neighbour =
     neighbouringDose(view, routine, dueAt, 'before') ?? neighbouringDose(view, routine, dueAt, 'after');
   return neighbour ? Math.abs(Date.parse(neighbour) - Date.parse(dueAt)) / MINUTE_MS / 2 : null;
+}
+
+/** Halfway to the next dose: given later, it would make that one too soon. Null where none is fixed. */
+export function givingEndsAt(view: HouseholdView, routine: Routine, dueAt: string): string | null {
+  const next = isFixed(view, routine.id) ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
+  return next ? toInstant((Date.parse(dueAt) + Date.parse(next)) / 2) : null;
+}
+
+/** True once the next dose is nearer than this one, or the course is paused, stopped or over. */
+export function isPastGiving(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
+  const schedule = scheduleOf(view, routine.id);
+  if (!schedule?.active || stoppedAtOf(view, routine)) return true;
+  if (lastDayOf(view, routine, schedule) < dayOf(now, timeZoneOf(view))) return true;
+  return dueAt < now && (givingEndsAt(view, routine, dueAt) ?? now) < now;
 }

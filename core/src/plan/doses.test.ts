@@ -58,7 +58,7 @@ describe('giving a dose', () => {
 
   it('asks first within half the gap of the last dose, and then calls it no double', async () => {
     const home = await insulinHome();
-    await home.give('2027-04-05 13:30', { due: '2027-04-05 07:00' });
+    await home.give('2027-04-05 13:30', { due: '2027-04-05 07:00', at: home.instant('2027-04-05 13:30') });
     await expect(home.give('2027-04-05 19:00')).rejects.toThrow('doseTooSoon');
     await home.give('2027-04-05 19:00', { confirmed: true });
     expect(home.today().doubles).toEqual([]);
@@ -84,31 +84,57 @@ describe('giving a dose', () => {
     await expect(home.phone.run(logDose(home.id))).rejects.toThrow('doseTooSoon');
   });
 
+  it('is not urged just after an unscheduled one', async () => {
+    const home = await insulinHome();
+    home.setTime('2027-04-05 07:05');
+    await home.phone.run(logDose(home.id));
+    expect(home.rows().map(({ medication }) => medication.caution)).toEqual(['just-given', null]);
+    expect(home.today().progress.next.dueAt).toBe(home.instant('2027-04-05 19:00'));
+  });
+
   it('is never finished in bulk', async () => {
     const home = await insulinHome();
     await expect(home.phone.run(completePlants(home.rows()))).rejects.toThrow('medicationOneByOne');
   });
 
-  it('can be snoozed, but never as far as the next dose', async () => {
+  it('can be snoozed, but only for as long as it can be given', async () => {
     const home = await insulinHome();
     home.setTime('2027-04-05 07:00');
-    expect(maxSnoozeHours(home.phone.view, home.rows()[0], home.world.now)).toBe(11);
-    await expect(home.phone.run(snoozeTask(home.rows()[0], 12))).rejects.toThrow('snoozePastNextDose');
+    expect(maxSnoozeHours(home.phone.view, home.rows()[0], home.world.now)).toBe(5);
+    await expect(home.phone.run(snoozeTask(home.rows()[0], 6))).rejects.toThrow('snoozePastNextDose');
   });
 });
 
 describe('a missed dose', () => {
-  it('can only be recorded or skipped once the next is due', async () => {
+  it('can only be recorded or skipped once the next is nearer', async () => {
     const home = await insulinHome();
-    home.setTime('2027-04-05 18:59');
+    home.setTime('2027-04-05 13:00');
     expect(home.doseAt('2027-04-05 07:00').medication.recordOnly).toBe(false);
-    await expect(home.give('2027-04-05 19:00', { due: '2027-04-05 07:00', confirmed: true })).rejects.toThrow(
+    await expect(home.give('2027-04-05 13:01', { due: '2027-04-05 07:00', confirmed: true })).rejects.toThrow(
       'dosePastGiving',
     );
     await home.give('2027-04-05 19:00');
     await home.give('2027-04-05 19:01', { due: '2027-04-05 07:00', at: home.instant('2027-04-05 07:10') });
     expect(home.rows().map(({ status }) => status)).toEqual(['done', 'done']);
     expect(home.rows()[0].medication.lastGiven.at).toBe(home.instant('2027-04-05 19:00'));
+  });
+
+  it('is not offered in the morning in place of the morning’s dose', async () => {
+    const home = await insulinHome();
+    await home.give('2027-04-05 07:00');
+    home.setTime('2027-04-06 06:45');
+    expect(home.doseAt('2027-04-05 19:00').medication.recordOnly).toBe(true);
+    expect(home.today().progress).toMatchObject({
+      late: 0,
+      next: { dueAt: home.instant('2027-04-06 07:00') },
+    });
+  });
+
+  it('can be given however late when the next one follows from it', async () => {
+    const home = await testHome('2027-04-05 06:00');
+    await home.saveInsulin({ name: 'Wormer', repeat: { kind: 'after-done', days: 30 }, times: ['08:00'] });
+    home.setTime('2027-05-20 09:00');
+    expect(home.rows()).toMatchObject([{ status: 'overdue', medication: { recordOnly: false } }]);
   });
 
   it('cannot be given after the course’s last day', async () => {
@@ -197,9 +223,23 @@ describe('two completions of one dose', () => {
     expect(home.rows()[0].medication.lastGiven.givenBy).toBe(idA);
   });
 
+  it.each([
+    ['given-twice', 'given-twice'],
+    ['same-dose', null],
+  ])('answered %s, cautions the next dose with %s, until that is given', async (answer, caution) => {
+    const home = await insulinHome();
+    await home.giveTwiceOffline();
+    await home.phone.run(answerDouble(home.id, home.today().doubles[0].id, answer));
+    await home.sync(home.phone, home.b);
+    expect(home.doseAt('2027-04-05 19:00', home.b).medication.caution).toBe(caution);
+    await home.give('2027-04-05 19:00');
+    home.setTime('2027-04-06 07:00');
+    expect(home.rows()[0].medication.caution).toBeNull();
+  });
+
   it('is found by time when each phone meant another dose', async () => {
     const home = await insulinHome();
-    await home.give('2027-04-05 18:30', { due: '2027-04-05 07:00' });
+    await home.give('2027-04-05 18:30', { due: '2027-04-05 07:00', at: home.instant('2027-04-05 18:30') });
     await home.give('2027-04-05 19:00', { on: home.b });
     await home.sync(home.phone, home.b);
     expect(home.today().doubles).toHaveLength(1);

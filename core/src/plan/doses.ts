@@ -136,6 +136,8 @@ export interface DoubleDose {
 
 export interface DoseSafety {
   lastGiven: Dose | null;
+  /** Someone has confirmed that the last dose was given twice. */
+  lastWasDoubled: boolean;
   unanswered: DoubleDose[];
 }
 
@@ -144,14 +146,17 @@ export function doseSafety(view: HouseholdView, medication: Entity<'medication'>
   const reviews = view.ofMember('doseReview', medication.memberId);
   const unanswered: DoubleDose[] = [];
   const loggedTwice = new Set<Dose>();
+  const givenTwice = new Set<Dose>();
   for (const group of doubledDoses(doses)) {
     const answers = reviews.filter(({ doseIds }) => group.every(({ id }) => doseIds.includes(id)));
     const [first, ...repeats] = group;
     if (first && answers.length === 0) unanswered.push({ id: first.id, medication, doses: group });
     else if (answers.every(({ answer }) => answer === 'same-dose'))
       for (const dose of repeats) loggedTwice.add(dose);
+    else for (const dose of group) givenTwice.add(dose);
   }
-  return { lastGiven: doses.findLast((dose) => !loggedTwice.has(dose)) ?? null, unanswered };
+  const lastGiven = doses.findLast((dose) => !loggedTwice.has(dose)) ?? null;
+  return { lastGiven, lastWasDoubled: lastGiven !== null && givenTwice.has(lastGiven), unanswered };
 }
 
 /** In a shared home, a phone that has not synced lately may not know of a dose that was just given. */

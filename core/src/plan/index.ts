@@ -1,5 +1,6 @@
 export { DAYS_AHEAD, doerOf, loggedAtOf, type Attempt } from './attempts';
 export * from './coming-up';
+export { doseWarning, type DoseWarning } from './dose-warning';
 export { doseSafety, mayLackDoses, type DoseSafety, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';
 export { taskInstances } from './instances';

@@ -5,6 +5,7 @@ import { floatingSlot } from './floating';
 import {
   allAttemptsByDate,
   fixedSlots,
+  isFixed,
   recentAttemptsByDate,
   scheduleOf,
   timeZoneOf,
@@ -13,9 +14,6 @@ import {
 } from './schedules';
 import { toInstance, type TaskInstance } from './task';
 import { compareText, dayOf } from './zone';
-
-export const isFixed = (view: HouseholdView, routineId: string) =>
-  scheduleOf(view, routineId)?.repeat.kind === 'fixed';
 
 /** A floating routine's answered tasks. Phones may disagree on their dates, so one day's answers are one task. */
 export function answeredSlots(view: HouseholdView, routine: Routine, attempts: readonly Attempt[]): Slot[] {

@@ -2,6 +2,7 @@ import {
   CareError,
   create,
   edit,
+  liveRecord,
   logActivity,
   remove,
   type Command,
@@ -10,7 +11,7 @@ import {
   type HouseholdView,
 } from '../model';
 import { clashingDose, doseSafety, dosesOf, routinesOfMedication, unscheduledDose } from './doses';
-import { arrangeRoutines, existing, reschedule, type ScheduleInput } from './routine-commands';
+import { arrangeRoutines, reschedule, type ScheduleInput } from './routine-commands';
 import { scheduleOf, timeZoneOf } from './schedules';
 import { dayOf, earlierOf } from './zone';
 
@@ -49,9 +50,9 @@ export const saveMedication =
   (context) => {
     const { view, now } = context;
     const { dates, times, repeat } = schedule;
-    existing(view, 'member', memberId);
+    liveRecord(view, 'member', memberId);
     if (repeat.kind === 'soil') throw new CareError('invalid', 'repeat');
-    const before = id ? existing(view, 'medication', id) : undefined;
+    const before = id ? liveRecord(view, 'medication', id) : undefined;
     const medicationId = before?.id ?? context.newId();
     const routines = medicationRoutines(view, medicationId);
     const details = { memberId, medicationId, title: name, type: 'medicate', notes } as const;
@@ -75,7 +76,7 @@ export const stopMedication =
   (medicationId: string): Command =>
   (context) => {
     const { view, now } = context;
-    const medication = existing(view, 'medication', medicationId);
+    const medication = liveRecord(view, 'medication', medicationId);
     if (isMedicationOver(view, medication, now)) return [];
     const today = dayOf(now, timeZoneOf(view));
     const dates = { start: earlierOf(medication.dates.start, today), end: today };
@@ -121,7 +122,7 @@ export const logDose =
   (context) => {
     const { view, now, newId } = context;
     const { at = now, note, confirmed = false } = options;
-    const medication = existing(view, 'medication', medicationId);
+    const medication = liveRecord(view, 'medication', medicationId);
     const { memberId } = medication;
     const dose = options.dose ?? medication.dose;
     if (at > now) throw new CareError('timeInFuture', 'at');
@@ -134,7 +135,7 @@ export const answerDouble =
   (medicationId: string, doubleId: string, answer: Entity<'doseReview'>['answer']): Command =>
   (context) => {
     const { view, now, newId } = context;
-    const medication = existing(view, 'medication', medicationId);
+    const medication = liveRecord(view, 'medication', medicationId);
     const double = doseSafety(view, medication, now).unanswered.find(({ id }) => id === doubleId);
     if (!double) return [];
     const { memberId } = medication;

@@ -1,18 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { CareError, type HouseholdView, type Values } from '../model';
 import { settles } from './attempts';
-import { neighbouringDose } from './dose-gaps';
 import { routinesOfMedication } from './doses';
-import {
-  lastDayOf,
-  recentAttemptsByDate,
-  scheduleOf,
-  stoppedAtOf,
-  timeZoneOf,
-  type Routine,
-} from './schedules';
+import { recentAttemptsByDate, scheduleOf, type Routine } from './schedules';
 import { isOpen, type TaskInstance } from './task';
-import { dayOf } from './zone';
 
 /** A routine that cannot be planned. `code` is a message key. */
 export interface PlanProblem {
@@ -77,13 +68,4 @@ function answeredByTwin(view: HouseholdView, medicationId: string, task: TaskIns
     const attempts = id === task.routineId ? undefined : recentAttemptsByDate(view, id).get(task.date);
     return attempts?.some((attempt) => attempt.dueAt === task.dueAt && settles(attempt));
   });
-}
-
-/** True once the next dose is due, or the course is paused, stopped or over. */
-export function isPastGiving(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
-  const schedule = scheduleOf(view, routine.id);
-  if (!schedule?.active || stoppedAtOf(view, routine)) return true;
-  if (lastDayOf(view, routine, schedule) < dayOf(now, timeZoneOf(view))) return true;
-  const next = dueAt < now ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
-  return next !== undefined && next <= now;
 }

@@ -4,6 +4,7 @@ import {
   CareError,
   create,
   edit,
+  liveRecord,
   logActivity,
   parseOrThrow,
   remove,
@@ -12,9 +13,6 @@ import {
   type Change,
   type Command,
   type CommandContext,
-  type Entity,
-  type HouseholdView,
-  type RecordType,
   type Repeat,
   type RoutineType,
   type Schedule,
@@ -50,12 +48,6 @@ export interface RoutineSuggestion {
 }
 
 type RoutineDetails = Pick<Routine, 'memberId' | 'medicationId' | 'title' | 'type'> & { notes?: string };
-
-export function existing<Type extends RecordType>(view: HouseholdView, type: Type, id: string): Entity<Type> {
-  const record = view.get(type, id);
-  if (!record || record.deletedAt) throw new CareError('noLongerExists');
-  return record;
-}
 
 const timesSchema = z.object({
   times: z.array(timeOfDaySchema).min(1, 'timeRequired').max(MAX_TIMES_A_DAY, 'tooManyTimes'),
@@ -147,8 +139,8 @@ export const saveRoutine =
   ({ id, memberId, title, type, notes, ...schedule }: RoutineInput): Command =>
   (context) => {
     const { view } = context;
-    existing(view, 'member', memberId);
-    const routine = id ? existing(view, 'routine', id) : undefined;
+    liveRecord(view, 'member', memberId);
+    const routine = id ? liveRecord(view, 'routine', id) : undefined;
     // Dose safety works per medication, so a dose is never scheduled without one.
     if (type === 'medicate' || routine?.medicationId) throw new CareError('medicationRequired', 'type');
     if (schedule.repeat.kind === 'soil' && type !== 'soil-check' && type !== 'water') {
@@ -177,7 +169,7 @@ export function routinesFromSuggestions(
 export const addSuggestedRoutines =
   (memberId: string, suggestions: readonly RoutineSuggestion[]): Command =>
   (context) => {
-    existing(context.view, 'member', memberId);
+    liveRecord(context.view, 'member', memberId);
     return [
       ...routinesFromSuggestions(context, memberId, suggestions),
       ...suggestions.map(({ title }) => logRoutine(context, 'routineAdded', { memberId, title })),
@@ -188,7 +180,7 @@ const setActive =
   (active: boolean) =>
   (routineId: string): Command =>
   (context) => {
-    const routine = existing(context.view, 'routine', routineId);
+    const routine = liveRecord(context.view, 'routine', routineId);
     const schedule = scheduleOf(context.view, routineId);
     if (!schedule) throw new CareError('ruleUnreadable', 'repeat');
     if (schedule.active === active) return [];

@@ -19,6 +19,9 @@ export interface Slot {
 export const scheduleOf = (view: HouseholdView, routineId: string): Schedule | undefined =>
   view.ofRoutine('scheduleVersion', routineId).at(-1)?.schedule;
 
+export const isFixed = (view: HouseholdView, routineId: string) =>
+  scheduleOf(view, routineId)?.repeat.kind === 'fixed';
+
 export const followsSoil = (view: HouseholdView, routineId: string) =>
   scheduleOf(view, routineId)?.repeat.kind === 'soil';
 

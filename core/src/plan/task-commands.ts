@@ -4,22 +4,21 @@ import {
   create,
   edit,
   instantSchema,
+  liveRecord,
   remove,
   type Change,
   type Command,
   type CommandContext,
-  type Dose,
   type HouseholdView,
   type NewValues,
 } from '../model';
-import { DAYS_AHEAD, dueDateOf, loggedAtOf, recentAttempts, settles, taskId, type Attempt } from './attempts';
-import { minGapMinutes, neighbouringDose } from './dose-gaps';
-import { clashingDose, doseSafety, dosesOf } from './doses';
-import { isFixed } from './instances';
-import { isPastGiving } from './member-tasks';
-import { existing } from './routine-commands';
+import { DAYS_AHEAD, dueDateOf, loggedAtOf, recentAttempts, settles, type Attempt } from './attempts';
+import { givingEndsAt, isPastGiving, minGapMinutes } from './dose-gaps';
+import { doseWarning, medicationOf, plannedDose } from './dose-warning';
+import { doseSafety } from './doses';
+
 import { routineToday } from './routine-today';
-import { timeZoneOf } from './schedules';
+import { isFixed, timeZoneOf } from './schedules';
 import { isSitter, type TaskRef } from './task';
 import { addDays, addMilliseconds, dayOf, HOUR_MS, laterOf, MINUTE_MS } from './zone';
 
@@ -39,7 +38,7 @@ type AttemptValues = Pick<NewValues<'attempt'>, 'outcome'> & Partial<NewValues<'
 
 function recordAttempt({ view, now, newId }: CommandContext, task: TaskRef, values: AttemptValues): Change {
   const { routineId, dueAt, date: dueDate } = task;
-  const { memberId } = existing(view, 'routine', routineId);
+  const { memberId } = liveRecord(view, 'routine', routineId);
   const note = values.note?.trim() || undefined;
   return create('attempt', newId(), {
     routineId,
@@ -58,7 +57,7 @@ function attemptsOn({ view, now }: CommandContext, { routineId, date }: TaskRef)
   const timeZone = timeZoneOf(view);
   const fixed = isFixed(view, routineId);
   const stillDue = () =>
-    routineToday(view, existing(view, 'routine', routineId), now).some(
+    routineToday(view, liveRecord(view, 'routine', routineId), now).some(
       (task) => task.date === date && !settles(task.attempt),
     );
   const attempts = recentAttempts(view.ofRoutine('attempt', routineId)).filter(
@@ -69,40 +68,10 @@ function attemptsOn({ view, now }: CommandContext, { routineId, date }: TaskRef)
   return fixed || !stillDue() ? attempts : attempts.filter((attempt) => !settles(attempt));
 }
 
-function plannedDose(view: HouseholdView, task: TaskRef, at: string): Dose {
-  const routine = existing(view, 'routine', task.routineId);
-  return {
-    id: '',
-    at,
-    givenBy: view.meId,
-    dose: null,
-    dueAt: task.dueAt,
-    taskId: taskId(task.routineId, task.date),
-    minGapMinutes: minGapMinutes(view, routine, task.dueAt),
-    confirmedBeside: null,
-  };
-}
-
-const medicationOf = (view: HouseholdView, { routineId }: TaskRef) =>
-  view.get('medication', view.get('routine', routineId)?.medicationId ?? '');
-
-export type DoseWarning = { kind: 'too-soon'; other: Dose } | { kind: 'early' };
-
-/** Why completing this task at `at` must ask first: another dose lies within half the gap, or it is that far ahead of its time. */
-export function doseWarning(view: HouseholdView, task: TaskRef, at: string, now: string): DoseWarning | null {
-  const medication = medicationOf(view, task);
-  if (!medication) return null;
-  const planned = plannedDose(view, task, at);
-  const other = clashingDose(dosesOf(view, medication, now), planned);
-  if (other) return { kind: 'too-soon', other };
-  const minutesEarly = (Date.parse(task.dueAt) - Date.parse(at)) / MINUTE_MS;
-  return minutesEarly > (planned.minGapMinutes ?? Infinity) ? { kind: 'early' } : null;
-}
-
 function doseValues({ view, now }: CommandContext, task: TaskRef, { at, confirmed }: CompleteOptions) {
   const medication = medicationOf(view, task);
   if (!medication) return {};
-  if (!at && isPastGiving(view, existing(view, 'routine', task.routineId), task.dueAt, now)) {
+  if (!at && isPastGiving(view, liveRecord(view, 'routine', task.routineId), task.dueAt, now)) {
     throw new CareError('dosePastGiving');
   }
   const warning = doseWarning(view, task, at ?? now, now);
@@ -165,18 +134,20 @@ export const clearMissed =
   ({ routineId }: Pick<TaskRef, 'routineId'>, { note }: { note?: string } = {}): Command =>
   (context) => {
     const { view, now } = context;
-    const row = routineToday(view, existing(view, 'routine', routineId), now).find((task) => task.lastMissed);
+    const row = routineToday(view, liveRecord(view, 'routine', routineId), now).find(
+      (task) => task.lastMissed,
+    );
     if (!row?.lastMissed) return [];
     return [recordAttempt(context, row.lastMissed, { outcome: 'skipped', clears: row.missedCount, note })];
   };
 
-/** The longest snooze, in whole hours, that ends before the next dose. Zero means none. */
+/** The longest snooze, in whole hours, that ends while the dose can still be given. Zero means none. */
 export function maxSnoozeHours(view: HouseholdView, task: TaskRef, now: string): number {
   const routine = view.get('routine', task.routineId);
   if (!routine?.medicationId) return MAX_SNOOZE_HOURS;
   if (isPastGiving(view, routine, task.dueAt, now)) return 0;
-  const next = neighbouringDose(view, routine, task.dueAt, 'after');
-  const hoursLeft = next ? (Date.parse(next) - Date.parse(laterOf(now, task.dueAt))) / HOUR_MS : Infinity;
+  const end = givingEndsAt(view, routine, task.dueAt);
+  const hoursLeft = end ? (Date.parse(end) - Date.parse(laterOf(now, task.dueAt))) / HOUR_MS : Infinity;
   return clamp(Math.ceil(hoursLeft) - 1, 0, MAX_SNOOZE_HOURS);
 }
 
@@ -216,7 +187,7 @@ export const undoAttempts =
 export const noteAttempt =
   (attemptId: string, note: string): Command =>
   ({ view }) => {
-    const attempt = existing(view, 'attempt', attemptId);
+    const attempt = liveRecord(view, 'attempt', attemptId);
     if (attempt.personId !== view.meId) throw new CareError('notYourAttempt');
     return edit('attempt', attempt, { note: note.trim() || null });
   };

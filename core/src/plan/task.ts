@@ -44,8 +44,10 @@ export interface Task extends TaskInstance {
   medication: {
     dose: string;
     lastGiven: Dose | null;
-    /** The next dose is due or the course was stopped: it can be recorded or skipped, but not given. */
+    /** The next dose is nearer or the course was stopped: it can be recorded or skipped, but not given. */
     recordOnly: boolean;
+    /** Why it needs thought before it is given. */
+    caution: 'given-twice' | 'just-given' | null;
   } | null;
 }
 

@@ -38,6 +38,15 @@ describe('the list', () => {
     expect(mine().map(({ routine }) => routine.title)).toEqual(['Insulin', 'Feed']);
   });
 
+  it('names a late animal before a plant that has waited longer', async () => {
+    const home = await testHome('2027-04-05 06:00');
+    await home.phone.run(addPlant('fern'));
+    await home.addRoutine({ memberId: 'fern', title: 'Mist', type: 'other', times: ['06:30'] });
+    await home.addRoutine();
+    home.setTime('2027-04-05 08:05');
+    expect(home.today().progress.next.routine.title).toBe('Feed');
+  });
+
   it('keeps the identity of every group that a tap did not touch', async () => {
     const home = await busyHome();
     const previous = home.today();

@@ -1,8 +1,10 @@
 import { isEqual, partition } from 'es-toolkit';
 import { activeMembers, type Entity, type HouseholdView } from '../model';
 import { loggedAtOf } from './attempts';
+import { isPastGiving } from './dose-gaps';
+import { doseWarning } from './dose-warning';
 import { doseSafety, type DoseSafety, type DoubleDose } from './doses';
-import { isPastGiving, planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
+import { planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
 import { routineToday } from './routine-today';
 import { timeZoneOf } from './schedules';
 import { isMine, isOpen, type Task } from './task';
@@ -21,7 +23,7 @@ export interface Progress {
   finished: number;
   /** Leaves out missed doses, which are not to be caught up on. */
   late: number;
-  /** The most pressing open task. */
+  /** The most pressing open task: a late dose, then a late animal. Never a dose that would come too soon. */
   next: Task | null;
 }
 
@@ -51,25 +53,46 @@ function isOnTop(task: Task, now: string): boolean {
   return loggedAt >= task.dueAt && addMilliseconds(loggedAt, HOLD_PLACE_MS) > now;
 }
 
-function withMedication(view: HouseholdView, task: Task, safety: Map<string, DoseSafety>, now: string): Task {
+function cautionFor(view: HouseholdView, task: Task, { lastWasDoubled }: DoseSafety, now: string) {
+  if (lastWasDoubled) return 'given-twice';
+  return task.isLate && doseWarning(view, task, now, now)?.kind === 'too-soon' ? 'just-given' : null;
+}
+
+function withMedication(
+  view: HouseholdView,
+  task: Task,
+  safeties: Map<string, DoseSafety>,
+  now: string,
+): Task {
   const medication = view.get('medication', task.routine.medicationId ?? '');
-  if (!medication) return task;
+  const safety = medication && safeties.get(medication.id);
+  if (!medication || !safety) return task;
+  const recordOnly = isOpen(task) && isPastGiving(view, task.routine, task.dueAt, now);
   return {
     ...task,
     medication: {
       dose: task.attempt?.dose ?? medication.dose,
-      lastGiven: safety.get(medication.id)?.lastGiven ?? null,
-      recordOnly: isOpen(task) && isPastGiving(view, task.routine, task.dueAt, now),
+      lastGiven: safety.lastGiven,
+      recordOnly,
+      caution: isOpen(task) && !recordOnly ? cautionFor(view, task, safety, now) : null,
     },
   };
 }
 
-function progressOf(groups: MemberGroup[], tomorrow: string): Progress {
-  const tasks = groups.flatMap((group) => group.tasks);
+function progressOf(animals: MemberGroup[], plants: MemberGroup[], tomorrow: string): Progress {
+  const ofAnimals = new Set(animals.flatMap((group) => group.tasks));
+  const tasks = [...ofAnimals, ...plants.flatMap((group) => group.tasks)];
   const open = tasks.filter((task) => isOpen(task) && task.showsAt < tomorrow);
   const finished = tasks.filter((task) => !isOpen(task)).length;
   const doable = open.filter((task) => !task.medication?.recordOnly);
-  const next = doable.find(isLateDose) ?? doable.sort((a, b) => compareText(a.showsAt, b.showsAt))[0] ?? null;
+  const soonest = doable
+    .filter((task) => task.medication?.caution !== 'just-given')
+    .sort((a, b) => compareText(a.showsAt, b.showsAt));
+  const next =
+    soonest.find(isLateDose) ??
+    soonest.find((task) => task.isLate && ofAnimals.has(task)) ??
+    soonest[0] ??
+    null;
   return { total: open.length + finished, finished, late: doable.filter((task) => task.isLate).length, next };
 }
 
@@ -111,10 +134,7 @@ export function buildToday(view: HouseholdView, now: string, options: TodayOptio
     date,
     animals: reuse(animals, previous?.animals),
     plants: reuse(plants, previous?.plants),
-    progress: reuse(
-      progressOf([...animals, ...plants], startOfDay(addDays(date, 1), timeZone)),
-      previous?.progress,
-    ),
+    progress: reuse(progressOf(animals, plants, startOfDay(addDays(date, 1), timeZone)), previous?.progress),
     doubles: reuse(doubles, previous?.doubles),
     problems: reuse(problems, previous?.problems),
   };

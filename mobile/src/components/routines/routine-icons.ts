@@ -8,5 +8,5 @@ export const routineIcons: Record<RoutineType, IconName> = {
   medicate: 'medkit-outline',
   groom: 'brush-outline',
   clean: 'sparkles-outline',
-  other: 'checkmark-done-outline',
+  other: 'heart-outline',
 };

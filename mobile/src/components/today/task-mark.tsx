@@ -1,25 +1,15 @@
-import type { RoutineType } from '@household-care/core/model';
 import type { Task } from '@household-care/core/plan';
 import { View } from 'react-native';
+import { routineIcons } from '@/components/routines/routine-icons';
 import { classes, Icon, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/theme';
-
-const typeIcons: Record<RoutineType, IconName> = {
-  feed: 'restaurant-outline',
-  water: 'water-outline',
-  'soil-check': 'leaf-outline',
-  medicate: 'medkit-outline',
-  groom: 'brush-outline',
-  clean: 'sparkles-outline',
-  other: 'heart-outline',
-};
 
 function lookOf({ status, isLate, medication, routine }: Task): {
   icon: IconName;
   ink: ColorToken;
   frame: string;
 } {
-  const icon = typeIcons[routine.type];
+  const icon = routineIcons[routine.type];
   if (status === 'done')
     return { icon: 'checkmark-sharp', ink: 'doneInk', frame: 'border-transparent bg-done-wash' };
   if (status === 'skipped') return { icon: 'remove', ink: 'inkQuiet', frame: 'border-transparent bg-well' };

@@ -22,7 +22,7 @@ interface TaskRowProps extends RowContext {
   member: Entity<'member'>;
   /** Leads with the member's picture and name, for a row that has no heading above it. */
   named?: boolean;
-  /** The next dose of its medication, which carries "last given" and the sync warning. */
+  /** The next dose of its medication, which carries "last given" and the warnings. */
   isNextDose?: boolean;
 }
 
@@ -39,13 +39,14 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
   const line = upperFirst(joinDetails(named && (open || doneVerb(task) === 'done') && routine.title, status));
   const badges = text.badges(task);
   const details = [
+    !open && medication && task.date !== day.date && t('plannedFor', { when: text.when(task.dueAt) }),
     isNextDose && medication && text.lastGiven(medication.lastGiven),
     open && isSoilCheck && text.lastWatered(task.lastWateredAt),
     task.nextDate && t(isSoilCheck ? 'soil.nextCheck' : 'nextTime', { inDays: text.inDays(task.nextDate) }),
     open && routine.notes,
     task.note && `“${task.note}”`,
   ].filter((detail): detail is string => Boolean(detail));
-  const warning = isNextDose && day.stale && text.staleWarning();
+  const warnings = isNextDose ? text.doseWarnings(task) : [];
 
   // A soil check has two answers, and a dose past its time can only be recorded.
   const completes = open && !isSoilCheck && !medication?.recordOnly;
@@ -55,11 +56,14 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
     status,
     ...badges.map(({ label }) => label),
     ...details,
-    warning,
+    ...warnings.map(({ label }) => label),
   ];
 
   return (
-    <View testID="task-row" className={classes(completes && task.isLate && 'bg-brand-wash')}>
+    <View
+      testID="task-row"
+      className={classes(completes && task.isLate && !medication?.caution && 'bg-brand-wash')}
+    >
       <View className="flex-row items-center pr-1">
         <Tappable
           aria-label={spoken.filter(Boolean).join('. ')}
@@ -85,11 +89,11 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
                 {detail}
               </Text>
             ))}
-            {warning && (
-              <View className="pt-1">
-                <Badge tone="moderate" icon="cloud-offline" label={warning} />
+            {warnings.map((warning) => (
+              <View key={warning.label} className="pt-1">
+                <Badge {...warning} />
               </View>
-            )}
+            ))}
           </View>
         </Tappable>
         {canUndo ? (

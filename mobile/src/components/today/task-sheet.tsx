@@ -55,6 +55,7 @@ export function TaskSheet({ task, day, onClose }: TaskSheetProps) {
   const why = check && t('soil.why', { count: check.interval.days });
   const maxHours = maxSnoozeHours(view, task, day.minute);
   const outcome = text.outcome(task);
+  const warnings = open && 'medication' in task ? text.doseWarnings(task) : [];
   const mayNote = open || attempt?.personId === view.meId;
   // If a housemate answers meanwhile, that replaces any form.
   const page = open || chosenPage === 'why' ? chosenPage : 'menu';
@@ -75,9 +76,9 @@ export function TaskSheet({ task, day, onClose }: TaskSheetProps) {
         />
       )}
       {open && medication && <Text>{text.lastGiven(medication.lastGiven)}</Text>}
-      {open && medication && day.stale && (
-        <Banner tone="moderate" icon="cloud-offline" message={text.staleWarning()} />
-      )}
+      {warnings.map(({ label, ...look }) => (
+        <Banner key={label} message={label} {...look} />
+      ))}
       {routine.notes ? <Text color="inkQuiet">{routine.notes}</Text> : null}
       {mayNote && (
         <Field

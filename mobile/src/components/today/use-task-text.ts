@@ -11,13 +11,19 @@ import {
   type TaskInstance,
 } from '@household-care/core/plan';
 import { useTranslation } from 'react-i18next';
-import type { IconName, Tone } from '@/components/ui';
+import type { IconName, WashTone } from '@/components/ui';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useFormat } from '@/i18n';
 import type { Day } from './use-day';
 
 const MINUTE = 60_000;
 const ON_TIME_MINUTES = 5;
+
+interface Notice {
+  label: string;
+  tone: WashTone;
+  icon?: IconName;
+}
 
 export const joinDetails = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
@@ -77,7 +83,7 @@ export function useTaskText(day: Day) {
     return { label, tone: 'late' } as const;
   }
 
-  function badges(task: Task): { label: string; tone: Tone; icon?: IconName }[] {
+  function badges(task: Task): Notice[] {
     if (!isOpen(task)) return [];
     const { status, missedCount, medication, isLate } = task;
     const missed = (label: string) => ({ label, tone: 'late' }) as const;
@@ -104,10 +110,19 @@ export function useTaskText(day: Day) {
     return count > 0 ? t('soil.wateredAgo', { count }) : t('soil.wateredToday');
   }
 
-  const staleWarning = () =>
-    day.stale?.syncedAt ? t('stale.since', { when: when(day.stale.syncedAt) }) : t('stale.never');
+  function doseWarnings({ medication }: Task): Notice[] {
+    const { stale } = day;
+    const warnings: Notice[] = [];
+    if (medication?.caution)
+      warnings.push({ tone: 'danger', icon: 'warning', label: t(`caution.${medication.caution}`) });
+    if (medication && stale) {
+      const label = stale.syncedAt ? t('stale.since', { when: when(stale.syncedAt) }) : t('stale.never');
+      warnings.push({ tone: 'moderate', icon: 'cloud-offline', label });
+    }
+    return warnings;
+  }
 
   const inDays = (date: string) => t('inDays', { count: daysBetween(day.date, date) });
 
-  return { time, when, assignee, outcome, badges, lastGiven, lastWatered, staleWarning, inDays };
+  return { time, when, assignee, outcome, badges, lastGiven, lastWatered, doseWarnings, inDays };
 }

@@ -25,7 +25,7 @@ export const de: typeof en = {
     notYourAttempt: 'Nur wer das eingetragen hat, kann es ändern.',
     rangeTooLong: 'Wähle einen Zeitraum von höchstens 100 Jahren.',
     ruleUnreadable: 'Diese Version der App kann den Zeitplan nicht lesen. Aktualisiere die App.',
-    snoozePastNextDose: 'Das Verschieben muss vor der nächsten Gabe enden.',
+    snoozePastNextDose: 'Verschieben geht nur bis zur Hälfte der Zeit bis zur nächsten Gabe.',
     snoozeRange: 'Wähle 1 bis 24 Stunden.',
     soilNeedsWatering: 'Nur Gießen und Erdprüfungen können sich nach der Erde richten.',
     timeInFuture: 'Diese Uhrzeit liegt in der Zukunft.',

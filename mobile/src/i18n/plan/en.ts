@@ -22,7 +22,7 @@ export const en = {
     notYourAttempt: 'Only the person who recorded this can change it.',
     rangeTooLong: 'Choose a span of at most 100 years.',
     ruleUnreadable: 'This version of the app cannot read its schedule. Update the app.',
-    snoozePastNextDose: 'A snooze must end before the next dose.',
+    snoozePastNextDose: 'A snooze must end before halfway to the next dose.',
     snoozeRange: 'Choose 1 to 24 hours.',
     soilNeedsWatering: 'Only watering and soil checks can follow the soil.',
     timeInFuture: 'That time has not come yet.',

@@ -24,7 +24,8 @@ export const es: typeof en = {
     notYourAttempt: 'Solo quien lo registró puede cambiarlo.',
     rangeTooLong: 'Elige un periodo de 100 años como máximo.',
     ruleUnreadable: 'Esta versión de la aplicación no puede leer su horario. Actualízala.',
-    snoozePastNextDose: 'El aplazamiento debe terminar antes de la siguiente dosis.',
+    snoozePastNextDose:
+      'El aplazamiento debe terminar antes de la mitad del tiempo hasta la siguiente dosis.',
     snoozeRange: 'Elige entre 1 y 24 horas.',
     soilNeedsWatering: 'Solo el riego y las revisiones de tierra pueden depender de la tierra.',
     timeInFuture: 'Esa hora aún no ha llegado.',

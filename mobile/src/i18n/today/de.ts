@@ -25,6 +25,7 @@ export const de: typeof en = {
     options: 'Öffnet die Optionen',
   },
   nextTime: 'Wieder {{inDays}}',
+  plannedFor: 'Geplant für {{when}}',
   lastGiven: 'Zuletzt gegeben {{when}} von {{name}}',
   neverGiven: 'Noch keine Gabe eingetragen',
   problem: '{{title}} für {{member}} lässt sich nicht planen',
@@ -77,6 +78,10 @@ export const de: typeof en = {
     plants_one: '{{count}} Pflanzenaufgabe erledigt',
     plants_other: '{{count}} Pflanzenaufgaben erledigt',
   },
+  caution: {
+    'given-twice': 'Die letzte Gabe war doppelt. Frag vor dieser in der Tierarztpraxis nach.',
+    'just-given': 'Vor Kurzem gab es schon eine Gabe. Prüf das vor der nächsten.',
+  },
   stale: {
     since: 'Seit {{when}} nicht synchronisiert. Frag vor der Gabe nach.',
     never: 'Noch nicht synchronisiert. Frag vor der Gabe nach.',
@@ -96,7 +101,7 @@ export const de: typeof en = {
     },
     undo: {
       title: 'Diese Gabe zurücknehmen?',
-      message: '{{outcome}}. Ohne diesen Eintrag sehen alle die Gabe als noch offen.',
+      message: '{{outcome}}. Hat niemand sonst sie eingetragen, sehen danach alle die Gabe als noch offen.',
       confirm: 'Sie wurde nicht gegeben',
     },
   },
@@ -148,7 +153,7 @@ export const de: typeof en = {
     hours: 'Stunden',
     length_one: '{{count}} Stunde',
     length_other: '{{count}} Stunden',
-    beforeNextDose: 'Verschieben endet immer vor der nächsten Gabe.',
+    beforeNextDose: 'Verschieben geht nur bis zur Hälfte der Zeit bis zur nächsten Gabe.',
     confirm: 'Verschieben bis {{when}}',
   },
   earlier: {

@@ -23,6 +23,7 @@ export const en = {
     options: 'Opens its options',
   },
   nextTime: 'Next {{inDays}}',
+  plannedFor: 'Planned for {{when}}',
   lastGiven: 'Last given {{when}} by {{name}}',
   neverGiven: 'No dose recorded yet',
   problem: '{{title}} for {{member}} cannot be planned',
@@ -75,6 +76,10 @@ export const en = {
     plants_one: '{{count}} plant task done',
     plants_other: '{{count}} plant tasks done',
   },
+  caution: {
+    'given-twice': 'The last dose was given twice. Ask your vet before this one.',
+    'just-given': 'A dose was given not long ago. Check before giving another.',
+  },
   stale: {
     since: 'Not synced since {{when}}. Ask before giving.',
     never: 'Not synced yet. Ask before giving.',
@@ -93,7 +98,8 @@ export const en = {
     },
     undo: {
       title: 'Take this dose back?',
-      message: '{{outcome}}. Without this entry, everyone will see the dose as still to be given.',
+      message:
+        '{{outcome}}. Unless someone else recorded it too, everyone will see the dose as still to be given.',
       confirm: 'It was not given',
     },
   },
@@ -145,7 +151,7 @@ export const en = {
     hours: 'Hours',
     length_one: '{{count}} hour',
     length_other: '{{count}} hours',
-    beforeNextDose: 'A snooze always ends before the next dose.',
+    beforeNextDose: 'A snooze ends before halfway to the next dose.',
     confirm: 'Snooze until {{when}}',
   },
   earlier: {

@@ -25,6 +25,7 @@ export const es: typeof en = {
     options: 'Abre sus opciones',
   },
   nextTime: 'Próxima vez {{inDays}}',
+  plannedFor: 'Prevista: {{when}}',
   lastGiven: 'Última dosis: {{when}}, por {{name}}',
   neverGiven: 'Aún no hay dosis registradas',
   problem: 'No se puede planificar {{title}} para {{member}}',
@@ -77,6 +78,10 @@ export const es: typeof en = {
     plants_one: '{{count}} tarea de plantas hecha',
     plants_other: '{{count}} tareas de plantas hechas',
   },
+  caution: {
+    'given-twice': 'La última dosis se dio dos veces. Consulta al veterinario antes de dar esta.',
+    'just-given': 'Hace poco se dio una dosis. Compruébalo antes de dar otra.',
+  },
   stale: {
     since: 'Sin sincronizar desde {{when}}. Pregunta antes de darla.',
     never: 'Aún sin sincronizar. Pregunta antes de darla.',
@@ -96,7 +101,7 @@ export const es: typeof en = {
     },
     undo: {
       title: '¿Anular esta dosis?',
-      message: '{{outcome}}. Sin este registro, todos verán la dosis como pendiente.',
+      message: '{{outcome}}. Si nadie más la registró, todos verán la dosis como pendiente.',
       confirm: 'No se dio',
     },
   },
@@ -148,7 +153,7 @@ export const es: typeof en = {
     hours: 'Horas',
     length_one: '{{count}} hora',
     length_other: '{{count}} horas',
-    beforeNextDose: 'El aplazamiento siempre termina antes de la siguiente dosis.',
+    beforeNextDose: 'El aplazamiento termina antes de la mitad del tiempo hasta la siguiente dosis.',
     confirm: 'Posponer hasta {{when}}',
   },
   earlier: {
