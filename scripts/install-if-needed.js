@@ -1,7 +1,8 @@
-// Lets `npm start` and `npm test` work on a fresh clone, so it uses nothing that needs installing.
+// Installs the current folder's packages, so that commands work on a fresh clone. It may use none of them.
 import { execSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
+/** @param {string} path */
 const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 // Settings of an outer `npm pack` or `npm install --global` must not reach this install.

@@ -3,10 +3,12 @@ import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, renameSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
+const PACKAGE = 'household-care';
+
 const { env } = process;
 const isGlobal = env.npm_config_global === 'true';
 const isReadyingGitClone = Boolean(env._PACOTE_NO_PREPARE_);
-const isPackingCheckout = ['pack', 'publish'].includes(env.npm_command);
+const isPackingCheckout = env.npm_command === 'pack' || env.npm_command === 'publish';
 const isPackingGitClone = !isPackingCheckout && env.npm_package_resolved === process.cwd();
 
 /**
@@ -17,17 +19,17 @@ function undoLinkToClone() {
   if (existsSync('node_modules'))
     throw new Error('npm unpacked files into its temporary clone. Install again.');
   const root = execSync('npm root --global', { encoding: 'utf8' }).trim();
-  const setAside = readdirSync(root).filter((name) => name.startsWith(`.${env.npm_package_name}-`));
-  if (setAside.length !== 1)
-    throw new Error(`Uninstall ${env.npm_package_name} first, or install a tarball.`);
-  unlinkSync(join(root, env.npm_package_name));
-  renameSync(join(root, setAside[0]), join(root, env.npm_package_name));
+  const [setAside, another] = readdirSync(root).filter((name) => name.startsWith(`.${PACKAGE}-`));
+  if (!setAside || another) throw new Error(`Uninstall ${PACKAGE} first, or install a tarball.`);
+  unlinkSync(join(root, PACKAGE));
+  renameSync(join(root, setAside), join(root, PACKAGE));
 }
 
 if (isReadyingGitClone) {
   if (isGlobal) undoLinkToClone();
 } else if (isPackingCheckout || isPackingGitClone || isGlobal) {
   // Standard output is left to `npm pack`, which prints the file's name there.
+  /** @type {import('node:child_process').StdioOptions} */
   const stdio = ['ignore', 2, 2];
   // A clone is only built and thrown away, so its native addons need no compiling.
   const installEnv = isPackingGitClone ? { ...env, npm_config_ignore_scripts: 'true' } : env;

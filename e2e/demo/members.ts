@@ -67,7 +67,7 @@ export async function addMembers({ owner, carer, daysAgo }: Demo, start: string)
     { memberId: 'dog', title: 'Dinner', type: 'feed', times: ['18:00'], rota: [sam] },
     { memberId: 'rabbit', title: 'Hay and greens', type: 'feed', times: ['09:00'], rota: [alex] },
     { memberId: 'rabbit', title: 'Clean the hutch', type: 'clean', times: ['11:00'], repeat: weekly },
-  ] as const) {
-    await owner.run(saveRoutine({ ...schedule, ...routine } as Parameters<typeof saveRoutine>[0]));
+  ] satisfies Partial<Parameters<typeof saveRoutine>[0]>[]) {
+    await owner.run(saveRoutine({ ...schedule, ...routine }));
   }
 }

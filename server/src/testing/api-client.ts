@@ -17,7 +17,7 @@ export function apiClient(url: string, token?: string) {
     const isPicture = body instanceof Uint8Array;
     const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
     if (body !== undefined) headers.set('content-type', isPicture ? 'image/jpeg' : 'application/json');
-    return fetch(url + path, { method, headers, body: isPicture ? body : JSON.stringify(body) });
+    return fetch(url + path, { method, headers, body: isPicture ? Buffer.from(body) : JSON.stringify(body) });
   }
 
   async function call(method: string, path: string, body?: unknown): Promise<unknown> {

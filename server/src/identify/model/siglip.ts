@@ -32,7 +32,7 @@ export async function loadPictureEmbedder(runtime: Runtime, folder: string) {
   const prepare = await runtime.AutoImageProcessor.from_pretrained(folder);
   const encode = await runtime.SiglipVisionModel.from_pretrained(folder, ENCODER_OPTIONS);
   return async (picture: Uint8Array): Promise<number[]> => {
-    const image = await runtime.RawImage.fromBlob(new Blob([picture]));
+    const image = await runtime.RawImage.fromBlob(new Blob([Buffer.from(picture)]));
     const output = await encode(await prepare(image));
     return output.pooler_output.tolist().flat();
   };
