@@ -13,7 +13,7 @@ import {
   type NewValues,
 } from '../model';
 import { DAYS_AHEAD, dueDateOf, loggedAtOf, recentAttempts, settles, type Attempt } from './attempts';
-import { givingEndsAt, isPastGiving, minGapMinutes } from './dose-gaps';
+import { givingEndsAt, isPastGiving } from './dose-gaps';
 import { doseWarning, medicationOf, plannedDose } from './dose-warning';
 import { doseSafety } from './doses';
 
