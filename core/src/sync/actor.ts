@@ -1,5 +1,5 @@
-import { Temporal } from 'temporal-polyfill';
 import { membershipOf, type Access, type AwayTerms, type Role } from '../model';
+import { addDays, earlierOf, startOfDay } from '../plan/zone';
 
 /** Someone acting in a household, with what their role needs in order to be judged. */
 export interface Actor {
@@ -23,9 +23,11 @@ export function actorIn(householdId: string, access: Access, personId: string): 
 export const looksAfter = ({ terms }: Actor, memberId: unknown) =>
   terms?.memberIds.some((id) => id === memberId) ?? false;
 
+/** Instants after the year 9999 no longer sort as text. */
+const LAST_SORTABLE_END = '9999-12-01';
+
 /** A sitter keeps access through the whole day after the plan's last, in the home zone, unless it is ended early. */
 export function sitterAccessEndsAt({ dates, endedAt }: AwayTerms, timeZone: string): string {
-  const midnight = Temporal.PlainDate.from(dates.end).add({ days: 2 }).toZonedDateTime(timeZone);
-  const planned = new Date(midnight.epochMilliseconds).toISOString();
-  return endedAt !== null && endedAt < planned ? endedAt : planned;
+  const planned = startOfDay(addDays(earlierOf(dates.end, LAST_SORTABLE_END), 2), timeZone);
+  return earlierOf(endedAt ?? planned, planned);
 }
