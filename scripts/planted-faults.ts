@@ -19,7 +19,7 @@ const FAULTS: [fault: string, file: string, right: string, wrong: string][] = [
     'await this.shelve(mergeVersions(await this.read(journal)));',
     'const read = await this.read(journal); await this.remove(journal); await this.shelve(mergeVersions(read));',
   ],
-  ['No latest entries are kept', 'replica/record-files.ts', 'if (!superseded)', 'if (false)'],
+  ['No latest entries are kept', 'replica/record-files.ts', 'shelves[LATEST] = union(', 'void ('],
   ['A tab ignores the other', 'replica/local-copy.ts', 'async catchUp() {', 'async catchUp() { return;'],
   [
     'A page skips a record',

@@ -3,6 +3,7 @@ import * as hubCalls from '@household-care/core/hub';
 import { create, edit, remove } from '@household-care/core/model';
 import { LIMITS } from '@household-care/core/sync';
 import { StandInBackend } from '@household-care/core/testing';
+import { chunk } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { backUp, restore } from './database/backup';
 import { days, minutes, toInstant } from './durations';
@@ -171,11 +172,8 @@ describe.each(['the stand-in', ...ENGINES])('the sync contract on %s', (name) =>
         at: toInstant(now() - days(100 + age)),
       }),
     );
-    const operations = [
-      operationOf(now(), ...attempts.slice(0, 1000)),
-      operationOf(now(), ...attempts.slice(1000)),
-    ];
-    await ana.push({ household, operations });
+    for (const changes of chunk(attempts, 1000))
+      await ana.push({ household, operations: [operationOf(now(), ...changes)] });
 
     const first = await ben.pull({ household });
     const attemptIds = (records) =>

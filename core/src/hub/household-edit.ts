@@ -74,13 +74,14 @@ export class HouseholdEdit {
   async save() {
     let { seq, size } = this.head;
     const rows = [...this.changed].flatMap(([key, record]) => {
-      const before = this.loaded.get(key);
-      if (before && JSON.stringify(before) === JSON.stringify(record)) return [];
-      size += jsonSize(record) - (before ? jsonSize(before) : 0);
+      const [before = '', after = ''] = [this.loaded.get(key), record].map((each) => JSON.stringify(each));
+      if (before === after) return [];
+      size += after.length - before.length;
       const series = liveSeriesOf(record);
       return {
         record,
         seq: ++seq,
+        size: after.length,
         month: historyMonth(record),
         series,
         at: series && String(record.values.at),

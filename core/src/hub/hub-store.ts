@@ -31,6 +31,8 @@ export interface RecordRow {
   record: StampedRecord;
   /** Unique in the household, and raised whenever the record changes. */
   seq: number;
+  /** Characters of JSON. */
+  size: number;
 }
 
 export interface IndexedRecordRow extends RecordRow {

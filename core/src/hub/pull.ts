@@ -1,9 +1,11 @@
+import { sumBy } from 'es-toolkit';
 import { membershipOf } from '../model';
 import type { Actor } from '../sync/actor';
 import { firstRecentMonth, LATEST_PER_SERIES } from '../sync/history';
-import { jsonSize, LIMITS } from '../sync/limits';
+import { LIMITS } from '../sync/limits';
 import type { StampedRecord } from '../sync/merge';
 import { accessAsSeenBy, recordAsSeenBy } from '../sync/read-rules';
+import { toTables } from '../sync/record-tables';
 import type { Page, PullRequest } from '../sync/wire';
 import { readCursor, writeCursor, type Cursor } from './cursor';
 import { editAsMember } from './household-edit';
@@ -38,7 +40,7 @@ async function readPage(read: (limit: number, fromSeq?: number) => Promise<Recor
     const rows = await read(limit, stoppedAt);
     records.push(...rows.map((row) => row.record));
     stoppedAt = rows[limit - 1]?.seq;
-    if (stoppedAt) size += jsonSize(rows.map((row) => row.record.values));
+    size += sumBy(rows, (row) => row.size);
   } while (stoppedAt && records.length < LIMITS.recordsPerPage && size < LIMITS.pageSize);
   return { records, stoppedAt };
 }
@@ -101,7 +103,7 @@ export async function pull(
     current,
     more: !current || next.historyBefore > 0,
     records: records.flatMap((record) => recordAsSeenBy(actor, record) ?? []),
-    history: history.records,
+    history: toTables(history.records),
     meId: actor.personId,
     access: accessAsSeenBy(actor),
     lastStamp: head.lastStamp,

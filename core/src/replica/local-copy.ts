@@ -1,16 +1,18 @@
-import { difference, isEqual, partition } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import {
   firstRecentMonth,
+  fromTables,
   mergeRecords,
   mergeVersions,
   seriesOf,
   stampChange,
   type Operation,
+  type Page,
   type StampedRecord,
 } from '../sync';
 import { untilNothingVanishes, type KeyValueStore } from './key-value-store';
 import { OperationFolder, type RefusedOperation } from './operation-folder';
-import { RecordFiles, shelfMonth, shelfOf } from './record-files';
+import { RecordFiles, shelfFor, shelfMonth, shelfOf } from './record-files';
 import { RecordIndex } from './record-index';
 import { folderOf, readState, writeState, type ReplicaState } from './replica-state';
 
@@ -95,14 +97,17 @@ export class LocalCopy {
     this.index.merge(records);
   }
 
-  /** Saves records from the server. Old `history` stays on disk until someone looks that far back. */
-  async receive(received: StampedRecord[], history: StampedRecord[]) {
-    const [known, unseen] = partition(history, (record) => this.index.confirmed(record) !== undefined);
+  /** Saves a page from the server. Its old history stays on disk until someone looks that far back. */
+  async receive({ records, history }: Page, isNeededNow: (record: StampedRecord) => boolean) {
+    const older = fromTables(history);
+    const received = records.concat(older.filter(isNeededNow));
     // After a restore, the server's version of an old record can be behind the one on its shelf.
     const touched = new Set(received.filter((record) => !this.index.confirmed(record)).map(shelfOf));
     const unread = this.files.shelves().filter((shelf) => touched.has(shelf) && !this.isLoaded(shelf));
     if (unread.length > 0) await this.loadShelves(unread);
-    const changed = mergeVersions([...received, ...known])
+    const known = older.filter((record) => this.index.confirmed(record));
+    const onLoadedShelves = fromTables(history.filter((table) => this.isLoaded(shelfFor(table))));
+    const changed = mergeVersions([...received, ...known, ...onLoadedShelves])
       .map((record) => mergeRecords(this.index.confirmed(record), record))
       .filter((record) => !isEqual(this.index.confirmed(record), record));
     // A time that a restored server corrected anew keeps its stamp, so a checkpoint would not see it as edited.
@@ -112,8 +117,7 @@ export class LocalCopy {
     await this.files.appendMany(changed);
     await this.files.keepAsLatest(retimed);
     this.index.merge(changed);
-    await this.files.shelve(unseen, { superseded: true });
-    this.index.merge(unseen.filter((record) => this.isLoaded(shelfOf(record))));
+    await this.files.shelveHistory(history);
   }
 
   /** Swaps every record for these, and keeps the outbox. The old ones show until the new are on disk. */
@@ -153,7 +157,7 @@ export class LocalCopy {
     const records = await this.files.freshlyListed(() =>
       this.files.readNew((shelf) => shelves.includes(shelf)),
     );
-    this.index.merge(mergeVersions(records), { olderThanMemory: true });
+    this.index.merge(records.reverse(), { olderThanMemory: true });
     for (const shelf of shelves) this.olderShelvesLoaded.add(shelf);
   }
 

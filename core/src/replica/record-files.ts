@@ -1,14 +1,16 @@
-import { countBy, groupBy, sumBy, union } from 'es-toolkit';
+import { countBy, flatten, groupBy, sumBy, union } from 'es-toolkit';
 import {
   historyMonth,
-  inBatches,
   keyOf,
   latestOfEachSeries,
   LIMITS,
   mergeVersions,
   seriesOf,
+  toTables,
+  type RecordTable,
   type StampedRecord,
 } from '../sync';
+import { recordsIn, textsWithinFileSize, type FileEntry } from './file-text';
 import { readAll, untilNothingVanishes, type KeyValueStore } from './key-value-store';
 
 export const JOURNAL = 'journal';
@@ -17,10 +19,11 @@ const DOCUMENTS = 'documents';
 const LATEST = 'latest';
 
 /** `documents`, or a type of history and its month, as in `attempt.2027-01`. */
-export function shelfOf(record: StampedRecord) {
-  const month = historyMonth(record);
-  return month === null ? DOCUMENTS : `${record.type}.${month}`;
-}
+export const shelfFor = ({ type, month }: Pick<RecordTable, 'type' | 'month'>) =>
+  month === null ? DOCUMENTS : `${type}.${month}`;
+
+export const shelfOf = (record: StampedRecord) =>
+  shelfFor({ type: record.type, month: historyMonth(record) });
 
 export const shelfMonth = (shelf: string): string | undefined => shelf.split('.')[1];
 
@@ -101,27 +104,31 @@ export class RecordFiles {
 
   /** One write, so the records are saved together or not at all. */
   async append(records: StampedRecord[]) {
-    this.alreadyRead.add(await this.write(JOURNAL, JSON.stringify(records)));
+    this.alreadyRead.add(await this.write(JOURNAL, JSON.stringify(toTables(records))));
   }
 
   /** For records that need not be saved together, in as many files as they take. */
   async appendMany(records: StampedRecord[]) {
-    for (const key of await this.writeShelf(JOURNAL, records)) this.alreadyRead.add(key);
+    for (const key of await this.writeShelf(JOURNAL, toTables(records))) this.alreadyRead.add(key);
   }
 
-  /** For many records at once. `superseded` history is known to hold no series' latest entry. */
-  async shelve(records: StampedRecord[], { superseded = false } = {}) {
+  /** For many records at once. */
+  async shelve(records: StampedRecord[]) {
     const shelves = groupBy(records, shelfOf);
-    if (!superseded) {
-      // An edit or deletion must reach any copy of that record which is already there.
-      const edited = records.filter((record) => record.stamps && seriesOf(record));
-      shelves[LATEST] = union(edited, latestOfEachSeries(records));
-    }
-    for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, shelved);
+    // An edit or deletion must reach any copy of that record which is already there.
+    const edited = records.filter((record) => record.stamps && seriesOf(record));
+    shelves[LATEST] = union(edited, latestOfEachSeries(records));
+    for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, toTables(shelved));
+  }
+
+  /** Old history goes onto its shelves as it arrived. Any series' latest entry in it must be saved as well. */
+  async shelveHistory(tables: RecordTable[]) {
+    for (const [shelf, shelved] of Object.entries(groupBy(tables, shelfFor)))
+      await this.writeShelf(shelf, shelved);
   }
 
   keepAsLatest(records: StampedRecord[]) {
-    return this.writeShelf(LATEST, records);
+    return this.writeShelf(LATEST, toTables(records));
   }
 
   get needsCheckpoint() {
@@ -142,7 +149,10 @@ export class RecordFiles {
       const needed = Math.ceil(sumBy(files, (file) => file.size) / LIMITS.fileSize);
       if (shelf === JOURNAL || files.length <= 2 * needed + LIMITS.spareFilesPerShelf) continue;
       const versions = await this.read(files);
-      await this.writeShelf(shelf, shelf === LATEST ? stillLatest(versions) : mergeVersions(versions));
+      await this.writeShelf(
+        shelf,
+        toTables(shelf === LATEST ? stillLatest(versions) : mergeVersions(versions)),
+      );
       await this.remove(files);
     }
   }
@@ -153,15 +163,12 @@ export class RecordFiles {
 
   private async read(files: RecordFile[]) {
     const keys = files.map((file) => file.key);
-    return (await readAll<StampedRecord[]>(this.storage, keys)).flat();
+    return flatten((await readAll<FileEntry[]>(this.storage, keys)).flat().map(recordsIn));
   }
 
-  private async writeShelf(shelf: string, records: StampedRecord[]) {
-    const texts = records.map((record) => JSON.stringify(record));
+  private async writeShelf(shelf: string, tables: RecordTable[]) {
     const keys = [];
-    for (const batch of inBatches(texts, (text) => text.length, { maxSize: LIMITS.fileSize })) {
-      keys.push(await this.write(shelf, `[${batch.join()}]`));
-    }
+    for (const text of textsWithinFileSize(tables)) keys.push(await this.write(shelf, text));
     return keys;
   }
 

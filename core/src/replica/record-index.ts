@@ -1,8 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { recordDefinitions, type Access, type Entity, type HouseholdView, type RecordType } from '../model';
 import { mergeRecords, stampChange, type Operation, type RecordKey, type StampedRecord } from '../sync';
-
-type AnyEntity = Readonly<{ id: string; deletedAt: string | null }>;
+import { RecordList, type AnyEntity } from './record-list';
 
 interface Slot {
   confirmed?: StampedRecord;
@@ -13,27 +12,26 @@ interface Slot {
   entity?: AnyEntity | null;
 }
 
-interface Group {
-  slots: Set<Slot>;
-  withDeleted?: readonly AnyEntity[];
-  live?: readonly AnyEntity[];
+interface RecordsOfType {
+  byId: Map<string, Slot>;
+  all: RecordList<Slot>;
+  byMember: Map<unknown, RecordList<Slot>>;
+  byRoutine: Map<unknown, RecordList<Slot>>;
 }
 
 const NONE: readonly never[] = [];
 
-const groupKeysOf = ({ type, values: { memberId, routineId } }: StampedRecord) => [
-  type,
-  ...(memberId ? [`${type} member ${memberId}`] : NONE),
-  ...(routineId ? [`${type} routine ${routineId}`] : NONE),
-];
+function getOrAdd<Key, Value>(map: Map<Key, Value>, key: Key, make: () => Value): Value {
+  let value = map.get(key);
+  if (!value) map.set(key, (value = make()));
+  return value;
+}
 
-const orderOf = ({ id, stamp, values }: StampedRecord) =>
-  `${values.at ?? values.effectiveAt ?? values.createdAt ?? ''}${stamp}${id}`;
+const emptySlot = (): Slot => ({ confirmed: undefined, shown: undefined, entity: undefined });
 
-/** The records in memory. A change touches only its own lists, and each list is rebuilt when next read. */
+/** The records in memory. A change touches only its own lists. */
 export class RecordIndex {
-  private readonly slotsByType = new Map<string, Map<string, Slot>>();
-  private readonly groups = new Map<string, Group>();
+  private readonly types = new Map<string, RecordsOfType>();
   private awayTerms: Access['awayTerms'] = {};
   /** Kept until a record or the access changes, so that an idle sync redraws nothing. */
   private currentView?: HouseholdView;
@@ -42,7 +40,7 @@ export class RecordIndex {
   shown = (key: RecordKey) => this.find(key)?.shown;
 
   confirmedOfType(type: string) {
-    return [...(this.slotsByType.get(type)?.values() ?? NONE)].flatMap((slot) => slot.confirmed ?? NONE);
+    return [...this.ofType(type).byId.values()].flatMap((slot) => slot.confirmed ?? NONE);
   }
 
   merge(records: readonly StampedRecord[], { olderThanMemory = false } = {}) {
@@ -74,41 +72,55 @@ export class RecordIndex {
     if (this.currentView?.meId === meId && this.currentView.access === access) return this.currentView;
     if (!isEqual(access.awayTerms, this.awayTerms)) {
       this.awayTerms = access.awayTerms;
-      for (const slot of this.slotsByType.get('awayPlan')?.values() ?? NONE)
-        this.show(slot, slot.shown, undefined);
+      for (const slot of this.ofType('awayPlan').byId.values()) this.show(slot, slot.shown, undefined);
     }
-    const live = <Type extends RecordType>(groupKey: string) =>
-      this.live(groupKey) as readonly Entity<Type>[];
+    const typed = <Type extends RecordType>(entities: readonly AnyEntity[] = NONE) =>
+      entities as readonly Entity<Type>[];
     this.currentView = {
       householdId,
       meId,
       access,
       get: <Type extends RecordType>(type: Type, id: string) =>
         (this.entityOf(this.find({ type, id })) ?? undefined) as Entity<Type> | undefined,
-      all: (type) => live(type),
-      allWithDeleted: <Type extends RecordType>(type: Type) =>
-        this.withDeleted(type) as readonly Entity<Type>[],
-      ofMember: (type, memberId) => live(`${type} member ${memberId}`),
-      ofRoutine: (type, routineId) => live(`${type} routine ${routineId}`),
+      all: (type) => typed(this.ofType(type).all.live),
+      allWithDeleted: (type) => typed(this.ofType(type).all.withDeleted),
+      ofMember: (type, memberId) => typed(this.ofType(type).byMember.get(memberId)?.live),
+      ofRoutine: (type, routineId) => typed(this.ofType(type).byRoutine.get(routineId)?.live),
       unreadable: (type) =>
-        [...(this.groups.get(type)?.slots ?? NONE)].flatMap((slot) =>
+        [...this.ofType(type).all.slots].flatMap((slot) =>
           slot.shown && !this.entityOf(slot) ? [slot.shown.values] : [],
         ),
     };
     return this.currentView;
   }
 
-  private find({ type, id }: RecordKey) {
-    return this.slotsByType.get(type)?.get(id);
+  private newList = () => new RecordList<Slot>(this.entityOf);
+
+  private newType = (): RecordsOfType => ({
+    byId: new Map(),
+    all: this.newList(),
+    byMember: new Map(),
+    byRoutine: new Map(),
+  });
+
+  private ofType(type: string) {
+    return getOrAdd(this.types, type, this.newType);
   }
 
-  private slotFor(key: RecordKey): Slot {
-    const known = this.find(key);
-    if (known) return known;
-    const slot = {};
-    const slots = this.slotsByType.get(key.type) ?? new Map<string, Slot>();
-    this.slotsByType.set(key.type, slots.set(key.id, slot));
-    return slot;
+  private find({ type, id }: RecordKey) {
+    return this.types.get(type)?.byId.get(id);
+  }
+
+  private slotFor({ type, id }: RecordKey) {
+    return getOrAdd(this.ofType(type).byId, id, emptySlot);
+  }
+
+  private listsOf({ type, values: { memberId, routineId } }: StampedRecord) {
+    const { all, byMember, byRoutine } = this.ofType(type);
+    const lists = [all];
+    if (memberId) lists.push(getOrAdd(byMember, memberId, this.newList));
+    if (routineId) lists.push(getOrAdd(byRoutine, routineId, this.newList));
+    return lists;
   }
 
   private refresh(slot: Slot) {
@@ -121,42 +133,19 @@ export class RecordIndex {
   }
 
   private show(slot: Slot, shown: Slot['shown'], entity: Slot['entity']) {
-    for (const key of slot.shown ? groupKeysOf(slot.shown) : NONE) this.changedGroup(key).slots.delete(slot);
-    for (const key of shown ? groupKeysOf(shown) : NONE) this.changedGroup(key).slots.add(slot);
+    if (slot.shown) for (const list of this.listsOf(slot.shown)) list.delete(slot);
+    if (shown) for (const list of this.listsOf(shown)) list.add(slot);
     slot.shown = shown;
     slot.entity = entity;
     this.currentView = undefined;
   }
 
-  private changedGroup(key: string) {
-    const group = this.groups.get(key) ?? { slots: new Set() };
-    group.withDeleted = group.live = undefined;
-    this.groups.set(key, group);
-    return group;
-  }
-
-  private entityOf(slot: Slot | undefined) {
+  private entityOf = (slot: Slot | undefined) => {
     if (!slot?.shown) return null;
     if (slot.entity !== undefined) return slot.entity;
     const { type, id, values } = slot.shown;
     const current = type === 'awayPlan' ? { ...values, ...this.awayTerms[id] } : values;
     const parsed = recordDefinitions[type as RecordType].schema.safeParse(current);
     return (slot.entity = parsed.success ? Object.assign(parsed.data, { id }) : null);
-  }
-
-  private withDeleted(groupKey: string) {
-    const group = this.groups.get(groupKey);
-    if (!group) return NONE;
-    group.withDeleted ??= [...group.slots]
-      .map((slot) => ({ slot, order: slot.shown ? orderOf(slot.shown) : '' }))
-      .sort((a, b) => (a.order < b.order ? -1 : 1))
-      .flatMap(({ slot }) => this.entityOf(slot) ?? NONE);
-    return group.withDeleted;
-  }
-
-  private live(groupKey: string) {
-    const group = this.groups.get(groupKey);
-    if (!group) return NONE;
-    return (group.live ??= this.withDeleted(groupKey).filter((entity) => entity.deletedAt === null));
-  }
+  };
 }

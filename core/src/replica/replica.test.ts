@@ -52,7 +52,9 @@ describe('storage', () => {
     for (let week = 0; week < 520; week++) {
       world.nowMs += 7 * DAY;
       await phone.run((context) =>
-        Array.from({ length: 20 }, (_, n) => attempt(`${week}-${n}`, { note })(context)).flat(),
+        Array.from({ length: 20 }, (_, n) =>
+          attempt(`${week}-${n}`, { note: note + n + week })(context),
+        ).flat(),
       );
     }
     await phone.restart();

@@ -1,4 +1,4 @@
-import { Mutex, noop } from 'es-toolkit';
+import { limitAsync, Mutex, noop } from 'es-toolkit';
 import { CareError, type Command, type HouseholdView } from '../model';
 import {
   BackendError,
@@ -45,7 +45,6 @@ export class Replica {
   snapshot: ReplicaSnapshot;
   private readonly listeners = new Set<() => void>();
   private readonly editing = new Mutex();
-  private readonly syncing = new Mutex();
   private failure: SyncStatus['failure'] = null;
   private lastIssued: Stamp = '';
   private retired = false;
@@ -154,19 +153,20 @@ export class Replica {
     });
   }
 
-  private async exchange(transport: SyncTransport, work: (steps: SyncSteps) => Promise<void>) {
-    await this.syncing.acquire();
-    try {
-      if (this.copy.state.link) await work(new SyncSteps(this.copy, this.exclusively, transport));
-      this.failure = null;
-    } catch (error) {
-      this.failure = error instanceof BackendError ? error.code : 'storage';
-      throw error;
-    } finally {
-      this.syncing.release();
-      this.publish();
-    }
-  }
+  private exchange = limitAsync(
+    async (transport: SyncTransport, work: (steps: SyncSteps) => Promise<void>) => {
+      try {
+        if (this.copy.state.link) await work(new SyncSteps(this.copy, this.exclusively, transport));
+        this.failure = null;
+      } catch (error) {
+        this.failure = error instanceof BackendError ? error.code : 'storage';
+        throw error;
+      } finally {
+        this.publish();
+      }
+    },
+    1,
+  );
 
   private exclusively: Exclusively = async (work) => {
     await this.editing.acquire();

@@ -4,18 +4,21 @@ import { listHouseholds } from './households-on-device';
 import { Replica } from './replica';
 import deviceOnly from './samples/format-1-device-only.json';
 import shared from './samples/format-1-shared.json';
+import sharedTables from './samples/format-2-shared.json';
 
-// Sample data as format 1 stored it. Never regenerate these: every later release must open them whole.
+// Sample data as each format stored it. Never regenerate these: every later release must open them whole.
+
+const pending = {
+  state: 'pending',
+  unsent: [{ changes: [{ id: 'dose-7' }] }],
+  refused: [{ refusal: 'forbidden' }],
+};
 
 it.each([
-  ['device-only', deviceOnly, { state: 'local', unsent: [], refused: [] }, 'dose-6'],
-  [
-    'shared',
-    shared,
-    { state: 'pending', unsent: [{ changes: [{ id: 'dose-7' }] }], refused: [{ refusal: 'forbidden' }] },
-    'dose-7',
-  ],
-])('opens a %s household in format 1 whole', async (_name, sample, status, lastDose) => {
+  ['device-only household in format 1', deviceOnly, { state: 'local', unsent: [], refused: [] }, 'dose-6'],
+  ['shared household in format 1', shared, pending, 'dose-7'],
+  ['shared household in format 2', sharedTables, pending, 'dose-7'],
+])('opens a %s whole', async (_name, sample, status, lastDose) => {
   const storage = new MemoryStorage(new Map(Object.entries(sample.storage)));
   const [householdId] = await listHouseholds(storage);
   const device = { storage, now: () => Date.parse(sample.now), newId: seededRandom(9).newId };
@@ -28,4 +31,17 @@ it.each([
   expect(new Set(sample.records.map(({ type }) => type)).size).toBe(18);
   for (const { type, id, values } of sample.records) expect(replica.view.get(type, id)).toMatchObject(values);
   expect(await replica.allRecords()).toHaveLength(sample.records.length);
+});
+
+it('writes beside format 1 files, and loses none of them', async () => {
+  const storage = new MemoryStorage(new Map(Object.entries(deviceOnly.storage)));
+  const [householdId] = await listHouseholds(storage);
+  const device = { storage, now: () => Date.parse(deviceOnly.now), newId: seededRandom(9).newId };
+  const replica = await Replica.open(device, householdId);
+  for (let edit = 1; edit <= 1000; edit++)
+    await replica.run(() => [{ type: 'member', id: 'cat', values: { name: `Cat ${edit}` } }]);
+
+  const reopened = await Replica.open(device, householdId);
+  expect(reopened.view.get('member', 'cat').name).toBe('Cat 1000');
+  expect(await reopened.allRecords()).toHaveLength(deviceOnly.records.length);
 });

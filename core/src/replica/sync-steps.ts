@@ -1,7 +1,7 @@
-import { partition } from 'es-toolkit';
 import { membershipOf } from '../model';
 import {
   BackendError,
+  fromTables,
   isStampedBy,
   mergeVersions,
   type BackendCode,
@@ -70,8 +70,7 @@ export class SyncSteps {
     if (first.scope === state.scope && first.meId === state.meId) {
       return unlessOvertaken(first.more, async () => {
         await refillSeries(this.copy, first.records);
-        const [needed, history] = partition(first.history, isOfShortSeries(this.copy));
-        await this.copy.receive(first.records.concat(needed), history);
+        await this.copy.receive(first, isOfShortSeries(this.copy));
         await this.copy.saveState(this.stateAfter(first));
       });
     }
@@ -83,7 +82,8 @@ export class SyncSteps {
     const needsHistory = state.scope === null && state.copy !== null;
     while (!page.current || (needsHistory && page.more)) {
       const next = await this.transport.pull({ household: this.copy.householdId, since: page.cursor });
-      records = next.scope === page.scope ? records.concat(next.records, next.history) : next.records;
+      records =
+        next.scope === page.scope ? records.concat(next.records, fromTables(next.history)) : next.records;
       page = next;
     }
     const replacement = { ...this.stateAfter(page), scope: page.scope, closure: null };

@@ -5,6 +5,7 @@ export * from './limits';
 export * from './merge';
 export * from './people-wire';
 export * from './read-rules';
+export * from './record-tables';
 export * from './stamp';
 export * from './validate-values';
 export * from './wire';

@@ -2,7 +2,7 @@
 export const LIMITS = {
   operationsPerPush: 500,
   changesPerOperation: 2000,
-  recordsPerPage: 2000,
+  recordsPerPage: 5000,
   fieldsPerRecord: 64,
   valueDepth: 6,
   recordSize: 40_000,

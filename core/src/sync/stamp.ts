@@ -22,10 +22,11 @@ export const originOf = (stamp: Stamp) => stamp.slice(TIME_DIGITS);
 export const isStampedBy = (stamp: Stamp, personId: string) =>
   stamp.slice(TIME_DIGITS + DEVICE_LENGTH) === personId.slice(0, AUTHOR_LENGTH);
 
+export const joinStamp = (time: number, origin: string): Stamp =>
+  time.toString(36).padStart(TIME_DIGITS, '0') + origin;
+
 /** Follows the clock, but always comes after `floor`, however wrong the clock is. */
-export function stampAfter(floor: Stamp, nowMs: number, origin: string): Stamp {
-  const time = Math.max(Math.floor(nowMs), stampTime(floor) + 1);
-  return time.toString(36).padStart(TIME_DIGITS, '0') + origin;
-}
+export const stampAfter = (floor: Stamp, nowMs: number, origin: string) =>
+  joinStamp(Math.max(Math.floor(nowMs), stampTime(floor) + 1), origin);
 
 export const laterStamp = (a: Stamp, b: Stamp) => (a > b ? a : b);

@@ -1,8 +1,7 @@
 import type { z } from 'zod';
 import { CareError, isRecordType, recordDefinitions, type Change } from '../model';
 import { jsonSize, LIMITS } from './limits';
-
-const FIELD_NAME = /^[a-z]\w{0,39}$/;
+import { CODE_NAME } from './wire-values';
 
 const nestsDeeperThan = (value: unknown, depth: number): boolean =>
   typeof value === 'object' &&
@@ -26,7 +25,7 @@ export function assertValidValues(change: Change) {
     ? recordDefinitions[change.type].schema.shape
     : {};
   for (const [field, value] of fields) {
-    const usableName = FIELD_NAME.test(field) && !(field in Object.prototype);
+    const usableName = CODE_NAME.test(field) && !(field in Object.prototype);
     if (!usableName || shape[field]?.safeParse(value).success === false)
       throw new CareError('invalid', field);
   }

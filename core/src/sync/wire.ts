@@ -2,19 +2,16 @@ import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 import { accessSchema, idSchema, type Values } from '../model';
 import { LIMITS } from './limits';
-import { STAMP_PATTERN } from './stamp';
+import { recordTableSchema } from './record-tables';
+import { codeNameSchema, stampSchema, STOP_AT_FIRST } from './wire-values';
 
-// Otherwise a malformed body makes zod list an issue for every entry, and exhausts the server's memory.
-const STOP_AT_FIRST = { abort: true };
-
-const stampSchema = z.string().regex(STAMP_PATTERN, STOP_AT_FIRST);
 const cursorSchema = z.string().max(400);
 // Passed through whole: each change is judged by itself, so one bad value never fails a whole push.
 const valuesSchema = z.unknown().refine(isPlainObject, STOP_AT_FIRST).meta({ type: 'object' }) as z.ZodType<
   Values,
   Values
 >;
-const recordKey = { type: z.string().regex(/^[a-z]\w{0,39}$/, STOP_AT_FIRST), id: idSchema };
+const recordKey = { type: codeNameSchema, id: idSchema };
 
 export const stampedRecordSchema = z.object({
   ...recordKey,
@@ -41,7 +38,7 @@ export const pageSchema = z.object({
   more: z.boolean(),
   records: z.array(stampedRecordSchema),
   /** Older months, newest first, sent once the device is current. */
-  history: z.array(stampedRecordSchema),
+  history: z.array(recordTableSchema),
   meId: idSchema,
   access: accessSchema,
   lastStamp: z.string(),

@@ -1,6 +1,6 @@
-import { Mutex } from 'es-toolkit';
+import { groupBy, limitAsync, sortBy } from 'es-toolkit';
 import type { HouseholdHead, HouseholdReader, HubStore, IndexedRecordRow, Receipt } from '../hub';
-import { keyOf, latestOfEachSeries } from '../sync';
+import { keyOf } from '../sync';
 
 interface HouseholdData {
   head?: HouseholdHead;
@@ -22,7 +22,6 @@ const isBefore = ({ month }: IndexedRecordRow, beforeMonth: string) => month !==
 
 export class MemoryHubStore implements HubStore {
   private households = new Map<string, HouseholdData>();
-  private readonly writing = new Mutex();
 
   private dataOf(householdId: string) {
     const data = this.households.get(householdId) ?? emptyHousehold();
@@ -60,41 +59,46 @@ export class MemoryHubStore implements HubStore {
         ),
       history: async ({ before, beforeMonth, limit }) =>
         scan(Math.min(before - 1, data.log.length), 1, -1, limit, (row) => isBefore(row, beforeMonth)),
-      latestOfEachSeries: async ({ beforeMonth }) =>
-        latestOfEachSeries(
-          [...data.rows.values()].filter((row) => isBefore(row, beforeMonth)).map((row) => row.record),
-        ),
+      latestOfEachSeries: async ({ beforeMonth, count }) => {
+        const rows = scan(
+          1,
+          data.log.length,
+          1,
+          Infinity,
+          (row) => !!row.series && isBefore(row, beforeMonth),
+        );
+        return Object.values(groupBy(rows, (row) => `${row.series}`)).flatMap((series) =>
+          sortBy(series, ['at'])
+            .slice(-count)
+            .map((row) => row.record),
+        );
+      },
     };
   }
 
-  write: HubStore['write'] = async (householdId, work) => {
-    await this.writing.acquire();
-    try {
-      const data = this.dataOf(householdId);
-      // Applied only once the work has succeeded, which makes the write atomic.
-      const steps: (() => unknown)[] = [];
-      const later = async (step: () => unknown) => void steps.push(step);
-      const saveRow = (row: IndexedRecordRow) => {
-        data.log[data.rows.get(keyOf(row.record))?.seq ?? 0] = undefined;
-        data.log[row.seq] = row;
-        data.rows.set(keyOf(row.record), row);
-      };
-      const result = await work({
-        ...this.reader(householdId),
-        saveHead: (head) => later(() => (data.head = head)),
-        saveRecords: (rows) => later(() => rows.forEach(saveRow)),
-        saveReceipts: (receipts) =>
-          later(() => receipts.forEach((receipt) => data.receipts.set(receipt.id, receipt))),
-        setAccountLinked: (id, linked) =>
-          later(() => (linked ? data.accountIds.add(id) : data.accountIds.delete(id))),
-        erase: () => later(() => Object.assign(data, emptyHousehold())),
-      });
-      for (const step of steps) step();
-      return result;
-    } finally {
-      this.writing.release();
-    }
-  };
+  write = limitAsync<HubStore['write']>(async (householdId, work) => {
+    const data = this.dataOf(householdId);
+    // Applied only once the work has succeeded, which makes the write atomic.
+    const steps: (() => unknown)[] = [];
+    const later = async (step: () => unknown) => void steps.push(step);
+    const saveRow = (row: IndexedRecordRow) => {
+      data.log[data.rows.get(keyOf(row.record))?.seq ?? 0] = undefined;
+      data.log[row.seq] = row;
+      data.rows.set(keyOf(row.record), row);
+    };
+    const result = await work({
+      ...this.reader(householdId),
+      saveHead: (head) => later(() => (data.head = head)),
+      saveRecords: (rows) => later(() => rows.forEach(saveRow)),
+      saveReceipts: (receipts) =>
+        later(() => receipts.forEach((receipt) => data.receipts.set(receipt.id, receipt))),
+      setAccountLinked: (id, linked) =>
+        later(() => (linked ? data.accountIds.add(id) : data.accountIds.delete(id))),
+      erase: () => later(() => Object.assign(data, emptyHousehold())),
+    });
+    for (const step of steps) step();
+    return result;
+  }, 1);
 
   async householdIdsOf(accountId: string) {
     return [...this.households].filter(([, data]) => data.accountIds.has(accountId)).map(([id]) => id);

@@ -1,3 +1,4 @@
+import { DEFAULT_POT } from '../members';
 import { create, edit, type Command, type EditedValues, type NewValues } from '../model';
 import {
   buildToday,
@@ -13,14 +14,6 @@ import { TestWorld, type TestPhone } from './test-world';
 
 export const DAILY = { kind: 'fixed', rrule: 'FREQ=DAILY' } as const;
 
-const PLAIN_POT = {
-  potMaterial: 'plastic',
-  drainage: true,
-  soilMix: 'standard',
-  light: 'medium',
-  location: 'indoor',
-} as const;
-
 export const addAnimal =
   (id: string): Command =>
   ({ now }) => [
@@ -31,7 +24,7 @@ export const addPlant =
   (id: string, setup: Partial<NewValues<'plantSetup'>> = {}): Command =>
   ({ now }) => [
     create('member', id, { name: id, identity: { kind: 'plant', speciesId: null }, createdAt: now }),
-    create('plantSetup', id, { memberId: id, ...PLAIN_POT, baseWaterDays: 7, ...setup }),
+    create('plantSetup', id, { memberId: id, ...DEFAULT_POT, baseWaterDays: 7, ...setup }),
   ];
 
 export const logWatering =

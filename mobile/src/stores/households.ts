@@ -1,6 +1,6 @@
 import { listHouseholds, removeHousehold, Replica } from '@household-care/core/replica';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { create } from 'zustand';
 import { device } from '@/services/device';
 import { photoFiles } from '@/services/photo-files';
@@ -24,8 +24,6 @@ export const useHouseholds = create<Households>(() => ({
 /** Stands in for a replica's `subscribe` while there is none. */
 export const neverChanges = () => () => undefined;
 
-const opening = new Mutex();
-
 export const replicaOf = (householdId: string) =>
   useHouseholds.getState().replicas.find((replica) => replica.householdId === householdId);
 
@@ -37,14 +35,16 @@ function setReplicas(replicas: Replica[], activeId = useHouseholds.getState().ac
 }
 
 function watched(replica: Replica) {
-  replica.subscribe(tickClock);
+  let { view } = replica.snapshot;
+  // Each tick rebuilds Today, which a page of old history or an idle sync leaves as it was.
+  replica.subscribe(() => {
+    if (view !== replica.snapshot.view) tickClock();
+    view = replica.snapshot.view;
+  });
   return replica;
 }
 
-async function oneAtATime<Result>(work: () => Promise<Result>) {
-  await opening.acquire();
-  return work().finally(() => opening.release());
-}
+const oneAtATime = limitAsync(<Result>(work: () => Promise<Result>) => work(), 1);
 
 /** Brings memory in line with the disk: at start-up, and after another browser tab wrote. */
 export const openHouseholds = () =>

@@ -52,7 +52,7 @@ function connectPostgres(connectionString: string): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
 }
 
-export function connectDatabase({ dataDir, databaseUrl }: DatabaseLocation) {
+function connectDatabase({ dataDir, databaseUrl }: DatabaseLocation) {
   if (databaseUrl) return connectPostgres(databaseUrl);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return connectSqlite(sqliteFileIn(dataDir));

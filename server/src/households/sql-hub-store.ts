@@ -14,7 +14,11 @@ async function inChunks<Item, Row>(items: Item[], run: (items: Item[]) => Promis
 }
 
 const parseRecord = ({ record }: { record: string }): StampedRecord => JSON.parse(record);
-const parseRow = (row: { record: string; seq: number }) => ({ record: parseRecord(row), seq: row.seq });
+const parseRow = (row: { record: string; seq: number }) => ({
+  record: parseRecord(row),
+  seq: row.seq,
+  size: row.record.length,
+});
 
 function readerOf(db: Database, householdId: string): HouseholdReader {
   const records = db.selectFrom('records').where('household_id', '=', householdId);
@@ -92,10 +96,13 @@ function writerOf(tx: Database, householdId: string): HouseholdWriter {
         tx
           .insertInto('records')
           .values(
-            part.map(({ record, ...index }) => ({
+            part.map(({ record, seq, month, series, at }) => ({
               household_id,
               key: keyOf(record),
-              ...index,
+              seq,
+              month,
+              series,
+              at,
               record: JSON.stringify(record),
             })),
           )

@@ -1,5 +1,5 @@
 import { type Change, create, type NewValues, type RecordType } from '@household-care/core/model';
-import { stampAfter, stampChange } from '@household-care/core/sync';
+import { fromTables, stampAfter, stampChange } from '@household-care/core/sync';
 import sharp from 'sharp';
 import type { RunningServer } from '../index';
 import { type ApiClient, apiClient } from './api-client';
@@ -106,10 +106,10 @@ export async function joinAs(client: ApiClient, owner: ApiClient, householdId: s
 /** Pulls until nothing is left. */
 export async function pullAll(client: Pick<ApiClient, 'pull'>, household: string) {
   let page = await client.pull({ household });
-  const records = [...page.records, ...page.history];
+  const records = [...page.records, ...fromTables(page.history)];
   while (page.more) {
     page = await client.pull({ household, since: page.cursor });
-    records.push(...page.records, ...page.history);
+    records.push(...page.records, ...fromTables(page.history));
   }
   return { records, cursor: page.cursor };
 }
