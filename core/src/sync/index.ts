@@ -1,6 +1,7 @@
 export * from './actor';
 export * from './backend-error';
 export * from './history';
+export { isExposed } from './home-network';
 export * from './limits';
 export * from './merge';
 export * from './people-wire';

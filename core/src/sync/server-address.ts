@@ -1,14 +1,5 @@
-import ipaddr from 'ipaddr.js';
 import { CareError } from '../model';
-
-const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
-/** One label, or an ending that public DNS never serves. */
-const HOME_NAME = /^[^.]+$|\.(local|localhost|lan|home|internal|home\.arpa|test)$/;
-
-function isAtHome(hostname: string) {
-  const host = hostname.replace(/^\[|\]$/g, '');
-  return ipaddr.isValid(host) ? HOME_RANGES.includes(ipaddr.process(host).range()) : HOME_NAME.test(host);
-}
+import { isExposed } from './home-network';
 
 /** The origin of a typed or pasted address. Plain HTTP is for home networks only: elsewhere it would expose the password. */
 export function parseServerAddress(typed: string): string {
@@ -22,7 +13,7 @@ export function parseServerAddress(typed: string): string {
   }
   if (!/^https?:$/.test(url.protocol) || /\s/.test(text))
     throw new CareError('serverAddressInvalid', 'server');
-  if (url.protocol === 'https:' || isAtHome(url.hostname)) return url.origin;
+  if (!isExposed(url)) return url.origin;
   if (hasScheme) throw new CareError('serverNeedsHttps', 'server');
   return new URL(`https://${text}`).origin;
 }
