@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { palettes } from '@household-care/core/theme';
 
 // The manifest and Info.plist as the config plugins leave them, which needs no platform SDK.
@@ -39,6 +40,25 @@ test('the barcode kit is left out', () => {
 test('years of history fit on Android and are backed up on iOS', () => {
   expect(gradleProperty('AsyncStorage_db_size_in_MB')).toBe('512');
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test('Android’s backups follow the app’s own rules, which take the records', () => {
+  const { $ } = android.manifest.manifest.application[0];
+  for (const rules of [$['android:fullBackupContent'], $['android:dataExtractionRules']]) {
+    const file = `${__dirname}/plugins/backup-rules/${rules.replace('@xml/', '')}.xml`;
+    expect(readFileSync(file, 'utf8')).toContain('<include domain="database"');
+  }
+});
+
+test('iOS allows plain HTTP to a home’s names, and not to all', () => {
+  const { NSAllowsArbitraryLoads, NSExceptionDomains } = ios.infoPlist.NSAppTransportSecurity;
+  expect(NSAllowsArbitraryLoads).toBeFalsy();
+  expect(Object.keys(NSExceptionDomains)).toEqual(expect.arrayContaining(['lan', 'home.arpa']));
+});
+
+test('iOS may wake the app for its background task', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
+  expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
 });
 
 test('the app follows the system theme and starts dark', () => {

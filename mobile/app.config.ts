@@ -1,11 +1,15 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { HOME_DOMAINS } from '../core/src/sync/home-network';
 import { palettes } from '../core/src/theme';
 import { version } from './package.json';
+import { withBackupRules } from './plugins/with-backup-rules';
 import { withStorageSize } from './plugins/with-storage-size';
 
 const APP_ID = 'app.householdcare';
 const cameraPermission = 'Take pictures of your animals and plants.';
+
+const plainHttp = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
 
 const config: ExpoConfig = {
   name: 'Household Care',
@@ -26,7 +30,11 @@ const config: ExpoConfig = {
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        // That covers only addresses, single names and .local, and routers also hand out .lan and the like.
+        NSExceptionDomains: Object.fromEntries(HOME_DOMAINS.map((domain) => [domain, plainHttp])),
+      },
       NSLocalNetworkUsageDescription: 'Share the care plan through a server in your home.',
     },
   },
@@ -44,6 +52,9 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Push messages and the store's install tracking come with expo-notifications, and are not used.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -72,11 +83,12 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'es', 'de'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.brandSolid }],
     ['expo-navigation-bar', { enforceContrast: false }],
   ],
 };
 
-export default withStorageSize(config, { megabytes: 512 });
+export default withStorageSize(withBackupRules(config), { megabytes: 512 });
