@@ -1,4 +1,6 @@
 import 'intl-pluralrules';
+import '@/services/gregorian-dates';
+import '@app/background-task';
 import '@/theme/global.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@app/app';

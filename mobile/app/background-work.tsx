@@ -4,12 +4,14 @@ import { useFeedbackDeleteRetry } from '@/hooks/use-feedback';
 import { useHandoffHazards } from '@/hooks/use-handoff-hazards';
 import { useSessionOf } from '@/hooks/use-household';
 import { addAccountHouseholds } from '@/services/account-households';
-import { usePhotoCleanup, usePhotoUploads } from '@/services/photo-transfer';
-import { useSignInRetry } from '@/services/sign-in';
+import { usePhotoCleanup } from '@/services/photo-cleanup';
+import { usePhotoUploads } from '@/services/photo-transfer';
+import { useSignInRetry } from '@/services/sign-in-retry';
 import { useSyncLoop } from '@/services/sync-loop';
 import { useClockTicks } from '@/stores/clock';
 import { useHouseholds } from '@/stores/households';
 import { useSessions, type Session } from '@/stores/sessions';
+import { useBackgroundTask } from './background-task';
 import { useReminders } from './reminders';
 
 function SignedInHousehold({ replica, session }: { replica: Replica; session: Session }) {
@@ -38,6 +40,7 @@ export function BackgroundWork() {
   useClockTicks();
   useSignInRetry();
   useReminders();
+  useBackgroundTask();
   return (
     <>
       {sessions.map((session) => (

@@ -3,10 +3,9 @@ import { deleteAccount } from '@/api/account';
 import { forgetHousehold, useHouseholds } from '@/stores/households';
 import { forgetSession, useSessions } from '@/stores/sessions';
 import { removeExportedArchive } from './archive-file';
+import { begunSignIn } from './begun-sign-in';
 import { photoFiles } from './photo-files';
 import { queryClient } from './query-client';
-import { secrets } from './secrets';
-import { BEGUN_SIGN_IN_KEY } from './sign-in';
 import { storage } from './storage';
 
 /** The servers go first: if one cannot be reached, the device keeps what it needs to try again. */
@@ -18,7 +17,7 @@ export async function deleteAllData() {
   for (const replica of useHouseholds.getState().replicas) await forgetHousehold(replica);
   await photoFiles.removeAll();
   removeExportedArchive();
-  await secrets.remove(BEGUN_SIGN_IN_KEY);
+  await begunSignIn.forget();
   await storage.removeMany([...(await storage.keys())]);
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
   useHouseholds.setState({ openFailure: undefined });

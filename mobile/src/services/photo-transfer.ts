@@ -4,13 +4,11 @@ import type { Replica } from '@household-care/core/replica';
 import { BackendError, type FailureCode } from '@household-care/core/sync';
 import { base64 } from '@scure/base';
 import { useQuery } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import { mediaApi } from '@/api/media';
 import { useSnapshotOf } from '@/hooks/use-household';
 import { replicaOf } from '@/stores/households';
-import { findSession, useSessions, type Session } from '@/stores/sessions';
+import { sessionOf, type Session } from '@/stores/sessions';
 import { device } from './device';
 import type { CapturedPhoto } from './photo-capture';
 import { photoFiles } from './photo-files';
@@ -39,9 +37,9 @@ const isWanted = ({ snapshot }: Replica, photoId: string) =>
 
 /** From this device, or else from the server, after which it stays here. Undefined if neither has it now. */
 export async function loadPhotoBytes(replica: Replica, photoId: string) {
-  const { householdId, snapshot } = replica;
+  const { householdId } = replica;
   const stored = await photoFiles.read(householdId, photoId);
-  const session = findSession(useSessions.getState().sessions, snapshot.status.link);
+  const session = sessionOf(replica);
   if (stored || !session) return stored;
   const downloaded = await mediaApi(session, householdId)
     .download(photoId)
@@ -91,25 +89,4 @@ export function usePhotoUploads(replica: Replica, session: Session) {
     retryDelay: RETRY_MS,
     gcTime: 0,
   });
-}
-
-async function removeUnwantedPhotos(replica: Replica) {
-  const { householdId } = replica;
-  if (replica.snapshot.status.closure) return photoFiles.removeHousehold(householdId);
-  for (const photoId of await photoFiles.list(householdId)) {
-    const { view } = replica.snapshot;
-    const photo = view?.get('photo', photoId);
-    // A file with no record is one being saved, unless this is a sitter whose handoff has narrowed.
-    if (photo ? photo.deletedAt : view && isSitter(view)) await photoFiles.remove(householdId, photoId);
-  }
-}
-
-export function usePhotoCleanup(replica: Replica) {
-  const { view, status } = useSnapshotOf(replica);
-  const photos = view?.allWithDeleted('photo');
-  const closed = status.closure !== null;
-  useEffect(() => {
-    // What cannot be removed now is tried again at the next change or launch.
-    removeUnwantedPhotos(replica).catch(noop);
-  }, [replica, photos, closed]);
 }

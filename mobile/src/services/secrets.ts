@@ -5,7 +5,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-// Readable while the phone is locked, so that Done on a reminder can sync.
+// Readable while the phone is locked, so that the background task can sync.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secrets = {

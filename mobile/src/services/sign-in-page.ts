@@ -8,6 +8,7 @@ export const redirectAddress = () => makeRedirectUri({ scheme: 'householdcare', 
 
 /** Resolves with the page's answer, unless the person closed it. */
 export async function showSignInPage(request: AuthRequest, authorizationEndpoint: string) {
-  const result = await request.promptAsync({ authorizationEndpoint });
+  // The page needs no cookies, and sharing Safari's makes iOS ask a question first.
+  const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
   return result.type === 'success' ? result.params : undefined;
 }

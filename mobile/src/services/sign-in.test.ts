@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { begunSignIn } from './begun-sign-in';
 import { navigationRef } from './navigation';
 import { beginSignIn, finishSignIn } from './sign-in';
 
@@ -40,6 +41,7 @@ it("signs in with PKCE through the system's browser, and keeps the token in secu
   await beginSignIn({ server });
   const asked = new URL(openAuthSessionAsync.mock.lastCall[0]).searchParams;
   expect(asked.get('redirect_uri')).toBe('householdcare://signed-in');
+  expect(asked.get('code_challenge_method')).toBe('S256');
   const [, { code, state }] = navigate.mock.lastCall;
   await expect(finishSignIn(code, 'another state')).rejects.toThrow('signInExpired');
   await finishSignIn(code, state);
@@ -53,4 +55,14 @@ it("signs in with PKCE through the system's browser, and keeps the token in secu
     expect.stringContaining('the-token'),
     expect.anything(),
   );
+});
+
+it.each([
+  // Unlike a browser's, a phone's fetch does not fail with a TypeError.
+  ['unreachable', () => Promise.reject(new Error('fetch failed'))],
+  ['signInExpired', async () => ({ headers: new Map(), json: async () => ({ error: 'invalid_grant' }) })],
+])('tells a lost connection from a refused code: %s', async (code, fetch) => {
+  globalThis.fetch = fetch;
+  await begunSignIn.remember({ server, proof: { state: 'state', verifier: 'verifier' } });
+  await expect(finishSignIn('code', 'state')).rejects.toMatchObject({ code });
 });

@@ -1,4 +1,4 @@
-import type { AccountLink } from '@household-care/core/replica';
+import type { AccountLink, Replica } from '@household-care/core/replica';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { secrets } from '@/services/secrets';
@@ -19,8 +19,8 @@ export const useSessions = create<{ sessions: Session[] }>(() => ({ sessions: []
 export const findSession = (sessions: Session[], link: AccountLink | null) =>
   sessions.find(({ server, accountId }) => server === link?.server && accountId === link.accountId);
 
-export const sessionAt = (server: string) =>
-  useSessions.getState().sessions.find((session) => session.server === server);
+export const sessionOf = ({ snapshot }: Replica) =>
+  findSession(useSessions.getState().sessions, snapshot.status.link);
 
 export async function loadSessions() {
   const sessions = z.array(sessionSchema).parse(JSON.parse((await secrets.get(KEY)) ?? '[]'));

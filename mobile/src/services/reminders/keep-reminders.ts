@@ -6,7 +6,7 @@ import { currentLanguage, i18n } from '@/i18n';
 import { onClockTick } from '@/stores/clock';
 import { useHouseholds } from '@/stores/households';
 import { useReminderSettings } from '@/stores/reminders';
-import { askPermission, readPermission } from './permission';
+import { askPermission, loadReminderSettings, readPermission } from './permission';
 import { reconcileReminders } from './reconcile';
 
 /** Planning waits for a pause, so that it never delays a run of taps. */
@@ -16,7 +16,11 @@ const reportFailure = () => toast.error('remindersFailed');
 
 /** Keeps the phone's reminders current until the returned function is called. */
 export function keepReminders(): () => void {
-  const reconcile = debounce(() => void reconcileReminders().catch(reportFailure), SETTLE_MS);
+  // Stopping an app by force drops its alarms on Android, yet the library still lists them as pending.
+  let renewAll = true;
+  const reconcile = debounce(() => {
+    reconcileReminders({ renewAll }).then(() => (renewAll = false), reportFailure);
+  }, SETTLE_MS);
   let plannedFrom: unknown[] = [];
   let asking = false;
 
@@ -58,7 +62,7 @@ export function keepReminders(): () => void {
   // The clock also ticks with every edit and sync of any household.
   const stops = [onClockTick(review), useHouseholds.subscribe(review), useReminderSettings.subscribe(review)];
   i18n.on('languageChanged', review);
-  void Promise.resolve(useReminderSettings.persist.rehydrate()).then(refill);
+  loadReminderSettings().catch(reportFailure);
 
   return () => {
     stops.forEach((stop) => stop());

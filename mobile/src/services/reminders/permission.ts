@@ -6,6 +6,12 @@ export async function readPermission() {
   useReminderSettings.setState({ permission: await notifier.permission() });
 }
 
+/** In this order, because noting the permission also saves the settings. */
+export async function loadReminderSettings() {
+  await useReminderSettings.persist.rehydrate();
+  await readPermission();
+}
+
 export async function askPermission() {
   // Android puts its question only once a channel exists.
   await notifier.prepare();

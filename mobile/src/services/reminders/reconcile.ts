@@ -1,6 +1,6 @@
 import { planReminders } from '@household-care/core/plan';
 import { isStillDue } from '@household-care/core/routines';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { isOpen } from '@/hooks/use-household-open';
 import { replicaOf, useHouseholds } from '@/stores/households';
 import { useReminderSettings } from '@/stores/reminders';
@@ -8,11 +8,9 @@ import { notifier } from './notifier';
 import type { HeldNotice } from './notifier-types';
 import { wordReminder } from './word-reminder';
 
-const oneAtATime = new Mutex();
-
 const isSame = (a: HeldNotice, b: HeldNotice) => a.id === b.id && a.title === b.title && a.body === b.body;
 
-async function reconcile() {
+async function reconcile({ renewAll } = { renewAll: false }) {
   const [pending, shown] = await Promise.all([notifier.pending(), notifier.shown()]);
   const now = new Date().toISOString();
   const { replicas, openFailure } = useHouseholds.getState();
@@ -31,7 +29,7 @@ async function reconcile() {
   const stale = pending.filter(
     (held) => !wanted.some((notice) => isSame(notice, held)) && !staysAnyway(held),
   );
-  const missing = wanted.filter((notice) => !pending.some((held) => isSame(notice, held)));
+  const missing = wanted.filter((notice) => renewAll || !pending.some((held) => isSame(notice, held)));
   await Promise.all([
     ...stale.map(({ id }) => notifier.cancel(id)),
     ...shown.filter((held) => !staysAnyway(held)).map(({ id }) => notifier.dismiss(id)),
@@ -41,7 +39,4 @@ async function reconcile() {
 }
 
 /** Makes what the phone holds, and what it shows, match the plans of all the households on it. */
-export async function reconcileReminders() {
-  await oneAtATime.acquire();
-  await reconcile().finally(() => oneAtATime.release());
-}
+export const reconcileReminders = limitAsync(reconcile, 1);

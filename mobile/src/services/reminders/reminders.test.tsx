@@ -176,6 +176,18 @@ test('a dose’s notice leaves the screen once someone else has given it', async
   expect(phone.shown.size).toBe(0);
 });
 
+test('a fresh start sets every alarm again, as a force-stop drops them but not their list', async () => {
+  await me.run(insulin('16:00'));
+  await settle();
+  const { size } = phone.pending;
+  stop();
+  phone.scheduled = 0;
+  stop = keepReminders();
+  await settle();
+  expect([phone.scheduled, phone.pending.size]).toEqual([size, size]);
+  expect(size).toBeGreaterThan(0);
+});
+
 test('a reminder that the system is late with is kept', async () => {
   await me.run(insulin('16:00'));
   await settle();

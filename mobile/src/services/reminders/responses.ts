@@ -1,5 +1,6 @@
 import { CareError } from '@household-care/core/model';
 import { respondToReminder, undoAttempts } from '@household-care/core/plan';
+import { limitAsync } from 'es-toolkit';
 import { toast } from '@/components/ui';
 import { isOpen } from '@/hooks/use-household-open';
 import { i18n } from '@/i18n';
@@ -27,10 +28,7 @@ async function answer({ notice, action }: NoticeResponse) {
   await notifier.dismiss(notice.id);
 }
 
-/** Listens from the first moment, as the phone keeps only the last response, and answers them in turn once `ready`. */
+/** Answers each press in turn, once `ready`. */
 export function answerReminders(ready: Promise<unknown>) {
-  let answered = ready;
-  notifier.listen((response) => {
-    answered = answered.then(() => answer(response)).catch(toast.error);
-  });
+  notifier.listen(limitAsync((response) => ready.then(() => answer(response)).catch(toast.error), 1));
 }
