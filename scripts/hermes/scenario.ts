@@ -1,6 +1,6 @@
 import { searchSpecies } from '@household-care/core/catalog';
 import { tickOf } from '@household-care/core/hazards';
-import { addMember, checkNewMember, type NewMember } from '@household-care/core/members';
+import { addMember, checkNewMember, DEFAULT_POT, type NewMember } from '@household-care/core/members';
 import { idFromBytes, ID_BYTES } from '@household-care/core/model';
 import {
   buildToday,
@@ -48,13 +48,7 @@ export async function scenario() {
 
   now = '2027-03-13T07:04:00.000Z';
   await replica.run(completeTask(buildToday(replica.view, now).animals[0]!.tasks[0]!));
-  const pot = {
-    potMaterial: 'plastic',
-    drainage: true,
-    soilMix: 'moisture-retentive',
-    light: 'low',
-    location: 'indoor',
-  } as const;
+  const pot = { ...DEFAULT_POT, soilMix: 'moisture-retentive', light: 'low' } as const;
   return JSON.stringify({
     hazards: cards.map(({ hazard }) => [hazard.id, hazard.severity]),
     today: buildToday(replica.view, now).animals[0]!.tasks.map(({ dueAt, status }) => [dueAt, status]),
