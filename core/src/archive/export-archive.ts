@@ -1,8 +1,10 @@
 import CRC32 from 'crc-32';
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { CareError, membershipOf } from '../model';
+import { compareText } from '../plan/zone';
 import type { Replica } from '../replica';
+import type { StampedRecord } from '../sync';
 import {
   ARCHIVE_FORMAT,
   MANIFEST,
@@ -14,6 +16,9 @@ import {
 } from './format';
 
 const RECORDS_PER_FILE = 5000;
+
+const byStamp = (a: StampedRecord, b: StampedRecord) =>
+  compareText(a.stamp, b.stamp) || compareText(a.id, b.id);
 
 interface ExportOptions {
   now: string;
@@ -27,7 +32,7 @@ export async function exportArchive(replica: Replica, { now, loadPhoto, onProgre
   if (membershipOf(access, meId)?.role === 'sitter') throw new CareError('forbidden');
   if (!replica.snapshot.status.historyComplete) throw new CareError('historyStillArriving');
   // Stamps are left out, so their order, which breaks ties in every list, is kept as the records' own.
-  const records = sortBy(await replica.allRecords(), ['stamp', 'id']).map(({ type, id, values }) => ({
+  const records = (await replica.allRecords()).sort(byStamp).map(({ type, id, values }) => ({
     type,
     id,
     values: type === 'awayPlan' ? { ...values, ...access.awayTerms[id] } : values,

@@ -25,8 +25,9 @@ export function assertValidValues(change: Change) {
     ? recordDefinitions[change.type].schema.shape
     : {};
   for (const [field, value] of fields) {
-    const usableName = CODE_NAME.test(field) && !(field in Object.prototype);
-    if (!usableName || shape[field]?.safeParse(value).success === false)
-      throw new CareError('invalid', field);
+    const isValid = Object.hasOwn(shape, field)
+      ? shape[field]?.safeParse(value).success
+      : CODE_NAME.test(field) && !(field in Object.prototype);
+    if (!isValid) throw new CareError('invalid', field);
   }
 }
