@@ -50,6 +50,7 @@ async function using<Result>(db: Database, work: (db: Database) => Promise<Resul
 /** Safe while the server runs: it copies one consistent moment, and the file appears only once it is whole. */
 export async function backUp(location: DatabaseLocation, file: string) {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose a new name.`);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
   await inTemporaryFolder(dirname(file), async (partial) => {
     await using(await openExistingDatabase(location), async (live) => {
       await using(connectSqlite(partial), async (backup) => {
@@ -77,6 +78,7 @@ async function isWholeBackup(file: string) {
 
 /** All or nothing. The backup itself is never written to: an older one is upgraded in a copy. */
 export async function restore(location: DatabaseLocation, file: string, { replace = false } = {}) {
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   await inTemporaryFolder(tmpdir(), async (copy) => {
     await copyFile(file, copy);
     // A backup is often kept read-only, and its copy would be too.
