@@ -31,6 +31,6 @@ export function setAwayTerms(
     const before = await takeOverTerms(edit, planId);
     const endedAt = terms.endedAt && (before.endedAt ?? new Date(hub.now()).toISOString());
     saveTerms(edit, planId, { ...terms, endedAt });
-    await edit.logActivity(actor.personId, endedAt ? 'away.ended' : 'away.changed', { planId });
+    await edit.logAccessChange(actor.personId, endedAt ? 'away.ended' : 'away.changed', { planId });
   });
 }

@@ -66,9 +66,10 @@ export class HouseholdEdit {
     this.merge(stampChange(change, this.nextStamp(stampOrigin(SERVER_DEVICE, personId))));
   }
 
-  logActivity(personId: string, actionKey: string, params?: NewValues<'activity'>['params']) {
+  async logAccessChange(personId: string, actionKey: string, params?: NewValues<'activity'>['params']) {
     const at = new Date(this.hub.now()).toISOString();
-    return this.writeAs(personId, create('activity', this.hub.newId(), { personId, at, actionKey, params }));
+    await this.writeAs(personId, create('activity', this.hub.newId(), { personId, at, actionKey, params }));
+    this.update({ accessStamp: this.head.lastStamp });
   }
 
   async save() {

@@ -22,6 +22,8 @@ export interface HouseholdHead {
   /** Characters of JSON in its records and its operations' receipts. */
   size: number;
   access: Access;
+  /** When someone last changed `access`. */
+  accessStamp?: Stamp;
   /** Person ids by account id, including people who have left. */
   accounts: Record<string, string>;
   invites: StoredInvite[];

@@ -140,7 +140,7 @@ export async function acceptInvite(hub: HubContext, accountId: string, token: st
       });
       await edit.household.setAccountLinked(accountId, true);
       await edit.writeAs(personId, create('person', personId, { displayName }));
-      await edit.logActivity(personId, 'household.joined', { role });
+      await edit.logAccessChange(personId, 'household.joined', { role });
       return { householdId, name, personId, role };
     },
   );

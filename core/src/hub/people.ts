@@ -33,7 +33,7 @@ export function changeRole(
       if (membership.personId === personId) return { ...membership, role, awayPlanId, lastSyncedAt: null };
       return role === 'owner' && membership.role === 'owner' ? { ...membership, role: 'carer' } : membership;
     });
-    await edit.logActivity(actor.personId, 'household.roleChanged', { targetId: personId, role });
+    await edit.logAccessChange(actor.personId, 'household.roleChanged', { targetId: personId, role });
   });
 }
 
@@ -45,7 +45,7 @@ export function removePerson(hub: HubContext, accountId: string, householdId: st
     else if (actor.role === 'owner') throw new BackendError('owner-must-hand-over');
     if (!membershipOf(head.access, personId)) throw new BackendError('not-found');
     dropPerson(edit, personId);
-    await edit.logActivity(actor.personId, leaving ? 'household.left' : 'household.removed', {
+    await edit.logAccessChange(actor.personId, leaving ? 'household.left' : 'household.removed', {
       targetId: personId,
     });
   });

@@ -12,6 +12,7 @@ import { editAsMember, type HouseholdEdit } from './household-edit';
 import type { HubContext, Receipt } from './hub-store';
 import { requireOpen } from './membership-check';
 import { pull } from './pull';
+import { recoverAccess } from './recover-access';
 
 /** All of an operation's changes or none. Returns the reason for a refusal. */
 function applyChanges(edit: HouseholdEdit, actor: Actor, changes: Change[], stamp: Stamp, nowMs: number) {
@@ -86,6 +87,7 @@ export async function push(hub: HubContext, accountId: string, request: PushRequ
   const { results, edit } = await editAsMember(hub, accountId, household, async (edit, { head, actor }) => {
     requireOpen(head);
     await readCursor(edit.household, head, since);
+    recoverAccess(edit, actor, request.lastKnown);
     edit.assertRoom();
     return { results: await applyOperations(edit, actor, request, hub.now()), edit };
   });

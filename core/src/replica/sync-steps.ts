@@ -164,7 +164,10 @@ export class SyncSteps {
   /** After a restore the server lacks recent edits, so each device sends what it has again and then merges. */
   private async resend() {
     const { householdId, state, device } = this.copy;
-    let since: string | undefined;
+    // First, so that nobody whom the restore let back in receives what follows.
+    const lastKnown = state.lastStamp ? { access: state.access, stamp: state.lastStamp } : undefined;
+    const opening = { household: householdId, operations: [], resend: true, lastKnown };
+    let since = (await this.transport.push(opening)).cursor;
     for await (const shelf of this.shelves()) {
       for (const operations of pushBatches(operationsToResend(shelf, state, device.newId))) {
         const answer = await this.transport.push({ household: householdId, since, operations, resend: true });
@@ -176,7 +179,7 @@ export class SyncSteps {
         );
       }
     }
-    await this.saveState({ owes: null, cursor: since ?? null });
+    await this.saveState({ owes: null, cursor: since });
     return true;
   }
 

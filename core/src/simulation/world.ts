@@ -99,7 +99,8 @@ export class World {
         if (page.history.length > 0) this.note('history page');
         return page;
       },
-      push: async (request) => {
+      // The ledger's rights go back with a restore, so the owner's device must not bring them forward again.
+      push: async ({ lastKnown: _, ...request }) => {
         const answer = await watched(request.resend ? 'resend' : 'push', request, server.push(request));
         const changes = request.operations.flatMap((operation) => operation.changes);
         if (!request.resend) ledger.noteArrival(accountId, changes);

@@ -49,6 +49,8 @@ export const pushRequestSchema = pullRequestSchema.extend({
   operations: z.array(operationSchema).max(LIMITS.operationsPerPush),
   /** Set while sending records again to a restored server. The answer then has no page. */
   resend: z.boolean().optional(),
+  /** With a first resend: who had access as of this stamp. Only the owner's word counts. */
+  lastKnown: z.object({ access: accessSchema, stamp: stampSchema }).optional(),
 });
 
 export const pushResponseSchema = z.object({

@@ -30,13 +30,17 @@ const waitSchema = z.coerce
   .default(0)
   .describe(`Seconds to hold the answer while nothing is new, cut to ${MAX_WAIT_SECONDS}`);
 
-const hasHugeStampMap = (record?: { stamps?: unknown } | null) =>
-  isPlainObject(record?.stamps) && Object.keys(record.stamps).length > LIMITS.fieldsPerRecord;
+const MAX_AWAY_PLANS = 10_000;
+
+const sizeOf = (map: unknown) => (isPlainObject(map) ? Object.keys(map).length : 0);
 
 /** Zod lists every fault in a map even when asked to stop at the first, so their size is checked before it. */
-async function refuseHugeStampMaps({ body }: FastifyRequest) {
-  const records = isPlainObject(body) && body.records;
-  if (Array.isArray(records) && records.some(hasHugeStampMap)) throw new BackendError('invalid');
+async function refuseHugeMaps({ body }: FastifyRequest) {
+  const { records, lastKnown } = isPlainObject(body) ? body : {};
+  const hasHugeMap =
+    sizeOf(lastKnown?.access?.awayTerms) > MAX_AWAY_PLANS ||
+    (Array.isArray(records) && records.some((record) => sizeOf(record?.stamps) > LIMITS.fieldsPerRecord));
+  if (hasHugeMap) throw new BackendError('invalid');
 }
 
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
@@ -46,6 +50,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     '/sync',
     {
       bodyLimit: SYNC_BODY_LIMIT,
+      preValidation: refuseHugeMaps,
       schema: {
         tags,
         summary: 'Push operations, then pull',
@@ -87,7 +92,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     '/households/:householdId/upload',
     {
       bodyLimit: SYNC_BODY_LIMIT,
-      preValidation: refuseHugeStampMaps,
+      preValidation: refuseHugeMaps,
       schema: {
         tags,
         summary: "Send a part of a new household's records",

@@ -1,0 +1,70 @@
+import { expect, it } from 'vitest';
+import { create } from '../model';
+import { TestWorld } from '../testing';
+import { acceptInvite, changeRole, createInvite, removePerson, setAwayTerms } from '.';
+
+const TERMS = { dates: { start: '2027-01-06', end: '2027-01-20' }, memberIds: ['cat'], endedAt: null };
+
+async function backedUpHome() {
+  const world = new TestWorld();
+  const owner = await world.startHousehold();
+  await owner.run(({ now }) => [create('awayPlan', 'trip', { ...TERMS, sitterName: 'Sam', createdAt: now })]);
+  const [carer, lodger] = [await world.invite(owner, 'Carer'), await world.invite(owner, 'Lodger')];
+  const sitter = await world.invite(owner, 'Sam', 'trip');
+  const asOwner = (call, ...rest) => {
+    world.nowMs += 60_000;
+    return call(world.backend.hub, owner.accountId, owner.replica.householdId, ...rest);
+  };
+  const { token } = await asOwner(createInvite, {});
+  return { world, owner, carer, lodger, sitter, token, asOwner, restore: world.backend.store.backUp() };
+}
+
+it("shuts out again, once the owner's phone syncs, whoever lost access after the backup", async () => {
+  const { world, owner, carer, lodger, sitter, token, asOwner, restore } = await backedUpHome();
+  await asOwner(removePerson, lodger.view.meId);
+  await asOwner(setAwayTerms, 'trip', { ...TERMS, endedAt: world.now });
+  await owner.sync();
+
+  restore();
+  await owner.sync();
+  await expect(lodger.sync()).rejects.toThrow('removed');
+  await expect(sitter.sync()).rejects.toThrow('access-ended');
+  await expect(acceptInvite(world.backend.hub, 'stranger', token, 'X')).rejects.toThrow('invite-revoked');
+  await carer.sync();
+  expect(carer.view.access.people.map(({ role }) => role)).toEqual(['owner', 'carer', 'sitter']);
+});
+
+it('keeps later roles and dates, and exactly one owner', async () => {
+  const { owner, carer, lodger, asOwner, restore } = await backedUpHome();
+  const dates = { ...TERMS.dates, end: '2027-02-01' };
+  await asOwner(setAwayTerms, 'trip', { ...TERMS, dates });
+  await asOwner(changeRole, lodger.view.meId, { role: 'sitter', awayPlanId: 'trip' });
+  await asOwner(changeRole, carer.view.meId, { role: 'owner' });
+  await owner.sync();
+
+  restore();
+  await owner.sync();
+  expect(owner.view.access.people.map(({ role }) => role)).toEqual(['owner', 'carer', 'sitter', 'sitter']);
+  expect(owner.view.access.awayTerms.trip.dates).toEqual(dates);
+});
+
+it("takes nothing from a carer's phone", async () => {
+  const { carer, lodger, asOwner, restore } = await backedUpHome();
+  await asOwner(removePerson, lodger.view.meId);
+  await carer.sync();
+
+  restore();
+  await carer.sync();
+  expect(carer.view.access.people).toHaveLength(4);
+});
+
+it("does not let the owner's long-idle tablet undo what was decided after the restore", async () => {
+  const { world, owner, asOwner, restore } = await backedUpHome();
+  await asOwner(setAwayTerms, 'trip', { ...TERMS, endedAt: world.now });
+  const tablet = await world.signIn(owner.accountId, { ...owner.view, personId: owner.view.meId });
+
+  restore();
+  await asOwner(setAwayTerms, 'trip', TERMS);
+  await tablet.sync();
+  expect(tablet.view.access.awayTerms.trip.endedAt).toBeNull();
+});
