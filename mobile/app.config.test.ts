@@ -2,18 +2,17 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { palettes } from '@household-care/core/theme';
 
-// The manifest and Info.plist as the config plugins leave them, which needs no platform SDK.
-const { ios, android } = JSON.parse(
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
+const answerOf = (command: string, ...options: string[]) =>
+  JSON.parse(
+    execFileSync(process.execPath, [require.resolve(`expo/bin/${command}`), ...options, '--json'], {
       cwd: __dirname,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       encoding: 'utf8',
-    },
-  ),
-)._internal.modResults;
+    }),
+  );
+
+// The manifest and Info.plist as the config plugins leave them, which needs no platform SDK.
+const { ios, android } = answerOf('cli', 'config', '--type', 'introspect')._internal.modResults;
 
 const gradleProperty = (name: string) => android.gradleProperties.find(({ key }) => key === name)?.value;
 
@@ -34,6 +33,8 @@ test('the app’s own Android manifest asks only for the camera, the network, vi
 
 test('the barcode kit is left out', () => {
   expect(gradleProperty('expo.camera.barcode-scanner-enabled')).toBe('false');
+  const { configuration } = answerOf('autolinking', 'resolve', '--platform', 'android');
+  expect(configuration.buildFromSource).toContain('expo-camera');
   expect(ios.podfileProperties['expo.camera.barcode-scanner-enabled']).toBe('false');
 });
 

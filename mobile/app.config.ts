@@ -72,6 +72,7 @@ const config: ExpoConfig = {
         cameraPermission,
         microphonePermission: false,
         recordAudioAndroid: false,
+        // Android's prebuilt module holds the kit regardless, so package.json builds it from source.
         barcodeScannerEnabled: false,
       },
     ],
