@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { offerArchive, readPickedFile, removeExportedArchive } from './archive-file';
 import { photoFiles } from './photo-files';
 
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const namesIn = (folder) => folder.list().map(({ name }) => name);
@@ -23,4 +25,5 @@ it('leaves no export, photo or camera copy once all data is deleted', async () =
   await photoFiles.removeAll();
   removeExportedArchive();
   expect([...namesIn(Paths.cache), ...namesIn(Paths.document)]).toEqual([]);
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 // Built anew at each use and never stored, because iOS moves the documents folder between launches.
 const folderOf = (householdId: string) => new Directory(Paths.document, 'photos', householdId);
@@ -51,5 +52,6 @@ export const photoFiles = {
   async removeAll() {
     deleteFolder(new Directory(Paths.document, 'photos'));
     for (const name of CAPTURE_CACHES) deleteFolder(new Directory(Paths.cache, name));
+    await Image.clearDiskCache();
   },
 };
