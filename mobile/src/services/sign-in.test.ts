@@ -7,9 +7,6 @@ import { beginSignIn, finishSignIn } from './sign-in';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path, { scheme }) => `${scheme}://${path}` }));
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
-}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

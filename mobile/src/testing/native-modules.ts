@@ -10,6 +10,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
 // Importing the real module crashes the Android preset.
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 
