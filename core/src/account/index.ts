@@ -27,7 +27,3 @@ export const deviceSessionSchema = z.object({
 
 /** The only time that an invite's token and link are given out. */
 export const createdInviteSchema = inviteSchema.extend({ token: z.string(), url: z.string() });
-
-export type Account = z.infer<typeof accountSchema>;
-export type DeviceSession = z.infer<typeof deviceSessionSchema>;
-export type CreatedInvite = z.infer<typeof createdInviteSchema>;

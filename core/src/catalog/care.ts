@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { LifeStage, MemberKind } from '../model';
 import { routineTemplates } from './data/routines';
 import type { AnimalRecord, PlantRecord } from './data/schema';
@@ -65,12 +66,13 @@ export function suggestedRoutines(
   language: string,
   kind?: MemberKind,
 ): RoutineSuggestion[] {
-  return routineKeys(speciesId ?? '', lifeStage ?? 'adult', kind)
-    .map((key) => ({ key, title: textFor(language).routines[key], ...routineTemplates[key] }))
-    .sort((a, b) => parseTime(a.timeOfDay) - parseTime(b.timeOfDay));
+  const titles = textFor(language).routines;
+  const keys = routineKeys(speciesId ?? '', lifeStage ?? 'adult', kind);
+  return sortBy(
+    keys.map((key) => ({ key, title: titles[key], ...routineTemplates[key] })),
+    ['timeOfDay'],
+  );
 }
-
-const parseTime = (timeOfDay: string) => Number(timeOfDay.replace(':', ''));
 
 export function mealSupported(speciesId: string | null): boolean {
   if (speciesId === null) return true;

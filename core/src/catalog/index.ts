@@ -3,7 +3,7 @@ export { checkPair, hazardById, hazardsFrom, hazardsTo, verdictsByAnimal } from 
 export { catalogCredits } from './credits';
 export { animalGroupName, catalogNotice, describeHazard } from './describe';
 export { hotlineCountries, hotlinesFor, responseSteps, responseStepsSource } from './hotlines';
-export { compareHazards } from './levels';
+export { compareHazards, hasRisen } from './levels';
 export { lifeStageAt } from './life-stage';
 export { sourceLink } from './links';
 export { findSpecies, matchMemberName, searchSpecies, warmCatalog } from './search';

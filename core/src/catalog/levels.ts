@@ -76,6 +76,12 @@ export function evidenceOf(group: AnimalGroup, naming: Publisher[], namingRelati
   return qualified([...naming, ...namingRelatives]) > 0 ? 'possible' : 'uncertain';
 }
 
+type Levels = Pick<Hazard, 'severity' | 'evidence'>;
+
+export const hasRisen = (before: Levels, now: Levels) =>
+  severityRank[now.severity] > severityRank[before.severity] ||
+  evidenceRank[now.evidence] > evidenceRank[before.evidence];
+
 /** Worst first. Among the severe, a plant that kills by its pollen alone leads. */
 export function compareHazards(a: Hazard, b: Hazard): number {
   return (

@@ -6,7 +6,7 @@ import type { AnimalGroup, Toxin } from './text';
 type ByGroup = Partial<Record<AnimalGroup, Finding[]>>;
 
 /** What the sources say about one or more plants, sorted by animal. */
-export interface Facts {
+interface Facts {
   findings: Finding[];
   warnings: ByGroup;
   clearances: ByGroup;

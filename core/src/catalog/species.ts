@@ -53,11 +53,13 @@ export const allAnimals = (): SpeciesProfile[] =>
 export const speciesName = (species: SpeciesProfile, language: string): string =>
   species.commonNames[languageOf(language)] ?? species.scientificName;
 
+const RANK_MARKS = ['x', 'var', 'subsp', 'ssp'];
+
 /** Understands synonyms, cultivars and a trailing author. An unlisted species gives its genus, if listed. */
 export function speciesByScientificName(name: string): SpeciesProfile | undefined {
   const words = plantId(name.trim())
     .split('-')
-    .filter((word) => word !== 'x');
+    .filter((word) => !RANK_MARKS.includes(word));
   for (let length = words.length; length > 0; length--) {
     const id = words.slice(0, length).join('-');
     const plant = plants().get(id) ?? plantsBySynonym().get(id);

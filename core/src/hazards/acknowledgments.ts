@@ -1,18 +1,10 @@
 import { groupBy } from 'es-toolkit';
-import type { Hazard } from '../catalog';
-import type { Entity, Evidence, HouseholdView, Severity } from '../model';
+import { hasRisen } from '../catalog';
+import type { Entity, HouseholdView } from '../model';
 import { needsAcknowledgment, type HazardCard } from './cards';
 import { householdHazards } from './household-check';
 
-export type HazardAck = Entity<'hazardAck'>;
-
-const SEVERITY_RANK: Record<Severity, number> = { mild: 0, moderate: 1, severe: 2 };
-const EVIDENCE_RANK: Record<Evidence, number> = { uncertain: 0, possible: 1, confirmed: 2 };
-
-/** An acknowledgment lapses when either level has risen since it was given. */
-const stillHolds = (ack: HazardAck, hazard: Hazard) =>
-  SEVERITY_RANK[ack.severity] >= SEVERITY_RANK[hazard.severity] &&
-  EVIDENCE_RANK[ack.evidence] >= EVIDENCE_RANK[hazard.evidence];
+type HazardAck = Entity<'hazardAck'>;
 
 const indexes = new WeakMap<object, Record<string, HazardAck[]>>();
 
@@ -23,13 +15,16 @@ function acksOfHazard(view: HouseholdView, hazardId: string) {
   return index[hazardId] ?? [];
 }
 
-/** The acknowledgments that hold for a card, by source and then by affected member. The latest counts. */
+/**
+ * The acknowledgments that hold for a card, by source and then by affected member. The latest counts,
+ * and one lapses when either level has risen since it was given.
+ */
 function acksByPair(view: HouseholdView, { hazard, sources, affected }: HazardCard) {
   const bySource = new Map(sources.map(({ id }) => [id, new Map<string, HazardAck>()]));
   const affectedIds = new Set(affected.map(({ id }) => id));
   for (const ack of acksOfHazard(view, hazard.id)) {
     const ofSource = bySource.get(ack.memberId);
-    if (!ofSource || !affectedIds.has(ack.affectedMemberId) || !stillHolds(ack, hazard)) continue;
+    if (!ofSource || !affectedIds.has(ack.affectedMemberId) || hasRisen(ack, hazard)) continue;
     if (ack.ackAt >= (ofSource.get(ack.affectedMemberId)?.ackAt ?? ''))
       ofSource.set(ack.affectedMemberId, ack);
   }

@@ -8,18 +8,13 @@ export interface HazardCard {
   affected: Resident[];
 }
 
-const NOT_REVIEWED: PairCheck = { status: 'not-reviewed', hazards: [], sources: [] };
-
-export const checkGroups = (source: SpeciesGroup, affected: SpeciesGroup): PairCheck =>
-  source.speciesId && affected.speciesId ? checkPair(source.speciesId, affected.speciesId) : NOT_REVIEWED;
-
 /** Gathers the hazards found between species into one card each. */
 export class CardCollector {
   private readonly byHazard = new Map<string, HazardCard>();
 
   /** One direction. The card of a hazard takes its sources once, since a hazard has one source species. */
   add(source: SpeciesGroup, affected: SpeciesGroup): PairCheck {
-    const check = checkGroups(source, affected);
+    const check = checkPair(source.speciesId ?? '', affected.speciesId ?? '');
     for (const hazard of check.hazards) {
       const exposed = hazard.plantLocation
         ? affected.residents.filter(({ location }) => location === hazard.plantLocation)

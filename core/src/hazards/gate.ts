@@ -20,6 +20,10 @@ export function untickedCards(cards: readonly HazardCard[], ticks: readonly stri
   return cards.filter((card) => needsAcknowledgment(card) && !ticked.has(tickOf(card)));
 }
 
+function requireTicks(cards: readonly HazardCard[], ticks: readonly string[]) {
+  if (untickedCards(cards, ticks).length > 0) throw new CareError('hazardsUnacknowledged');
+}
+
 /** One acknowledgment for each confirmed pair, or a refusal if any box is not ticked. */
 export function passGate(
   { view, now, newId }: CommandContext,
@@ -27,7 +31,7 @@ export function passGate(
   ticks: readonly string[],
   newcomerId = NEWCOMER_ID,
 ): Change[] {
-  if (untickedCards(cards, ticks).length > 0) throw new CareError('hazardsUnacknowledged');
+  requireTicks(cards, ticks);
   const savedId = ({ id }: Resident) => (id === NEWCOMER_ID ? newcomerId : id);
   return cards.filter(needsAcknowledgment).flatMap(({ hazard, sources, affected }) =>
     sources.flatMap((source) =>
@@ -57,7 +61,7 @@ function namesForFeed(residents: Resident[]) {
 export const acknowledgeHazards =
   (shown: readonly HazardCard[], ticks: readonly string[]): Command =>
   (context) => {
-    if (untickedCards(shown, ticks).length > 0) throw new CareError('hazardsUnacknowledged');
+    requireTicks(shown, ticks);
     const open = shown.flatMap((card) => unacknowledgedPart(context.view, card) ?? []);
     return [
       ...passGate(context, open, open.map(tickOf)),

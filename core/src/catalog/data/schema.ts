@@ -6,7 +6,8 @@ import { en } from '../text/en';
 
 const keyOf = <Table extends object>(table: Table) => z.enum(Object.keys(table) as (keyof Table & string)[]);
 
-const names = z.array(z.string().regex(/^\S(.*\S)?$/));
+/** Words only, which keeps out the scraps of a sentence split at its commas. */
+const names = z.array(z.string().regex(/^\p{L}[^\d;()]*(?<!\s)$/u));
 /** A full address, or `prefix:rest` with a prefix from `link-prefixes.ts`. */
 const link = z.string().regex(/^\w+:\S*$/);
 const signs = z.array(keyOf(en.signs));

@@ -39,25 +39,43 @@ function queryWords(query: string): { text: string; weight: number }[] {
   return words.map((word) => ({ ...word, weight: word.weight / heaviest }));
 }
 
-const placesOf = (word: string) => nameIndex().get(termOf(word)) ?? [];
+const placesOf = (word: string) => nameIndex().byTerm.get(termOf(word)) ?? [];
 const singleWords = (places: Place[]) => places.filter((place) => place.span === 1);
 
 function completions(word: string): Hit[] {
   const start = spellingOf(word);
-  return Array.from(nameIndex().atPrefix(start), ([term, places]) => [
+  return Array.from(nameIndex().byTerm.atPrefix(start), ([term, places]) => [
     singleWords(places),
     0.5 + (0.3 * start.length) / term.length,
   ]);
 }
 
-function corrections(word: string, isKnown: boolean): Hit[] {
+const swapsOf = (word: string) =>
+  Array.from(
+    word.slice(1),
+    (second, at) => word.slice(0, at) + second + word.charAt(at) + word.slice(at + 2),
+  );
+
+const correction = (word: string, places: Place[], typos: number): Hit => [
+  places,
+  Math.min(0.9, 1 - (1.5 * typos) / word.length),
+];
+
+/** Words one key away, or with two neighbouring letters swapped. */
+function slips(word: string): Hit[] {
+  const { byWord } = nameIndex();
+  const near = Array.from(byWord.fuzzyGet(word, 1).values(), ([places]) => places);
+  const swapped = swapsOf(word).map((swap) => byWord.get(swap) ?? []);
+  return [...near, ...swapped].map((places) => correction(word, places, 1));
+}
+
+function misspellings(word: string, isKnown: boolean): Hit[] {
   const term = termOf(word);
   if (term.length < SHORTEST_TO_CORRECT) return [];
   const typos = !isKnown && word.length >= LONG_ENOUGH_FOR_TWO_TYPOS ? 2 : 1;
-  return Array.from(nameIndex().fuzzyGet(term, typos).values(), ([places, distance]) => [
-    places,
-    Math.min(0.9, 1 - (1.5 * distance) / word.length),
-  ]);
+  return Array.from(nameIndex().byTerm.fuzzyGet(term, typos).values(), ([places, distance]) =>
+    correction(word, places, distance),
+  );
 }
 
 /** German joins words: "Lilienstrauß" and "Zimmerefeu" each hold a name at one end. */
@@ -73,9 +91,13 @@ function compoundParts(word: string): Hit[] {
 }
 
 function guesses(word: string, isLast: boolean, isAlone: boolean): Hit[] {
+  // Other words can vouch for the correction of a short one: "spider ily".
+  const mayHaveSlipped =
+    word.length >= SHORTEST_TO_CORRECT - (isAlone ? 0 : 1) && !nameIndex().byWord.has(word);
+  const slipped = mayHaveSlipped ? slips(word) : [];
   if (placesOf(word).length === 0)
-    return [...completions(word), ...corrections(word, false), ...compoundParts(word)];
-  return [...(isLast ? completions(word) : []), ...(isAlone ? [] : corrections(word, true))].map(
+    return [...completions(word), ...slipped, ...misspellings(word, false), ...compoundParts(word)];
+  return [...(isLast ? completions(word) : []), ...slipped, ...(isAlone ? [] : misspellings(word, true))].map(
     ([places, quality]) => [places, quality * SECOND_GUESS],
   );
 }

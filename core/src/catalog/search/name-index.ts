@@ -33,9 +33,12 @@ export interface Place {
 }
 
 export const nameIndex = once(() => {
-  const index = new SearchableMap<Place[]>();
+  const byTerm = new SearchableMap<Place[]>();
+  // A term drops letters, so one slip in a word can put its term far from the right one: "aalea" is "alea".
+  const byWord = new SearchableMap<Place[]>();
   // Most words recur, and finding a term in the tree is the slow part.
-  const placesOf = memoize((word: string) => index.fetch(termOf(word), () => []));
+  const placesOf = memoize((word: string) => byTerm.fetch(termOf(word), () => []));
+  const placesOfWord = memoize((word: string) => byWord.fetch(word, () => placesOf(word)));
 
   function addName(entry: Entry, text: string, language: Language | null, primary: boolean) {
     const words = wordsOf(text);
@@ -48,7 +51,7 @@ export const nameIndex = once(() => {
       weights: words.map(weightOf),
     };
     words.forEach((word, start) => {
-      placesOf(word).push({ name, start, span: 1 });
+      placesOfWord(word).push({ name, start, span: 1 });
       const next = words[start + 1];
       if (next && language) placesOf(word + next).push({ name, start, span: 2 });
     });
@@ -71,5 +74,5 @@ export const nameIndex = once(() => {
 
   for (const [id, plant] of plants()) addSpecies(id, 'plant', plant);
   for (const [id, animal] of animals()) addSpecies(id, 'animal', animal);
-  return index;
+  return { byTerm, byWord };
 });

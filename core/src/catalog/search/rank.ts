@@ -25,6 +25,8 @@ const CLOSE = 0.8;
 /** A name with no better word than this shares only filler with the query. */
 const FILLER_CREDIT = 0.15;
 
+const wordCount = (mask: number) => mask.toString(2).replace(/0/g, '').length;
+
 /** How bad it would be to mistake this plant for another. */
 export const dangerOf = memoize(({ id, kind }: Entry): number => {
   if (kind === 'animal') return 0;
@@ -69,6 +71,9 @@ function bestPerSpecies(candidates: Candidate[]): Candidate[] {
 
 /** Whether the query fits `rival` as plainly as it fits `leader`, or names it as well. */
 export function contests(rival: Candidate, leader: Candidate): boolean {
+  // Part of one name is no better than the whole of another that has a slip in it: "mone plant".
+  const explainsMore = rival.used !== leader.used && (leader.used & ~rival.used) === 0;
+  if (rival.whole && !leader.whole && explainsMore) return true;
   if (leader.exact === 0) return rival.score >= CLOSE * leader.score;
   if ((leader.exact & ~rival.exact) === 0) return rival.whole || !leader.whole;
   const namedByOtherWords = rival.whole && (rival.exact & ~leader.used) !== 0;
@@ -93,7 +98,8 @@ export function rank(query: string, language: Language, kind?: MemberKind): Cand
   );
   const genusGiven = matches.some((match) => match.opensWithGenus);
   const scored = bestPerSpecies(matches.map((match) => candidateOf(match, language, genusGiven)));
-  const [leader] = scored.sort((a, b) => b.score - a.score);
+  // Among equals, a name that holds more of the words leads: "Efeu Tute" is not "Efeu".
+  const [leader] = scored.sort((a, b) => b.score - a.score || wordCount(b.exact) - wordCount(a.exact));
   if (!leader) return [];
 
   const rivals =

@@ -10,6 +10,7 @@ export function wordsOf(text: string): string[] {
     .replace(/ß/g, 'ss')
     .replace(/[\u0300-\u036f'’`´]/g, '')
     .replace(/(\d)[ -]inch/g, '$1')
+    .replace(/\bx-?mas\b/g, 'christmas')
     .split(/[^a-z\d]+/)
     .filter((word) => /^[a-z]+$/.test(word));
 }
@@ -29,11 +30,11 @@ export function termOf(word: string): string {
 }
 
 const FILLER = `a an and the of on in with for x cm mm l ltr litre gal pot pots potted plant plants houseplant
-  stem stems stalks bunch bouquet bulb bulbs seeds hanging basket mix mixed assorted organic fresh cut live gift box
-  xl large medium mini my our other spp sp var cv hybrid hybrids
-  de del la el los las en con y otras otros maceta ramo planta plantas colgante tallos
+  stem stems stalks sprig sprigs branch branches bunch bouquet bulb bulbs seeds hanging basket mix mixed assorted organic fresh cut live gift box
+  xl large medium mini my our other species spp sp var cv hybrid hybrids
+  de del la el los las en con y otras otros maceta ramo rama ramas planta plantas colgante tallos
   der die das im mit und andere topf strauss bund stuck stueck pflanze zimmerpflanze ampel bio
-  zimmer garten zwiebeln`;
+  zimmer garten zwiebeln zweig zweige`;
 
 const DESCRIPTIVE = `tree flower flowers leaf bush vine common dwarf giant variegated
   red pink white yellow orange purple blue green black gold golden silver

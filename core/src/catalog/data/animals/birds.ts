@@ -6,7 +6,7 @@ export const birds = (): AnimalRecord[] => [
     name: 'Melopsittacus undulatus',
     en: ['Budgerigar', 'Budgie', 'Parakeet'],
     es: ['Periquito'],
-    de: ['Wellensittich'],
+    de: ['Wellensittich', 'Welli'],
     group: 'bird',
     stages: [8, 72],
     notes: [

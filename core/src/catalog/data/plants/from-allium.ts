@@ -73,7 +73,7 @@ export const fromAllium = (): PlantRecord[] => [
       'Rocambole',
     ],
     es: ['Ajo'],
-    de: ['Knoblauch'],
+    de: ['Knoblauch', 'Knobi'],
     common: true,
     toxins: ['disulfides'],
     findings: [

@@ -84,7 +84,7 @@ export const fromAstragalus = (): PlantRecord[] => [
   {
     name: 'Begonia',
     form: 'flowering-pot',
-    en: ['Begonia', '000 species and 10', '000 hybrids'],
+    en: ['Begonia'],
     es: ['Begonia'],
     de: ['Begonie'],
     common: true,

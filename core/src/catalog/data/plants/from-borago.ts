@@ -21,7 +21,7 @@ export const fromBorago = (): PlantRecord[] => [
     name: 'Bougainvillea',
     form: 'flowering-shrub',
     en: ['Bougainvillea'],
-    es: ['Buganvilla'],
+    es: ['Buganvilla', 'Bugambilia'],
     de: ['Drillingsblume'],
     common: true,
     care: { link: 'uga:', water: 'half-dry', light: 'sun' },
@@ -129,7 +129,7 @@ export const fromBorago = (): PlantRecord[] => [
     form: 'shrub',
     en: ['Boxwood', 'Box hedging', 'Common box', 'Boxwood tree'],
     es: ['Boj'],
-    de: ['Buchsbaum', 'Buchs'],
+    de: ['Buchsbaum', 'Buchs', 'Buxbaum'],
     common: true,
     toxins: ['alkaloids'],
     findings: [

@@ -158,9 +158,9 @@ export const fromCalendula = (): PlantRecord[] => [
   {
     name: 'Cannabis sativa',
     form: 'plant',
-    en: ['Cannabis', 'Marijuana', 'Hemp', 'Hashish', 'Indian hemp'],
+    en: ['Cannabis', 'Marijuana', 'Hemp', 'Hashish', 'Indian hemp', 'Weed'],
     es: ['Cannabis', 'Marihuana', 'Cáñamo'],
-    de: ['Hanf', 'Cannabis'],
+    de: ['Hanf', 'Cannabis', 'Marihuana'],
     common: true,
     toxins: ['thc'],
     findings: [

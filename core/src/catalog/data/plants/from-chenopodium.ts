@@ -5,6 +5,8 @@ export const fromChenopodium = (): PlantRecord[] => [
     name: 'Chenopodium ambrosioides',
     form: 'herb',
     en: ['Epazote', 'Wormseed', "Jusuit's tea", 'Mexican tea', 'Paico'],
+    es: ['Epazote', 'Paico'],
+    de: ['Mexikanischer Drüsengänsefuß'],
     toxins: ['essential-oils'],
     findings: [{ link: 'aspca:epazote', toxic: ['cat', 'dog', 'horse'], signs: ['vomiting', 'diarrhea'] }],
   },
@@ -130,6 +132,8 @@ export const fromChenopodium = (): PlantRecord[] => [
     name: 'Cicuta virosa',
     form: 'flower-cluster',
     en: ['Cowbane'],
+    es: ['Cicuta acuática'],
+    de: ['Wasserschierling'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' }],
   },
   {

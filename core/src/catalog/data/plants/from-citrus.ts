@@ -31,6 +31,8 @@ export const fromCitrus = (): PlantRecord[] => [
     name: 'Citrus aurantium',
     form: 'fruit-tree',
     en: ['Bergamot orange', 'Bergamot', 'Citrus bergamia'],
+    es: ['Naranjo amargo'],
+    de: ['Bitterorange', 'Pomeranze'],
     toxins: ['essential-oils', 'phototoxins'],
     findings: [
       {
@@ -80,6 +82,8 @@ export const fromCitrus = (): PlantRecord[] => [
     name: 'Citrus paradisi',
     form: 'fruit-tree',
     en: ['Grapefruit'],
+    es: ['Pomelo', 'Toronja'],
+    de: ['Grapefruit'],
     toxins: ['essential-oils', 'phototoxins'],
     findings: [
       {

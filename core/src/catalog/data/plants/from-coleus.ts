@@ -14,7 +14,6 @@ export const fromColeus = (): PlantRecord[] => [
       'Militini',
       'East Indian thyme',
       'Stinging thyme',
-      'Country boarage; many others',
       'Country borage',
     ],
     es: ['Orégano francés'],

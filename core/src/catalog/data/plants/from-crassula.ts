@@ -54,7 +54,7 @@ export const fromCrassula = (): PlantRecord[] => [
       'Japanese rubber plant',
     ],
     es: ['Árbol de jade', 'Planta de jade', 'Árbol del dinero'],
-    de: ['Geldbaum', 'Pfennigbaum'],
+    de: ['Geldbaum', 'Pfennigbaum', 'Affenbrotbaum'],
     synonyms: ['Crassula argentea'],
     common: true,
     findings: [
@@ -222,7 +222,7 @@ export const fromCrassula = (): PlantRecord[] => [
       'Muskmelon',
       'True cantaloupe',
       'Cantaloupe',
-      'Snake melon)',
+      'Snake melon',
     ],
     es: ['Melón'],
     de: ['Melone'],

@@ -245,6 +245,8 @@ export const fromCucurbita = (): PlantRecord[] => [
     name: 'Cytisus scoparius',
     form: 'flowering-shrub',
     en: ['Scotch broom'],
+    es: ['Retama negra'],
+    de: ['Besenginster'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {

@@ -125,6 +125,8 @@ export const fromEpiscia = (): PlantRecord[] => [
     name: 'Euonymus alatus',
     form: 'shrub',
     en: ['Burning bush'],
+    es: ['Bonetero alado'],
+    de: ['Korkflügelstrauch'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },
   {

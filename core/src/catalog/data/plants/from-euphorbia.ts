@@ -62,8 +62,8 @@ export const fromEuphorbia = (): PlantRecord[] => [
     name: 'Euphorbia pulcherrima',
     form: 'flowering-pot',
     en: ['Poinsettia', 'Christmas star'],
-    es: ['Flor de Pascua', 'Nochebuena', 'Poinsetia'],
-    de: ['Weihnachtsstern'],
+    es: ['Flor de Pascua', 'Nochebuena', 'Poinsetia', 'Pascuero'],
+    de: ['Weihnachtsstern', 'Adventsstern', 'Christstern'],
     common: true,
     toxins: ['irritants'],
     findings: [
@@ -142,6 +142,8 @@ export const fromEuphorbia = (): PlantRecord[] => [
     name: 'Fagopyrum',
     form: 'plant',
     en: ['Buckwheat'],
+    es: ['Alforfón', 'Trigo sarraceno'],
+    de: ['Buchweizen'],
     toxins: ['phototoxins'],
     findings: [
       {

@@ -62,7 +62,7 @@ export const fromFicus = (): PlantRecord[] => [
   {
     name: 'Ficus lyrata',
     form: 'indoor-tree',
-    en: ['Fiddle-leaf fig'],
+    en: ['Fiddle-leaf fig', 'Fiddle leaf'],
     es: ['Ficus lira', 'Higuera hoja de violín'],
     de: ['Geigenfeige'],
     common: true,

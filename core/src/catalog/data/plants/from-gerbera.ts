@@ -51,6 +51,8 @@ export const fromGerbera = (): PlantRecord[] => [
     name: 'Gloriosa',
     form: 'plant',
     en: ['Glory lily'],
+    es: ['Lirio de fuego'],
+    de: ['Ruhmeskrone'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' }],
   },
   {

@@ -21,7 +21,6 @@ export const fromLilium = (): PlantRecord[] => [
       'Casa Blanca lily',
       'Asian lily',
       'Lilies',
-      'Lilium species',
     ],
     es: ['Azucena', 'Lirio', 'Lilium', 'Lirio asiático', 'Lirio oriental'],
     de: ['Lilie', 'Madonnenlilie', 'Königslilie', 'Türkenbund'],
@@ -159,6 +158,8 @@ export const fromLilium = (): PlantRecord[] => [
     name: 'Linum usitatissimum',
     form: 'plant',
     en: ['Flax'],
+    es: ['Lino'],
+    de: ['Lein', 'Flachs'],
     findings: [{ link: 'rover:', toxic: ['cat'], rating: 'moderate' }],
   },
   {

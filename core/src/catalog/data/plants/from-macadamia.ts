@@ -17,6 +17,8 @@ export const fromMacadamia = (): PlantRecord[] => [
     name: 'Macadamia integrifolia',
     form: 'tree',
     en: ['Queensland nut', 'Australian nut', 'Macadamia nut', 'Australia nut'],
+    es: ['Nuez de macadamia'],
+    de: ['Macadamianuss'],
     findings: [
       {
         link: 'aspca:queensland-nut',

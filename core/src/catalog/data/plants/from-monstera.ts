@@ -128,7 +128,7 @@ export const fromMonstera = (): PlantRecord[] => [
   {
     name: 'Narcissus',
     form: 'daffodil',
-    en: ['Daffodil', 'Paperwhite', 'Narcissi', 'Paper white', 'Jonquil', 'Daffodils'],
+    en: ['Daffodil', 'Paperwhite', 'Narcissi', 'Paper white', 'Jonquil', 'Daffodils', 'Daffs'],
     es: ['Narciso'],
     de: ['Narzisse', 'Osterglocke'],
     common: true,

@@ -102,6 +102,8 @@ export const fromNephrolepis = (): PlantRecord[] => [
     name: 'Nicotiana tabacum',
     form: 'plant',
     en: ['Tobacco'],
+    es: ['Tabaco'],
+    de: ['Tabak'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' }],
   },
   {
@@ -115,7 +117,7 @@ export const fromNephrolepis = (): PlantRecord[] => [
     name: 'Ocimum basilicum',
     form: 'herb',
     en: ['Basil', 'Sweet basil', "Saint joseph's wort", 'Thai basil'],
-    es: ['Albahaca'],
+    es: ['Albahaca', 'Albaca'],
     de: ['Basilikum'],
     common: true,
     findings: [{ link: 'aspca:basil', nonToxic: ['cat'] }],

@@ -150,7 +150,7 @@ export const fromOxalis = (): PlantRecord[] => [
     name: 'Pelargonium',
     form: 'flowering-pot',
     en: ['Geranium', 'Scented geranium', 'Geraniums', 'House geranium'],
-    es: ['Geranio'],
+    es: ['Geranio', 'Malvón'],
     de: ['Geranie', 'Pelargonie'],
     synonyms: ['Pelargonium hortorum'],
     common: true,

@@ -211,6 +211,8 @@ export const fromPhilodendron = (): PlantRecord[] => [
     name: 'Phytolacca americana',
     form: 'berry-shrub',
     en: ['Pokeweed'],
+    es: ['Hierba carmín', 'Fitolaca'],
+    de: ['Kermesbeere'],
     synonyms: ['Phytolacca decandra'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'moderate' }],
   },

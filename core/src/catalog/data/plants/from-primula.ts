@@ -122,6 +122,8 @@ export const fromPrimula = (): PlantRecord[] => [
     name: 'Prunus serotina',
     form: 'fruit-tree',
     en: ['Black cherry'],
+    es: ['Cerezo negro', 'Capulín'],
+    de: ['Späte Traubenkirsche'],
     toxins: ['cyanogenic-glycosides'],
     findings: [
       {

@@ -86,6 +86,8 @@ export const fromRhapis = (): PlantRecord[] => [
     name: 'Rhododendron ferrugineum',
     form: 'flowering-shrub',
     en: ['Rusty-leaved alpenrose', 'Rhododendrons'],
+    es: ['Rododendro ferruginoso'],
+    de: ['Alpenrose'],
     findings: [{ link: 'rover:', toxic: ['cat', 'dog'], rating: 'severe' }],
   },
   {
@@ -135,6 +137,8 @@ export const fromRhapis = (): PlantRecord[] => [
     name: 'Robinia',
     form: 'tree',
     en: ['Locust'],
+    es: ['Falsa acacia'],
+    de: ['Robinie', 'Scheinakazie'],
     toxins: ['toxalbumins'],
     findings: [
       {

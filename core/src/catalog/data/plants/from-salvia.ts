@@ -233,7 +233,7 @@ export const fromSalvia = (): PlantRecord[] => [
   {
     name: 'Senecio',
     form: 'plant',
-    en: ['Ragwort', 'Golden ragwort', 'Groundsel', 'Tansy'],
+    en: ['Ragworts and groundsels', 'Golden ragwort', 'Groundsel', 'Tansy'],
     es: ['Senecio'],
     de: ['Kreuzkraut', 'Greiskraut'],
     common: true,

@@ -114,6 +114,8 @@ export const fromSmilax = (): PlantRecord[] => [
       'Woody nightshade',
       'Blue blindweed',
     ],
+    es: ['Dulcamara'],
+    de: ['Bittersüßer Nachtschatten'],
     toxins: ['solanine'],
     findings: [
       {
@@ -160,6 +162,8 @@ export const fromSmilax = (): PlantRecord[] => [
     name: 'Solanum nigrum',
     form: 'plant',
     en: ['Black nightshade', 'Nightshade', 'Deadly nightshade'],
+    es: ['Hierba mora'],
+    de: ['Schwarzer Nachtschatten'],
     toxins: ['saponins', 'solanine'],
     findings: [
       {

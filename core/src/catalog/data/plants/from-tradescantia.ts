@@ -201,9 +201,9 @@ export const fromTradescantia = (): PlantRecord[] => [
   {
     name: 'Vitis',
     form: 'trailing-vine',
-    en: ['Grape vine', 'Grape', 'Grapes'],
-    es: ['Vid', 'Parra', 'Uva'],
-    de: ['Weinrebe', 'Weintraube'],
+    en: ['Grape vine', 'Grape', 'Grapes', 'Raisins', 'Sultanas'],
+    es: ['Vid', 'Parra', 'Uva', 'Pasas'],
+    de: ['Weinrebe', 'Weintraube', 'Rosinen', 'Trauben'],
     common: true,
     toxins: ['tartaric-acid'],
     findings: [{ link: 'pph:grapes/', toxic: ['dog'] }],
