@@ -86,6 +86,9 @@ test('bad options are refused with their cause', async () => {
   for (const [args, cause] of [
     [['--port', '80a'], 'a number from 0 to 65535'],
     [['--public-url', 'https://example.org/care'], 'an address with no path'],
+    [['--public-url', 'http://example.org'], 'only on a home network'],
+    [['--host', ''], 'an address such as'],
+    [['--data=~/care'], 'without ~'],
     [['--port', new URL(url).port], 'address already in use'],
   ]) {
     expect(runCommand(location, ...args)).toMatchObject({

@@ -2,10 +2,10 @@
 import { randomBytes } from 'node:crypto';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Command, InvalidArgumentError, Option } from 'commander';
-import { z } from 'zod';
+import { Command, Option } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { replacePassword } from './accounts/accounts';
+import { parseFolder, parseHost, parsePort, parsePublicUrl } from './cli-arguments';
 import { backUp, restore } from './database/backup';
 import { openExistingDatabase } from './database/open-database';
 import { evaluateModel } from './identify/evaluate-model';
@@ -18,33 +18,22 @@ const { version } = manifest;
 // The same from server/src in a checkout and from server/dist in the installed package.
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
-const parsedBy = (schema: z.ZodType, expected: string) => (typed: string) => {
-  const { success, data } = schema.safeParse(typed.trim());
-  if (!success) throw new InvalidArgumentError(`Expected ${expected}.`);
-  return data;
-};
-
-const portSchema = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65_535));
-const originSchema = z.url({ protocol: /^https?$/ }).regex(/^\w+:\/\/[^/?#@]+\/?$/);
-
 const program = new Command('household-care')
   .description('Serves the Household Care backend and web app.')
   .version(version)
   .addOption(
-    new Option('--port <number>', 'port to listen on')
-      .env('PORT')
-      .default(DEFAULT_PORT)
-      .argParser(parsedBy(portSchema, 'a number from 0 to 65535')),
+    new Option('--port <number>', 'port to listen on').env('PORT').default(DEFAULT_PORT).argParser(parsePort),
   )
-  .option('--host <address>', 'address to listen on; 0.0.0.0 admits other devices', '127.0.0.1')
-  .option('--data <folder>', 'where the SQLite database and the plant model are kept', 'data')
+  .option('--host <address>', 'address to listen on; 0.0.0.0 admits other devices', parseHost, '127.0.0.1')
+  .option('--data <folder>', 'where the SQLite database and the plant model are kept', parseFolder, 'data')
   .option(
     '--public-url <origin>',
     'the address that other devices use, which invite links carry',
-    parsedBy(originSchema, 'an address with no path, such as https://care.example.org'),
+    parsePublicUrl,
   )
   .option('--trust-proxy <addresses>', 'reverse proxies whose X-Forwarded headers are believed')
   .option('--invite-only', 'after the first account, only invited people may sign up')
+  .showHelpAfterError('Run household-care --help for the commands and options.')
   .configureHelp({ showGlobalOptions: true })
   .addHelpText('afterAll', '\nSet DATABASE_URL to use PostgreSQL instead of SQLite.');
 
@@ -104,4 +93,6 @@ program
 
 await program
   .parseAsync()
-  .catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));
+  .catch((error: NodeJS.ErrnoException) =>
+    program.showHelpAfterError(false).error(`error: ${error.message || error.code}`),
+  );

@@ -3,7 +3,7 @@ import { days, minutes, toInstant } from '../durations';
 import type { Storage } from '../services';
 import { hashToken, randomToken } from './secrets';
 
-export const SESSION_IDLE_LIMIT = days(400);
+const SESSION_IDLE_LIMIT = days(400);
 const LAST_USED_PRECISION = minutes(60);
 
 export interface Session {

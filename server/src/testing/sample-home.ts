@@ -1,3 +1,4 @@
+import { DEFAULT_POT } from '@household-care/core/members';
 import { type Change, create, type NewValues, type RecordType } from '@household-care/core/model';
 import { fromTables, stampAfter, stampChange } from '@household-care/core/sync';
 import sharp from 'sharp';
@@ -14,19 +15,12 @@ export const SAMPLE_TERMS = { dates, memberIds: ['cat'], endedAt: null };
 export function sampleValues(memberId: string, personId = 'ana'): { [Type in RecordType]: NewValues<Type> } {
   const routineId = `${memberId}-routine`;
   const repeat = { kind: 'fixed', rrule: 'FREQ=DAILY' } as const;
-  const pot = {
-    potMaterial: 'plastic',
-    drainage: true,
-    soilMix: 'standard',
-    light: 'low',
-    location: 'indoor',
-  } as const;
   return {
     household: { name: 'Sample home', timeZone: 'America/New_York', createdAt: at },
     person: { displayName: 'Ana' },
     activity: { personId, at, actionKey: 'members.added', memberId },
     member: { name: `Sample ${memberId}`, createdAt: at, identity: { kind: 'animal', speciesId: memberId } },
-    plantSetup: { memberId, ...pot },
+    plantSetup: { memberId, ...DEFAULT_POT },
     hazardAck: {
       hazardId: 'lily',
       memberId,
