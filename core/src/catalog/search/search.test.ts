@@ -40,6 +40,32 @@ describe('search', () => {
     expect(hidden).toEqual([]);
   }, 60_000);
 
+  it('does the same when a letter is missing or swapped in the usual name of a deadly plant', () => {
+    const slipsOf = (name: string) =>
+      Array.from(name.slice(1), (letter, at) => [
+        name.slice(0, at + 1) + name.slice(at + 2),
+        name.slice(0, at) + letter + name[at] + name.slice(at + 2),
+      ])
+        .flat()
+        // Three letters alone are read as the start of a name.
+        .filter((typed) => typed.length > 3);
+    const hidden = [
+      'lilium',
+      'hemerocallis',
+      'cycas-revoluta',
+      'rhododendron',
+      'nerium-oleander',
+      'convallaria-majalis',
+      'digitalis',
+      'colchicum-autumnale',
+    ].flatMap((id) =>
+      languages.flatMap((language) =>
+        slipsOf(plants().get(id)[language][0]).filter((typed) => hidesHazard(id, top(typed, language))),
+      ),
+    );
+    expect(hidden).toEqual([]);
+  });
+
   it.each([
     ['  PEACE   lilly ', 'spathiphyllum'],
     ['Peruvian lily', 'alstroemeria'],

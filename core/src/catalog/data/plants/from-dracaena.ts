@@ -202,8 +202,8 @@ export const fromDracaena = (): PlantRecord[] => [
       'Birdsnest sansevieria',
       'Gold-banded sansevieria',
     ],
-    es: ['Lengua de suegra', 'Sansevieria', 'Lengua de tigre'],
-    de: ['Bogenhanf', 'Schwiegermutterzunge'],
+    es: ['Lengua de suegra', 'Sansevieria', 'Lengua de tigre', 'Espada de San Jorge'],
+    de: ['Bogenhanf', 'Schwiegermutterzunge', 'Sansevierie'],
     synonyms: [
       'Sansevieria trifasciata',
       'Sansevieria zeylanica',

@@ -214,7 +214,7 @@ export const fromEcheveria = (): PlantRecord[] => [
       'Taro vine',
       "Devil's vine",
     ],
-    es: ['Poto', 'Potos', 'Potus'],
+    es: ['Poto', 'Potos', 'Potus', 'Teléfono'],
     de: ['Efeutute'],
     synonyms: ['Scindapsus aureus', "Epipremnum aureum 'Marble Queen'"],
     within: 'Araceae',

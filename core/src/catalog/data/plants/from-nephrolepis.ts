@@ -48,7 +48,7 @@ export const fromNephrolepis = (): PlantRecord[] => [
     name: 'Nerium oleander',
     form: 'flowering-shrub',
     en: ['Oleander', 'Rose-bay', 'Oleanders'],
-    es: ['Adelfa', 'Laurel de flor'],
+    es: ['Adelfa', 'Laurel de flor', 'Rosa laurel'],
     de: ['Oleander', 'Rosenlorbeer'],
     common: true,
     toxins: ['cardiac-glycosides'],

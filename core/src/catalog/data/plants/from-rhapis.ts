@@ -175,7 +175,7 @@ export const fromRhapis = (): PlantRecord[] => [
     form: 'rose',
     en: ['Rose'],
     es: ['Rosa', 'Rosal'],
-    de: ['Rose'],
+    de: ['Rose', 'Edelrose'],
     common: true,
     findings: [{ link: 'aspca:rose', nonToxic: ['cat', 'dog', 'horse'] }],
     waterDays: 4,
