@@ -61,9 +61,8 @@ program
   .option('--replace', 'discard the data that is there')
   .action(async (file: string, options: { replace?: boolean }) => {
     await restore(location(), resolve(file), options);
-    console.log(
-      'Restored. Passwords, signed-in devices and who belongs to each household are as they were then.',
-    );
+    console.log('Restored. Passwords, signed-in devices and access are as they were then.');
+    console.log("Ask each household's owner to open the app, which repeats later removals.");
   });
 
 program
