@@ -36,20 +36,20 @@ test('Acceptance check 12: older activity entries follow the app’s language, w
 }) => {
   await openDemo(page);
   await openTab(page, 'Household');
-  await expect(page.getByText('Completed Insulin')).toBeVisible();
+  await expect(page.getByText('Gave Insulin')).toBeVisible();
   await press(page, 'Settings');
   await press(page, /^Language:/);
   await dialog(page).getByText('Deutsch').click();
   await press(page, 'Zurück');
   await press(page, 'Alle Aktivitäten');
   const feed = page.getByTestId('route-Activity');
-  await expect(feed.getByText('Insulin erledigt').first()).toBeVisible();
+  await expect(feed.getByText('Insulin gegeben').first()).toBeVisible();
   await expect(feed.getByText('Cat litter auf die Einkaufsliste gesetzt')).toBeVisible();
 
   await press(page, /^Tier oder Pflanze:/);
   await dialog(page).getByText('Bruno').click();
   await expect(feed.getByText('Morning walk erledigt').first()).toBeVisible();
-  await expect(feed.getByText('Insulin erledigt')).toHaveCount(0);
+  await expect(feed.getByText('Insulin gegeben')).toHaveCount(0);
 });
 
 test('an export restores the household whole on a new device, and a damaged one changes nothing', async ({

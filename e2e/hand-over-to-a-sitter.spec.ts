@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addAwayPlan } from '@household-care/core/away';
 import { addAcknowledged } from './demo/members';
 import {
@@ -18,6 +19,14 @@ import {
 } from './support';
 
 const FIRST_DAY = '2027-03-14T10:00:00.000Z';
+
+async function homeWithSitterOn(page: Page) {
+  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
+  const dates = { start: '2027-03-14', end: '2027-03-20' };
+  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
+  await openAs(page, await invite('Robin', 'trip'));
+  return owner;
+}
 
 test('Acceptance check 8: a sitter sees the handoff, logs care, cannot delete, and loses access a day after the end', async ({
   page,
@@ -71,10 +80,7 @@ test('a sitter’s copy locks offline at the end, and what was never sent can be
   page,
   context,
 }) => {
-  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
-  const dates = { start: '2027-03-14', end: '2027-03-20' };
-  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
-  await openAs(page, await invite('Robin', 'trip'));
+  await homeWithSitterOn(page);
   await context.setOffline(true);
   await task(page, /^Breakfast for Miso/).click();
   await expect(today(page).getByText('1 change waiting')).toBeVisible();
@@ -94,11 +100,8 @@ test('the owner ends a plan at once, and the sitter loses access without touchin
   page,
   newDevice,
 }) => {
-  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
-  const dates = { start: '2027-03-14', end: '2027-03-20' };
-  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
   const sitter = await newDevice();
-  await openAs(sitter, await invite('Robin', 'trip'));
+  const owner = await homeWithSitterOn(sitter);
   await openAs(page, owner);
   await press(page, 'Open the handoff');
   await press(page, 'End now');
@@ -110,11 +113,8 @@ test('a plan is extended with no new invite, and its sitter is warned of a lily 
   page,
   newDevice,
 }) => {
-  const { owner, invite } = await homeWithPet({ now: FIRST_DAY });
-  const dates = { start: '2027-03-14', end: '2027-03-20' };
-  await owner.run(addAwayPlan('trip', { sitterName: 'Robin', instructions: '', dates, memberIds: ['pet'] }));
   const sitter = await newDevice();
-  await openAs(sitter, await invite('Robin', 'trip'));
+  const owner = await homeWithSitterOn(sitter);
   await openTab(sitter, 'Household');
   await press(sitter, /^Away Mode/);
   await expect(sitter.getByText(/^Your access lasts until Mar 21, 2027, 11:59\sPM/)).toBeVisible();

@@ -69,3 +69,30 @@ test('a member is deleted from its profile, after a question', async ({ page }) 
   await expect(page.getByTestId('route-Members')).toBeVisible();
   await expect.poll(() => carer.sync().then(() => carer.view.get('member', 'cat').deletedAt)).not.toBeNull();
 });
+
+test('a potted plant becomes cut flowers, and gets its pot and soil check back', async ({ page }) => {
+  await openDemo(page);
+  await page.goto('/members/basil?tab=routines');
+  const soilCheck = page.getByTestId('route-MemberDetail').getByRole('button', { name: /^Check the soil/ });
+  const switchCutFlowers = async () => {
+    await press(page, 'Edit Basil');
+    await page.getByRole('switch', { name: /^Cut flowers/ }).click();
+  };
+  await switchCutFlowers();
+  await press(page, 'Save');
+  await expect(soilCheck).toContainText('Paused');
+
+  await switchCutFlowers();
+  await expect(page.getByRole('radio', { name: 'Terracotta' })).toBeChecked();
+  await press(page, 'Save');
+  await expect(soilCheck).not.toContainText('Paused');
+});
+
+test('archiving an animal on medication asks first, and names it', async ({ page }) => {
+  await openDemo(page);
+  await page.goto('/members/cat/edit');
+  await press(page, /^Archive/);
+  await expect(dialog(page)).toContainText('Nobody will be reminded of Insulin');
+  await dialog(page).getByRole('button', { name: 'Archive' }).click();
+  await expect(page.getByText('Miso is archived').first()).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { today } from './devices';
 
-export const PASSWORD = 'correct horse battery';
+const PASSWORD = 'correct horse battery';
 
 export const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();

@@ -4,7 +4,15 @@ import { addMember, checkNewMember } from '../members';
 import { saveMedication } from '../plan';
 import { sitterAccessEndsAt } from '../sync';
 import { TestWorld } from '../testing';
-import { addAwayPlan, awayState, handoffMembers, medicatedAndLeftOut, refreshHandoffHazards } from '.';
+import {
+  addAwayPlan,
+  awayState,
+  handoffMembers,
+  medicatedAndLeftOut,
+  openPlans,
+  refreshHandoffHazards,
+  wayToClose,
+} from '.';
 
 const dates = { start: '2027-03-14', end: '2027-03-20' };
 const plan = { sitterName: 'Sitter', instructions: '', dates, memberIds: ['cat'] };
@@ -102,4 +110,14 @@ it('spells out the days of a dose that is not given daily', async () => {
     'FREQ=DAILY;INTERVAL=3': ['2027-03-16', '2027-03-19'],
     'FREQ=MONTHLY': [],
   });
+});
+
+it.each([
+  ['2027-03-12T12:00:00.000Z', 'delete', 1],
+  ['2027-03-15T12:00:00.000Z', 'endNow', 1],
+  ['2027-03-25T12:00:00.000Z', 'delete', 0],
+])('with no sitter invited, at %s it closes by %s and %d plan takes a sitter', async (now, way, open) => {
+  const { view } = (await homeWithPlan()).owner;
+  expect(wayToClose(view, view.get('awayPlan', 'plan'), now)).toBe(way);
+  expect(openPlans(view, now)).toHaveLength(open);
 });

@@ -6,6 +6,7 @@ import {
   edit,
   liveRecord,
   logActivity,
+  membershipOf,
   remove,
   type Command,
   type DateRange,
@@ -37,6 +38,17 @@ export const accessEndsAt = (view: HouseholdView, plan: AwayPlan) =>
 /** Once a sitter is invited, dates, members and ending are online calls by the owner. */
 export const isHeldByServer = (view: HouseholdView, planId: string) =>
   Object.hasOwn(view.access.awayTerms, planId);
+
+/** A plan that is running or has had a sitter invited is ended, and any other is deleted. Null if this person can do neither. */
+export function wayToClose(view: HouseholdView, plan: AwayPlan, now: string): 'endNow' | 'delete' | null {
+  if (!isHeldByServer(view, plan.id)) return awayState(view, plan, now) === 'active' ? 'endNow' : 'delete';
+  const isOwner = membershipOf(view.access, view.meId)?.role === 'owner';
+  return isOwner && !plan.endedAt && now < accessEndsAt(view, plan) ? 'endNow' : null;
+}
+
+/** The plans that someone could still be made the sitter of. */
+export const openPlans = (view: HouseholdView, now: string) =>
+  view.all('awayPlan').filter((plan) => awayState(view, plan, now) !== 'ended');
 
 export const sittersOf = (view: HouseholdView, planId: string) =>
   view.access.people.filter(({ awayPlanId }) => awayPlanId === planId);

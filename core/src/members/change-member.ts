@@ -11,6 +11,7 @@ import {
   type Entity,
   type HouseholdView,
 } from '../model';
+import { pauseRoutine, resumeRoutine } from '../plan';
 import type { NewMember } from './add-member';
 import { assertNotInFuture, DEFAULT_POT, estimatedWaterDays, identityOf } from './details';
 
@@ -18,7 +19,7 @@ type Member = Entity<'member'>;
 
 /** Only what the person changed, so that a housemate's edit to anything else stands. */
 export type MemberEdits = Partial<
-  Pick<NewMember, 'name' | 'speciesId' | 'lifeStage' | 'birthDate' | 'pot' | 'baseWaterDays'>
+  Pick<NewMember, 'name' | 'speciesId' | 'lifeStage' | 'birthDate' | 'cutFlowers' | 'pot' | 'baseWaterDays'>
 >;
 
 const logMember = (context: CommandContext, what: string, { id, name }: Member, params = {}) =>
@@ -52,8 +53,10 @@ export function waterDaysAfterSpeciesChange(days: number | null, from: string | 
 }
 
 function potChanges(view: HouseholdView, { id, identity, cutFlowers }: Member, edits: MemberEdits): Change[] {
-  if (identity.kind !== 'plant' || cutFlowers) return [];
+  if (identity.kind !== 'plant') return [];
   const setup = view.get('plantSetup', id);
+  // A vase stands indoors, which the hazard check reads from the setup.
+  if (edits.cutFlowers ?? cutFlowers) return setup ? edit('plantSetup', setup, { location: 'indoor' }) : [];
   const { speciesId = identity.speciesId } = edits;
   const days = setup?.baseWaterDays ?? null;
   const baseWaterDays =
@@ -64,6 +67,14 @@ function potChanges(view: HouseholdView, { id, identity, cutFlowers }: Member, e
     : [create('plantSetup', id, { memberId: id, ...DEFAULT_POT, ...values })];
 }
 
+/** Paused rather than deleted, so that switching back loses nothing. */
+function routinesAfterCutting(context: CommandContext, memberId: string, cutFlowers: boolean): Change[] {
+  const setActive = cutFlowers ? pauseRoutine : resumeRoutine;
+  return context.view
+    .ofMember('routine', memberId)
+    .flatMap(({ id, medicationId }) => (medicationId ? [] : setActive(id)(context)));
+}
+
 export const editMember =
   (memberId: string, edits: MemberEdits, ticks: readonly string[] = []): Command =>
   (context) => {
@@ -72,8 +83,11 @@ export const editMember =
     const { name, lifeStage, birthDate } = edits;
     assertNotInFuture(context, 'birthDate', birthDate);
     const identity = newIdentity(member, edits);
+    const switched = member.identity.kind === 'plant' && edits.cutFlowers === !member.cutFlowers;
+    const cutFlowers = switched ? edits.cutFlowers : undefined;
     const changes = [
-      ...edit('member', member, { name, lifeStage, birthDate, identity }),
+      ...edit('member', member, { name, lifeStage, birthDate, identity, cutFlowers }),
+      ...(switched ? routinesAfterCutting(context, memberId, !member.cutFlowers) : []),
       ...potChanges(view, member, edits),
       ...passGate(context, checkEdit(view, member, edits)?.cards ?? [], ticks),
     ];

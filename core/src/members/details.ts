@@ -4,6 +4,7 @@ import {
   dateSchema,
   type CommandContext,
   type Entity,
+  type HouseholdView,
   type LifeStage,
   type MemberIdentity,
   type MemberKind,
@@ -30,6 +31,10 @@ export function identityOf(kind: MemberKind, speciesId: string | null, fromPhoto
 
 export const estimatedWaterDays = (speciesId: string | null) =>
   (speciesId === null ? undefined : speciesById(speciesId)?.baseWaterDays) ?? null;
+
+/** Cut flowers have none, though one that was potted keeps its setup for a change of mind. */
+export const potOf = (view: HouseholdView, { id, cutFlowers }: Entity<'member'>) =>
+  cutFlowers ? undefined : view.get('plantSetup', id);
 
 /** A birth date outranks the chosen stage, which would go stale. */
 export const lifeStageOf = (

@@ -1,3 +1,3 @@
 export * from './add-member';
 export * from './change-member';
-export { DEFAULT_POT, estimatedWaterDays, identityOf, lifeStageOf } from './details';
+export { DEFAULT_POT, estimatedWaterDays, identityOf, lifeStageOf, potOf } from './details';

@@ -12,6 +12,7 @@ import {
   deleteMember,
   editMember,
   lifeStageOf,
+  potOf,
   unarchiveMember,
 } from '.';
 
@@ -196,6 +197,31 @@ describe('archiving and deleting', () => {
     expect(await phone.run(deleteMember('cat'))).toEqual([]);
     await expect(phone.run(editMember('cat', { name: 'M' }))).rejects.toMatchObject({
       code: 'noLongerExists',
+    });
+  });
+});
+
+describe('switching cut flowers', () => {
+  const plantRows = ({ world, phone }) =>
+    buildToday(phone.view, world.now).plants.flatMap(({ tasks }) => tasks);
+
+  it('stops a potted plant’s soil checks, and brings them back with its pot', async () => {
+    const home = await homeWith({ ...fern, pot: { light: 'low' }, routines: routinesOf(fern) });
+    const pot = () => potOf(home.phone.view, home.phone.view.get('member', 'fern'));
+    await home.phone.run(editMember('fern', { cutFlowers: true }));
+    expect([plantRows(home), pot()]).toEqual([[], undefined]);
+    await home.phone.run(editMember('fern', { cutFlowers: false }));
+    expect(plantRows(home).filter(({ isSoilCheck }) => isSoilCheck)).toHaveLength(1);
+    expect(pot().light).toBe('low');
+  });
+
+  it('gives a bouquet that was really a potted plant its pot', async () => {
+    const { phone } = await homeWith({ ...lily, cutFlowers: true });
+    await phone.run(editMember('lily', { cutFlowers: false, baseWaterDays: 4, pot: { drainage: false } }));
+    expect(potOf(phone.view, phone.view.get('member', 'lily'))).toMatchObject({
+      baseWaterDays: 4,
+      drainage: false,
+      light: 'medium',
     });
   });
 });

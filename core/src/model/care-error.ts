@@ -17,3 +17,13 @@ export function parseOrThrow<Schema extends z.ZodType>(schema: Schema, input: un
   const [issue] = result.error.issues;
   throw new CareError(issue?.message ?? 'invalid', issue?.path.join('.') || undefined);
 }
+
+/** The result, or `fallback` where a rule refuses it. Any other error is a fault, and is thrown on. */
+export function unlessRefused<Result>(work: () => Result, fallback: Result): Result {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof CareError) return fallback;
+    throw error;
+  }
+}

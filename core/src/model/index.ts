@@ -5,12 +5,10 @@ export * from './records';
 export * from './values';
 export * from './view';
 export { awayTermsSchema, type AwayTerms } from './away-records';
-export { logTypeSchema, MAX_WEIGHT_KG, weightSchema, type LogType } from './log-records';
+export { weightSchema, type LogType } from './log-records';
 export {
   evidenceSchema,
   lifeStageSchema,
-  memberIdentitySchema,
-  memberKindSchema,
   potSetupSchema,
   severitySchema,
   waterDaysSchema,
@@ -23,7 +21,6 @@ export {
 } from './member-records';
 export {
   intervalSchema,
-  repeatSchema,
   routineTypeSchema,
   scheduleSchema,
   type Dose,

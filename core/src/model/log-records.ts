@@ -10,9 +10,9 @@ import {
   timeOfDaySchema,
 } from './values';
 
-export const MAX_WEIGHT_KG = 500;
+const MAX_WEIGHT_KG = 500;
 
-export const logTypeSchema = z.enum([
+const logTypeSchema = z.enum([
   'note',
   'symptom',
   'medication-dose',

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { defineRecord } from './define-record';
 import { dateSchema, idSchema, instantSchema, nameSchema, orNull } from './values';
 
-export const memberKindSchema = z.enum(['animal', 'plant']);
+const memberKindSchema = z.enum(['animal', 'plant']);
 export const lifeStageSchema = z.enum(['young', 'adult', 'senior']);
 export const severitySchema = z.enum(['mild', 'moderate', 'severe']);
 export const evidenceSchema = z.enum(['confirmed', 'possible', 'uncertain']);
 
-export const memberIdentitySchema = z.object({
+const memberIdentitySchema = z.object({
   kind: memberKindSchema,
   speciesId: idSchema.nullable(),
   /** Copied from the species, so Today draws a member without loading the catalogue. */

@@ -23,7 +23,7 @@ export const routineTypeSchema = z.enum([
 
 export const intervalSchema = z.int('intervalRange').min(1, 'intervalRange').max(730, 'intervalRange');
 
-export const repeatSchema = z.discriminatedUnion('kind', [
+const repeatSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('fixed'), rrule: z.string().max(200) }),
   z.object({
     kind: z.literal('after-done'),
@@ -99,6 +99,8 @@ export const medication = defineRecord({
     name: nameSchema,
     dose: nameSchema,
     dates: openDateRangeSchema,
+    /** Its routines carry a copy, which is what Today shows. */
+    notes: textSchema.default(''),
     /** Kept apart from the schedules, so that an offline change of time cannot restart the course. */
     stoppedAt: orNull(instantSchema),
   },

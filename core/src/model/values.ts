@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 // Every message here is a key: the app translates it and shows it beside the field.
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const MAX_TEXT_LENGTH = 4000;
 
 export const idSchema = z.string().regex(/^[\w:.-]{1,120}$/, 'invalid');
@@ -24,8 +24,15 @@ export const nameSchema = textSchema
   .min(1, 'nameRequired')
   .refine((name) => name.length <= MAX_NAME_LENGTH || countGraphemes(name) <= MAX_NAME_LENGTH, 'nameTooLong');
 
+/** A number pasted from a contact or a web page brings direction marks, and its own spaces and dashes. */
 export const phoneSchema = z
   .string()
+  .overwrite((phone) =>
+    phone
+      .normalize('NFKC')
+      .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+      .replace(/[\u2010-\u2015\u2212]/g, '-'),
+  )
   .trim()
   .regex(/^(\+?[\d ()./-]{3,30})?$/, 'phoneInvalid');
 

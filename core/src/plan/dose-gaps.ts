@@ -1,4 +1,4 @@
-import { CareError, type HouseholdView, type Schedule } from '../model';
+import { unlessRefused, type HouseholdView, type Schedule } from '../model';
 import { routinesOfMedication } from './doses';
 import { ruleDays } from './occurrences';
 import { isFixed, lastDayOf, scheduleOf, stoppedAtOf, timeZoneOf, type Routine } from './schedules';
@@ -15,15 +15,9 @@ function timesAround(view: HouseholdView, routine: Routine, schedule: Schedule, 
   const timeZone = timeZoneOf(view);
   const date = dayOf(dueAt, timeZone);
   const last = earlierOf(addDays(date, days), lastDayOf(view, routine, schedule));
-  try {
-    return ruleDays(repeat.rrule, dates.start, addDays(date, -days), last).map((day) =>
-      instantAt(day, timeOfDay, timeZone),
-    );
-  } catch (error) {
-    // Today reports the unreadable routine by itself; its siblings still need their gaps.
-    if (error instanceof CareError) return [];
-    throw error;
-  }
+  // Today reports an unreadable routine by itself; its siblings still need their gaps.
+  const around = unlessRefused(() => ruleDays(repeat.rrule, dates.start, addDays(date, -days), last), []);
+  return around.map((day) => instantAt(day, timeOfDay, timeZone));
 }
 
 /** The scheduled dose just before or after this one, across all routines of its medication. */

@@ -96,7 +96,7 @@ export function dosesOf(view: HouseholdView, medication: Entity<'medication'>, n
 
 const minutesApart = (a: Dose, b: Dose) => Math.abs(Date.parse(a.at) - Date.parse(b.at)) / MINUTE_MS;
 
-export function areTooClose(a: Dose, b: Dose): boolean {
+function areTooClose(a: Dose, b: Dose): boolean {
   const [earlier, later] = a.at <= b.at ? [a, b] : [b, a];
   return minutesApart(a, b) < (later.minGapMinutes ?? earlier.minGapMinutes ?? DEFAULT_MIN_GAP_MINUTES);
 }
@@ -112,7 +112,7 @@ export const clashingDose = (doses: Dose[], planned: Dose): Dose | undefined =>
   );
 
 /** Doses that answer one task, or that were given close together by people who had not been warned. */
-export function doubledDoses(doses: Dose[]): Dose[][] {
+function doubledDoses(doses: Dose[]): Dose[][] {
   const groups: Dose[][] = [];
   const groupByTask = new Map<string | null, Dose[]>();
   let previous: { dose: Dose; group: Dose[] } | undefined;

@@ -1,12 +1,12 @@
-export { DAYS_AHEAD, doerOf, loggedAtOf, type Attempt } from './attempts';
+export { DAYS_AHEAD, doerOf } from './attempts';
 export * from './coming-up';
 export { doseWarning, type DoseWarning } from './dose-warning';
-export { doseSafety, mayLackDoses, type DoseSafety, type DoubleDose } from './doses';
+export { doseSafety, mayLackDoses, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';
 export { taskInstances } from './instances';
 export * from './medication-commands';
 export type { PlanProblem } from './member-tasks';
-export { occurrences, type Occurrence } from './occurrences';
+export { occurrences } from './occurrences';
 export * from './preview';
 export {
   recurrenceSchema,
@@ -28,21 +28,11 @@ export {
   saveRoutine,
   type RoutineInput,
   type RoutineSuggestion,
-  type ScheduleInput,
 } from './routine-commands';
 export { followsSoil, scheduleOf, timeZoneOf } from './schedules';
 export * from './soil';
-export {
-  isMine,
-  isOpen,
-  isSitter,
-  taskRef,
-  type Task,
-  type TaskInstance,
-  type TaskRef,
-  type TaskStatus,
-} from './task';
+export { isOpen, isSitter, type Task, type TaskInstance } from './task';
 export * from './task-commands';
 export * from './today';
 export * from './waterings';
-export { addDays, dayOf, daysBetween, instantAt, startOfDay, timeOf } from './zone';
+export { addDays, dayOf, daysBetween, instantAt, timeOf } from './zone';

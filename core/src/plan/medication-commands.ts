@@ -60,8 +60,8 @@ export const saveMedication =
       before !== undefined && isMedicationOver(view, before, now) && dates.end !== before.dates.end;
     const changes = [
       ...(before
-        ? edit('medication', before, { name, dose, dates, stoppedAt: resume ? null : undefined })
-        : [create('medication', medicationId, { memberId, name, dose, dates, createdAt: now })]),
+        ? edit('medication', before, { name, dose, dates, notes, stoppedAt: resume ? null : undefined })
+        : [create('medication', medicationId, { memberId, name, dose, dates, notes, createdAt: now })]),
       ...(times.length > 0
         ? arrangeRoutines(context, routines, details, schedule, { resume })
         : routines.map((routine) => remove(context, 'routine', routine.id))),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CareError, intervalSchema, parseOrThrow, type Repeat } from '../model';
+import { intervalSchema, parseOrThrow, unlessRefused, type Repeat } from '../model';
 import { ruleDays, ruleParts, type RuleParts } from './occurrences';
 import { addDays, dayNumber, daysBetween } from './zone';
 
@@ -49,12 +49,7 @@ function fromParts({ FREQ, INTERVAL = '1', BYDAY, ...others }: RuleParts, startD
 export function toRecurrence(repeat: Repeat, startDate: string): Recurrence | null {
   if (repeat.kind === 'soil') return { kind: 'soil' };
   if (repeat.kind === 'after-done') return { kind: 'after-done', every: repeat.days };
-  try {
-    return fromParts(ruleParts(repeat.rrule), startDate);
-  } catch (error) {
-    if (error instanceof CareError) return null;
-    throw error;
-  }
+  return unlessRefused(() => fromParts(ruleParts(repeat.rrule), startDate), null);
 }
 
 const monthNumber = (date: string) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));

@@ -18,7 +18,7 @@ import {
 } from './zone';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 /** However many doses lie ahead, they never crowd out the next two days' meals. */
 const SOON_MS = 2 * DAY_MS;

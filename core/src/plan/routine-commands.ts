@@ -13,6 +13,7 @@ import {
   type Change,
   type Command,
   type CommandContext,
+  type EditedValues,
   type Repeat,
   type RoutineType,
   type Schedule,
@@ -38,6 +39,8 @@ export interface RoutineInput extends ScheduleInput {
   title: string;
   type: RoutineType;
   notes?: string;
+  /** A plant's soil-check factors, saved with it. */
+  pot?: EditedValues<'plantSetup'> | null;
 }
 
 export interface RoutineSuggestion {
@@ -136,7 +139,7 @@ const logRoutine = (
 ) => logActivity(context, `plan.${what}`, { memberId, params: { title: title.trim() } });
 
 export const saveRoutine =
-  ({ id, memberId, title, type, notes, ...schedule }: RoutineInput): Command =>
+  ({ id, memberId, title, type, notes, pot, ...schedule }: RoutineInput): Command =>
   (context) => {
     const { view } = context;
     liveRecord(view, 'member', memberId);
@@ -147,7 +150,11 @@ export const saveRoutine =
       throw new CareError('soilNeedsWatering', 'type');
     }
     const details = { memberId, medicationId: null, title, type, notes };
-    const changes = arrangeRoutines(context, routine ? [routine] : [], details, schedule);
+    const setup = view.get('plantSetup', memberId);
+    const changes = [
+      ...arrangeRoutines(context, routine ? [routine] : [], details, schedule),
+      ...(setup && pot ? edit('plantSetup', setup, pot) : []),
+    ];
     if (changes.length === 0) return [];
     return [...changes, logRoutine(context, routine ? 'routineChanged' : 'routineAdded', details)];
   };

@@ -58,7 +58,7 @@ const NORTHERN = new Set(
 type Place = Pick<Entity<'household'>, 'country' | 'hemisphere'>;
 
 /** Null in tropical and unknown countries, which have no winter. */
-export function hemisphereOf({ country, hemisphere }: Place): 'north' | 'south' | null {
+function hemisphereOf({ country, hemisphere }: Place): 'north' | 'south' | null {
   if (hemisphere || !country) return hemisphere;
   return NORTHERN.has(country) ? 'north' : SOUTHERN.has(country) ? 'south' : null;
 }

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { difference, partition, sortBy } from 'es-toolkit';
 import {
   CareError,
   create,
@@ -74,6 +74,19 @@ export const removeLogEntry =
 export type LogLine =
   { kind: 'log'; record: Entity<'logEntry'> } | { kind: 'attempt'; record: Entity<'attempt'> };
 
+/** Second records of what was confirmed to be one dose. A vet reading the log must not count them. */
+function dosesRecordedTwice(view: HouseholdView, memberId: string): string[] {
+  const [same, twice] = partition(
+    view.ofMember('doseReview', memberId),
+    ({ answer }) => answer === 'same-dose',
+  );
+  const stands = (id: string) => !(view.get('attempt', id) ?? view.get('logEntry', id))?.deletedAt;
+  return difference(
+    same.flatMap(({ doseIds }) => doseIds.filter(stands).slice(1)),
+    twice.flatMap(({ doseIds }) => doseIds),
+  );
+}
+
 /** A member's entries and finished tasks by when they happened, newest first, after the month that is not loaded. */
 export function memberLog(view: HouseholdView, memberId: string, afterMonth = ''): LogLine[] {
   const lines: LogLine[] = [
@@ -88,5 +101,9 @@ export function memberLog(view: HouseholdView, memberId: string, afterMonth = ''
         record.outcome !== 'snoozed' && record.at.slice(0, 7) > afterMonth ? { kind: 'attempt', record } : [],
       ),
   ];
-  return sortBy(lines, [({ record }) => record.at]).reverse();
+  const repeats = new Set(dosesRecordedTwice(view, memberId));
+  return sortBy(
+    lines.filter(({ record }) => !repeats.has(record.id)),
+    [({ record }) => record.at],
+  ).reverse();
 }

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { addAwayPlan } from '../away';
 import { addMember, deleteMember } from '../members';
-import { TestWorld } from '../testing';
+import { answerDouble, completeTask, undoAttempts } from '../plan';
+import { testHome, TestWorld } from '../testing';
 import {
   addLogEntry,
   addPhoto,
@@ -12,6 +13,7 @@ import {
   mealsOf,
   memberLog,
   pictureIdOf,
+  readWeight,
   removeLogEntry,
   removeMeal,
   saveMeal,
@@ -114,3 +116,43 @@ it('lets a sitter add, correct and remove their own notes, and nothing else', as
     await expect(sitter.run(command)).rejects.toThrow('forbidden');
   }
 });
+
+it.each([
+  [' 4,5 ', 'kg', { kg: 4.5, unit: 'kg' }],
+  ['4,5 kg', 'lb', { kg: 4.5, unit: 'kg' }],
+  ['35G', 'kg', { kg: 0.035, unit: 'g' }],
+  ['10 lbs.', 'kg', { kg: 4.5359237, unit: 'lb' }],
+])('reads the weight "%s" with %s chosen', (text, unit, weight) =>
+  expect(readWeight(text, unit, 'en')).toEqual(weight),
+);
+
+it.each([
+  ['4500 kg', 'weightRange'],
+  ['0', 'weightRange'],
+  ['4,500', 'amountAmbiguous'],
+  ['400 mg', 'amountInvalid'],
+  ['9 lb 4 oz', 'amountInvalid'],
+  ['', 'amountInvalid'],
+])('refuses the weight "%s" as %s', (text, code) =>
+  expect(() => readWeight(text, 'kg', 'en')).toThrow(`amount: ${code}`),
+);
+
+it.each([
+  ['same-dose', 1],
+  ['given-twice', 2],
+])(
+  'lists a double answered %s as %d in the log, and as one once the first is undone',
+  async (answer, count) => {
+    const home = await testHome('2027-04-05 06:00');
+    const id = await home.saveInsulin();
+    const b = await home.world.invite(home.phone, 'B');
+    home.setTime('2027-04-05 07:00');
+    for (const phone of [home.phone, b]) await phone.run(completeTask(home.rows(phone)[0]));
+    await home.sync(home.phone, b);
+    const [double] = home.today().doubles;
+    await home.phone.run(answerDouble(id, double.id, answer));
+    expect(memberLog(home.phone.view, 'cat')).toHaveLength(count);
+    await home.phone.run(undoAttempts(double.id));
+    expect(memberLog(home.phone.view, 'cat')).toHaveLength(1);
+  },
+);

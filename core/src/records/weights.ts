@@ -1,4 +1,4 @@
-import type { Entity, HouseholdView } from '../model';
+import { CareError, typedAmountSchema, weightSchema, type Entity, type HouseholdView } from '../model';
 
 export type Weight = NonNullable<Entity<'logEntry'>['weight']>;
 export type WeightUnit = Weight['unit'];
@@ -14,6 +14,19 @@ export const weightOf = (amount: number, unit: WeightUnit): Weight => ({
 });
 
 export const amountIn = ({ kg }: Weight, unit: WeightUnit) => tidy(kg / KG_PER[unit]);
+
+const UNIT_AT_END = /(kg|g|lb)s?\.?\s*$/i;
+
+/** A typed weight, in `unit` unless the text names its own, as in "4,5 kg". */
+export function readWeight(text: string, unit: WeightUnit, locale: string): Weight {
+  const named = weightSchema.shape.unit.safeParse(UNIT_AT_END.exec(text)?.[1]?.toLowerCase()).data;
+  const schema = typedAmountSchema(locale)
+    .transform((amount) => weightOf(amount, named ?? unit))
+    .pipe(weightSchema);
+  const { data, error } = schema.safeParse(text.replace(UNIT_AT_END, ''));
+  if (!data) throw new CareError(error.issues[0]?.message ?? 'amountInvalid', 'amount');
+  return data;
+}
 
 /** Oldest first. */
 export const weighings = (view: HouseholdView, memberId: string) =>

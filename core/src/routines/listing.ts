@@ -48,7 +48,7 @@ export function listedMedication(
     routineIds: routines.map(({ id }) => id),
     schedule: schedules[0],
     times: uniq(schedules.map(({ timeOfDay }) => timeOfDay)).sort(),
-    notes: routines[0]?.notes ?? '',
+    notes: routines[0]?.notes ?? medication.notes,
     isOver: isMedicationOver(view, medication, now),
   };
 }

@@ -1,5 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit';
-import { CareError, type Command, type HouseholdView } from '../model';
+import { unlessRefused, type Command, type HouseholdView } from '../model';
 import {
   addDays,
   dayOf,
@@ -34,14 +34,7 @@ function nextTasksOf(view: HouseholdView, routineId: string, now: string, count:
 
 /** The open tasks of these routines, soonest first. One that cannot be planned has none. */
 export function nextTasks(view: HouseholdView, routineIds: readonly string[], now: string, count: number) {
-  const tasks = routineIds.flatMap((id) => {
-    try {
-      return nextTasksOf(view, id, now, count);
-    } catch (error) {
-      if (error instanceof CareError) return [];
-      throw error;
-    }
-  });
+  const tasks = routineIds.flatMap((id) => unlessRefused(() => nextTasksOf(view, id, now, count), []));
   return sortBy(tasks, ['dueAt']).slice(0, count);
 }
 
@@ -55,12 +48,9 @@ export function previewTasks(
   { routineIds, now, count }: { routineIds: readonly string[]; now: string; count: number },
 ): TaskInstance[] | null {
   let ids = 0;
-  try {
+  return unlessRefused(() => {
     const changes = save({ view, now, newId: () => `preview-${ids++}` });
     const touched = changes.filter(({ type }) => type === 'routine').map(({ id }) => id);
     return nextTasks(viewAfter(view, changes), uniq([...routineIds, ...touched]), now, count);
-  } catch (error) {
-    if (error instanceof CareError) return null;
-    throw error;
-  }
+  }, null);
 }

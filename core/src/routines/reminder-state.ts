@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CareError, dateSchema, idSchema, instantSchema, type HouseholdView } from '../model';
+import { dateSchema, idSchema, instantSchema, unlessRefused, type HouseholdView } from '../model';
 import { isOpen, taskInstances } from '../plan';
 
 /** What a notification carries. The phone stores it, so it is checked when it comes back. */
@@ -22,11 +22,6 @@ export function isStillDue(
   const routine = view.get('routine', task.routineId);
   const member = routine && view.get('member', routine.memberId);
   if (!routine || routine.deletedAt || !member || member.deletedAt || member.archived) return false;
-  try {
-    const tasks = taskInstances(view, routine, task.date, task.date, now);
-    return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
-  } catch (error) {
-    if (error instanceof CareError) return false;
-    throw error;
-  }
+  const tasks = unlessRefused(() => taskInstances(view, routine, task.date, task.date, now), []);
+  return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
 }

@@ -8,8 +8,8 @@ import {
   saveMedication,
   saveRoutine,
 } from '../plan';
-import { TestWorld } from '../testing';
-import { listRoutines, nextTasks, openSuggestions, previewTasks } from '.';
+import { addPlant, TestWorld } from '../testing';
+import { listMedications, listRoutines, nextTasks, openSuggestions, previewTasks } from '.';
 
 const daily = {
   memberId: 'cat',
@@ -101,4 +101,27 @@ it('suggests by the life stage of the day, and never what was taken in another l
 
   await owner.run(addSuggestedRoutines('cat', forKitten.slice(1)));
   expect(offered('2027-01-06', 'en', 'de')).toMatchObject([{ key: forKitten[0].key }]);
+});
+
+it('keeps a medication’s notes when it becomes as needed, and when it is scheduled again', async () => {
+  const { world, owner } = await home();
+  const pill = { ...daily, name: 'Painkiller', dose: '1 ml', notes: 'With food' };
+  const [{ id }] = await owner.run(saveMedication({ ...pill, times: ['07:00'] }));
+  await owner.run(saveMedication({ ...pill, id, times: [] }));
+  const [{ notes }] = listMedications(owner.view, 'cat', world.now);
+  expect(notes).toBe('With food');
+  await owner.run(saveMedication({ ...pill, id, notes, times: ['09:00'] }));
+  expect(buildToday(owner.view, world.now).animals[0].tasks[0].routine.notes).toBe('With food');
+});
+
+it('names who changed only the pot from a soil check’s editor', async () => {
+  const { owner } = await home();
+  await owner.run(addPlant('fern'));
+  const check = { ...feed, memberId: 'fern', type: 'soil-check', repeat: { kind: 'soil' } };
+  const [{ id }] = await owner.run(saveRoutine(check));
+  const changes = await owner.run(saveRoutine({ ...check, id, pot: { light: 'low' } }));
+  expect(changes).toMatchObject([
+    { values: { light: 'low' } },
+    { values: { actionKey: 'plan.routineChanged' } },
+  ]);
 });

@@ -4,11 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPicture } from '@/components/art';
+import { EndPlanButton } from '@/components/away/end-plan-button';
 import { contactLines, handoffAsText, memberLines, type HandoffLine } from '@/components/away/handoff-text';
-import { EndPlanButton, SitterSection } from '@/components/away/plan-controls';
+import { SitterSection } from '@/components/away/sitter-section';
 import { datesText } from '@/components/away/plan-text';
+import { UnavailableScreen } from '@/components/members/unavailable-screen';
 import { LogEntrySheet, type LogDraft } from '@/components/records/log-entry-sheet';
-import { GoneScreen } from '@/components/routines/editor-parts';
 import { dial } from '@/components/safety/dial';
 import {
   Banner,
@@ -61,7 +62,7 @@ export function Handoff({ planId }: { planId: string }) {
   const now = useNow();
   const [note, setNote] = useState<LogDraft>();
   const plan = view.get('awayPlan', planId);
-  if (!plan || plan.deletedAt) return <GoneScreen />;
+  if (!plan || plan.deletedAt) return <UnavailableScreen reason="record" />;
 
   const sitting = isSitter(view);
   const leftOut = medicatedAndLeftOut(view, plan.memberIds, now).map(({ name }) => name);

@@ -27,6 +27,9 @@ import {
 import { useFromView, useRole } from '@/hooks/use-household';
 import type { ScreenProps } from '../navigation/route-types';
 
+/** Past this, a name is set smaller so that it shows whole. */
+const LONG_NAME = 24;
+
 export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDetail'>) {
   const { t, i18n } = useTranslation(['records', 'members']);
   const { memberId, tab = 'overview' } = route.params;
@@ -93,9 +96,8 @@ export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDet
         <MemberPicture member={member} size={72} />
         <View className="flex-1 items-start gap-0.5">
           <Text
-            variant="display"
+            variant={member.name.length > LONG_NAME ? 'heading' : 'display'}
             level={1}
-            numberOfLines={4}
             maxFontSizeMultiplier={1.2}
             className="max-w-full"
           >

@@ -8,8 +8,8 @@ import {
 } from '@household-care/core/routines';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
 import { UnavailableScreen } from '@/components/members/unavailable-screen';
-import { ConfirmedCommand, GoneScreen } from '@/components/routines/editor-parts';
 import { RepeatFields } from '@/components/routines/repeat-fields';
 import { RotaField } from '@/components/routines/rota-field';
 import { newDraft, useRoutineForm, type RoutineDraft } from '@/components/routines/routine-form';
@@ -32,7 +32,7 @@ export function MedicationEditor({ memberId, medicationId }: StackParams['Medica
   const member = view.get('member', memberId);
   const medication = medicationId ? view.get('medication', medicationId) : undefined;
   if (isSitter(view)) return <UnavailableScreen reason="sitter" />;
-  if (!member || (medicationId && !medication)) return <GoneScreen />;
+  if (!member || (medicationId && !medication)) return <UnavailableScreen reason="record" />;
   return <MedicationForm member={member} saved={medication && listedMedication(view, medication, now)} />;
 }
 
@@ -52,7 +52,7 @@ function MedicationForm({ member, saved }: { member: Entity<'member'>; saved?: L
   const run = useRun();
   const form = useRoutineForm(draftOf(saved, useHomeDate()));
   const guard = useDiscardGuard(form.dirty);
-  const [title, kind] = useWatch({ control: form.control, name: ['title', 'kind'] });
+  const title = useWatch({ control: form.control, name: 'title' });
   const id = saved?.medication.id;
   const twin =
     !form.busy &&
@@ -105,9 +105,7 @@ function MedicationForm({ member, saved }: { member: Entity<'member'>; saved?: L
       <DatesFields form={form} />
       <RotaField form={form} />
       <SchedulePreview form={form} routineIds={saved?.routineIds ?? []} save={command} idle={saved?.isOver} />
-      {kind !== 'as-needed' && (
-        <FormField optional multiline form={form} name="notes" label={t('fields.notes')} />
-      )}
+      <FormField optional multiline form={form} name="notes" label={t('fields.notes')} />
       {saved && !saved.isOver && (
         <ConfirmedCommand
           icon="stop-circle-outline"
@@ -120,7 +118,6 @@ function MedicationForm({ member, saved }: { member: Entity<'member'>; saved?: L
       )}
       {saved && (
         <ConfirmedCommand
-          icon="trash-outline"
           label={t('common:actions.delete')}
           title={t('medication.deleteTitle', { name: saved.medication.name })}
           message={t('medication.deleteMessage')}

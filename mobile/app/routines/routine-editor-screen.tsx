@@ -1,4 +1,5 @@
-import { edit, type Command, type Entity, type HouseholdView } from '@household-care/core/model';
+import { potOf } from '@household-care/core/members';
+import { type Entity, type HouseholdView } from '@household-care/core/model';
 import {
   deleteRoutine,
   isSitter,
@@ -10,8 +11,8 @@ import {
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
 import { UnavailableScreen } from '@/components/members/unavailable-screen';
-import { ConfirmedCommand, GoneScreen } from '@/components/routines/editor-parts';
 import { RepeatFields } from '@/components/routines/repeat-fields';
 import { RotaField } from '@/components/routines/rota-field';
 import { newDraft, useRoutineForm, type RoutineDraft } from '@/components/routines/routine-form';
@@ -37,13 +38,13 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const member = view.get('member', memberId);
   const routine = routineId ? view.get('routine', routineId) : undefined;
   if (isSitter(view)) return <UnavailableScreen reason="sitter" />;
-  if (!member || (routineId && !routine)) return <GoneScreen />;
+  if (!member || (routineId && !routine)) return <UnavailableScreen reason="record" />;
   if (!routine?.medicationId) return <RoutineEditor member={member} routine={routine} />;
   return <MedicationEditor memberId={memberId} medicationId={routine.medicationId} />;
 }
 
 function draftOf(view: HouseholdView, { member, routine }: EditorProps, today: string): RoutineDraft {
-  const setup = view.get('plantSetup', member.id);
+  const setup = potOf(view, member);
   const pot = setup
     ? pick(setup, ['potMaterial', 'drainage', 'soilMix', 'light', 'location', 'baseWaterDays'])
     : null;
@@ -70,16 +71,7 @@ function RoutineEditor({ member, routine }: EditorProps) {
   const canFollowSoil = pot !== null && (type === 'water' || type === 'soil-check');
   const paused = routine && scheduleOf(view, routine.id)?.active === false;
 
-  const command =
-    ({ pot, ...draft }: RoutineDraft): Command =>
-    (context) => {
-      const setup = context.view.get('plantSetup', member.id);
-      return [
-        ...(setup && pot ? edit('plantSetup', setup, pot) : []),
-        ...saveRoutine({ ...draft, id: routine?.id, memberId: member.id })(context),
-      ];
-    };
-
+  const command = (draft: RoutineDraft) => saveRoutine({ ...draft, id: routine?.id, memberId: member.id });
   const save = form.submit(async (draft) => {
     await run(command(draft));
     toast(t('editor.saved'));
@@ -119,7 +111,6 @@ function RoutineEditor({ member, routine }: EditorProps) {
       )}
       {routine && (
         <ConfirmedCommand
-          icon="trash-outline"
           label={t('common:actions.delete')}
           title={t('editor.deleteTitle', { title: routine.title })}
           message={t('editor.deleteMessage')}

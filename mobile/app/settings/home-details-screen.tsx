@@ -4,6 +4,7 @@ import { getAllTimezones } from 'countries-and-timezones';
 import { pickBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '@/components/members/unavailable-screen';
 import {
   Bound,
   Button,
@@ -14,7 +15,7 @@ import {
   useDiscardGuard,
   useZodForm,
 } from '@/components/ui';
-import { useHousehold } from '@/hooks/use-household';
+import { useHousehold, useRole } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
 import { countryOptions } from '@/i18n/countries';
@@ -32,6 +33,7 @@ export function HomeDetailsScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const { language } = useFormat();
   const run = useRun();
+  const role = useRole();
   const { name, timeZone, country, hemisphere, ownerPhone } = useHousehold();
   const form = useZodForm(detailsSchema, { name, timeZone, country, hemisphere, ownerPhone });
   const guard = useDiscardGuard(form.dirty);
@@ -50,6 +52,8 @@ export function HomeDetailsScreen() {
     [timeZone],
   );
   const hemispheres = [null, 'north', 'south'] as const;
+
+  if (role !== 'owner') return <UnavailableScreen reason="owner" />;
 
   return (
     <Screen

@@ -6,7 +6,7 @@ import { useNow } from '@/stores/clock';
 import { neverChanges, useHouseholds } from '@/stores/households';
 
 /** A sitter's copy locks at the known end time even offline. It is cleared only when the server says so. */
-export function hasAccessLapsed({ snapshot: { view } }: Replica, now: string) {
+function hasAccessLapsed({ snapshot: { view } }: Replica, now: string) {
   const terms = view && actorIn(view.householdId, view.access, view.meId)?.terms;
   return Boolean(view && terms && now >= sitterAccessEndsAt(terms, householdOf(view).timeZone));
 }

@@ -8,7 +8,7 @@ import {
 } from '@household-care/core/catalog';
 import { householdOf, type HouseholdView } from '@household-care/core/model';
 import { dayOf } from '@household-care/core/plan';
-import { mealText } from '@/components/records/meals-tab';
+import { mealText } from '@/components/records/log-text';
 import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
 import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
 import { routineIcons } from '@/components/routines/routine-icons';

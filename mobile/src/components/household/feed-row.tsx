@@ -1,6 +1,7 @@
 import type { FeedEntry } from '@household-care/core/household';
 import { householdOf, type HouseholdView } from '@household-care/core/model';
 import { View } from 'react-native';
+import { joinDetails } from '@/components/join-details';
 import { PersonAvatar, Text } from '@/components/ui';
 import { personName } from '@/hooks/use-person-name';
 import { useFormat } from '@/i18n';
@@ -10,7 +11,7 @@ export function FeedRow({ view, entry, time }: { view: HouseholdView; entry: Fee
   const format = useFormat();
   const name = personName(view, entry.personId);
   const { text, details } = feedText(view, entry);
-  const detail = details.filter(Boolean).join(' · ');
+  const detail = joinDetails(...details);
   return (
     <View accessible testID="feed-entry" className="flex-row gap-3 py-2.5">
       <PersonAvatar name={name} size={36} />

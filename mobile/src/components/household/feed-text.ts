@@ -1,5 +1,6 @@
 import type { FeedEntry } from '@household-care/core/household';
 import { householdOf, roleSchema, type Entity, type HouseholdView } from '@household-care/core/model';
+import { attemptText, entryDetails } from '@/components/records/log-text';
 import { personName } from '@/hooks/use-person-name';
 import { activityText, currentFormat, i18n } from '@/i18n';
 
@@ -24,9 +25,9 @@ function attemptLine(view: HouseholdView, attempt: Entity<'attempt'>, undone: bo
   const title = view.get('routine', attempt.routineId)?.title ?? '';
   const memberName = view.get('member', attempt.memberId)?.name;
   if (undone) return { text: i18n.t('household:feed.undone', { title }), details: [memberName] };
-  const { doneBy, loggedAt, at, dose, note, outcome } = attempt;
+  const { doneBy, loggedAt, at, dose, note } = attempt;
   return {
-    text: i18n.t(`household:feed.attempt.${outcome}`, { title }),
+    text: attemptText(view, attempt),
     details: [
       memberName,
       dose,
@@ -44,6 +45,10 @@ export function feedText(view: HouseholdView, { kind, record }: FeedEntry): Feed
   if (kind !== 'log') return attemptLine(view, record, kind === 'undo');
   return {
     text: i18n.t(`household:feed.log.${record.type}`),
-    details: [view.get('member', record.memberId)?.name, record.dose, record.text && `“${record.text}”`],
+    details: [
+      view.get('member', record.memberId)?.name,
+      ...entryDetails(view, record),
+      record.text && `“${record.text}”`,
+    ],
   };
 }

@@ -1,3 +1,4 @@
+import { openPlans } from '@household-care/core/away';
 import type { Membership } from '@household-care/core/model';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -7,6 +8,7 @@ import { datesText } from '@/components/away/plan-text';
 import { ConfirmDialog, Row, Section, toast, type IconName } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useHouseholdApi } from '@/hooks/use-household-api';
+import { useNow } from '@/stores/clock';
 
 interface PersonAction {
   key: 'makeCarer' | 'makeSitter' | 'handOver' | 'remove' | 'leave';
@@ -29,6 +31,7 @@ export function PersonActions({
 }) {
   const { t } = useTranslation('household');
   const view = useView();
+  const now = useNow();
   const online = useHouseholdApi();
   const [chosen, setChosen] = useState<PersonAction>();
   const run = useMutation({
@@ -39,10 +42,7 @@ export function PersonActions({
   });
 
   const { personId, role } = person;
-  const plans = view
-    .all('awayPlan')
-    .filter(({ endedAt }) => endedAt === null)
-    .slice(-3);
+  const plans = openPlans(view, now);
   const roleChanges: PersonAction[] =
     role === 'sitter'
       ? [

@@ -2,10 +2,11 @@ import { removeGrocery, saveGrocery } from '@household-care/core/lists';
 import { nameSchema, type Entity } from '@household-care/core/model';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormField, Sheet, useZodForm } from '@/components/ui';
+import { positiveAmount } from '@/components/forms/amount-schemas';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { Button, FormField, useZodForm } from '@/components/ui';
 import { useRun, useRunOrToast } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
-import { positiveAmount } from './amount-fields';
 
 export function GrocerySheet({ item, onClose }: { item: Entity<'groceryItem'>; onClose: () => void }) {
   const { t } = useTranslation(['lists', 'common']);
@@ -18,13 +19,7 @@ export function GrocerySheet({ item, onClose }: { item: Entity<'groceryItem'>; o
   });
   const save = form.submit((values) => run(saveGrocery(values, item)).then(onClose));
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={form.dirty}
-      title={t('groceries.edit')}
-      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
-    >
+    <FormSheet form={form} onSave={save} onClose={onClose} title={t('groceries.edit')}>
       <FormField form={form} name="text" label={t('groceries.item')} />
       <FormField form={form} name="qty" label={t('quantity')} inputMode="decimal" />
       <Button
@@ -33,6 +28,6 @@ export function GrocerySheet({ item, onClose }: { item: Entity<'groceryItem'>; o
         label={t('common:actions.remove')}
         onPress={() => void runOrToast(removeGrocery(item.id)).then(onClose)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

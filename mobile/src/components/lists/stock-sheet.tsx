@@ -1,10 +1,10 @@
 import { adjustStock, type Stock } from '@household-care/core/lists';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { positiveAmount } from '@/components/forms/amount-schemas';
 import { Button, FormField, Sheet, useZodForm } from '@/components/ui';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
-import { positiveAmount } from './amount-fields';
 
 export function StockSheet({ stock: { supply, qty }, onClose }: { stock: Stock; onClose: () => void }) {
   const { t } = useTranslation('lists');

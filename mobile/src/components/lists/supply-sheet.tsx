@@ -1,13 +1,14 @@
 import { removeSupply, saveSupply, type Stock } from '@household-care/core/lists';
 import { nameSchema } from '@household-care/core/model';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
-import { RemoveButton } from '@/components/records/remove-button';
-import { Button, FormField, Sheet, useZodForm } from '@/components/ui';
+import { AmountAndUnit } from '@/components/forms/amount-and-unit';
+import { amountFromZero } from '@/components/forms/amount-schemas';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { FormField, useZodForm } from '@/components/ui';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
-import { amountFromZero } from './amount-fields';
 
 export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => void }) {
   const { t } = useTranslation(['lists', 'common']);
@@ -29,31 +30,14 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
   );
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
+      onSave={save}
       onClose={onClose}
-      dirty={form.dirty}
       title={t(supply ? 'supplies.edit' : 'supplies.add')}
-      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
     >
       <FormField form={form} name="name" label={t('supplies.name')} />
-      <View className="flex-row flex-wrap gap-3">
-        <FormField
-          className="grow basis-28"
-          form={form}
-          name="qty"
-          label={t('quantity')}
-          inputMode="decimal"
-        />
-        <FormField
-          className="grow basis-28"
-          form={form}
-          name="unit"
-          label={t('supplies.unit')}
-          placeholder={t('supplies.unitExample')}
-          autoCapitalize="none"
-        />
-      </View>
+      <AmountAndUnit form={form} amount="qty" unit="unit" label={t('quantity')} />
       <FormField
         form={form}
         name="lowThreshold"
@@ -62,13 +46,13 @@ export function SupplySheet({ stock, onClose }: { stock?: Stock; onClose: () => 
         inputMode="decimal"
       />
       {supply && (
-        <RemoveButton
+        <ConfirmedCommand
           label={t('common:actions.delete')}
-          question={t('supplies.deleteQuestion', { name: supply.name })}
+          title={t('supplies.deleteQuestion', { name: supply.name })}
           command={removeSupply(supply.id)}
-          onRemoved={onClose}
+          onDone={onClose}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -11,8 +11,9 @@ import { Button, StepShell, toast, useDiscardGuard } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { device } from '@/services/device';
-import { KindChoices, NewMemberFields } from './add-steps';
 import { ChosenSpecies } from './chosen-species';
+import { KindChoices } from './kind-choices';
+import { MemberFields } from './member-fields';
 import { blankDraft, useMemberForm, type MemberDraft } from './member-form';
 import { ADD_STEPS, RoutinesStep } from './routines-step';
 import { SpeciesSearch } from './species-search';
@@ -126,7 +127,7 @@ export function AddMemberFlow({ start, pot = blankDraft.pot, onAnother }: AddMem
       {step === 3 && (
         <>
           <ChosenSpecies form={form} onChange={() => setStep(2)} onMatch={setSpecies} />
-          <NewMemberFields form={form} />
+          <MemberFields isNew form={form} />
         </>
       )}
       {checking && (

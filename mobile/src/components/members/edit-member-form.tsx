@@ -3,6 +3,7 @@ import {
   checkEdit,
   DEFAULT_POT,
   editMember,
+  estimatedWaterDays,
   type MemberEdits,
   type NewMember,
 } from '@household-care/core/members';
@@ -12,35 +13,35 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { MemberCheckSheet } from '@/components/hazards/member-check-sheet';
-import { Button, DetailHeader, FormField, Screen, Sheet, useDiscardGuard } from '@/components/ui';
+import { Button, DetailHeader, Screen, Sheet, useDiscardGuard } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
-import { AnimalFields } from './animal-fields';
 import { ChosenSpecies } from './chosen-species';
-import { hasPot, useMemberForm } from './member-form';
+import { MemberFields } from './member-fields';
+import { useMemberForm } from './member-form';
 import { MemberRemoval } from './member-removal';
-import { PotFields } from './pot-fields';
 import { SpeciesSearch } from './species-search';
 import { useChooseSpecies } from './use-choose-species';
 
 type Member = Entity<'member'>;
 
-function savedValues(view: HouseholdView, { id, name, identity, lifeStage, birthDate }: Member) {
+function savedValues(view: HouseholdView, { id, name, identity, lifeStage, birthDate, cutFlowers }: Member) {
   const setup = view.get('plantSetup', id);
   return {
     name,
     lifeStage,
     birthDate,
+    cutFlowers,
     speciesId: identity.speciesId,
     pot: setup ? potSetupSchema.parse(setup) : DEFAULT_POT,
-    baseWaterDays: setup?.baseWaterDays ?? null,
+    baseWaterDays: setup ? setup.baseWaterDays : estimatedWaterDays(identity.speciesId),
   };
 }
 
 /** Compared with the form as it opened, so an edit that a housemate made meanwhile stands. */
 function editsSince(opened: ReturnType<typeof savedValues>, input: NewMember): MemberEdits {
-  const plain = pick(input, ['name', 'lifeStage', 'birthDate', 'speciesId', 'baseWaterDays']);
+  const plain = pick(input, ['name', 'lifeStage', 'birthDate', 'cutFlowers', 'speciesId', 'baseWaterDays']);
   const edits = pickBy(plain, (value, field) => value !== opened[field]);
   return {
     ...edits,
@@ -68,7 +69,6 @@ export function EditMemberForm({ member, proposedSpeciesId }: EditMemberFormProp
     ...opened,
     kind,
     fromPhoto,
-    cutFlowers: member.cutFlowers,
     lastWateredOn: null,
     pot: { ...opened.pot, potDiameterCm: asText(opened.pot.potDiameterCm) },
     baseWaterDays: asText(opened.baseWaterDays),
@@ -112,15 +112,7 @@ export function EditMemberForm({ member, proposedSpeciesId }: EditMemberFormProp
         onChange={() => setSearching(true)}
         onMatch={setSpecies}
       />
-      <FormField
-        form={form}
-        name="name"
-        label={t('fields.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      {kind === 'animal' && <AnimalFields form={form} />}
-      {hasPot({ kind, cutFlowers: member.cutFlowers }) && <PotFields form={form} />}
+      <MemberFields form={form} />
       <MemberRemoval member={member} leave={guard.leave} />
       <Sheet tall open={searching} onClose={() => setSearching(false)} title={t('fields.changeSpecies')}>
         <SpeciesSearch

@@ -3,8 +3,12 @@ import type { Command, Entity } from '@household-care/core/model';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listMedications } from '@household-care/core/routines';
 import { Button, ConfirmDialog, Row, Section, toast } from '@/components/ui';
+import { useView } from '@/hooks/use-household';
 import { useRunOrToast } from '@/hooks/use-run';
+import { useFormat } from '@/i18n';
+import { useNow } from '@/stores/clock';
 import { UnarchiveSheet } from './unarchive-sheet';
 
 type Member = Entity<'member'>;
@@ -68,7 +72,13 @@ export function DeleteMemberDialog({ member, leave, onClose }: RemovalProps & { 
 export function MemberRemoval({ member, leave }: RemovalProps) {
   const { t } = useTranslation(['members', 'common']);
   const { archive } = useRemoval(member, leave);
-  const [asking, setAsking] = useState<'delete' | 'restore'>();
+  const [asking, setAsking] = useState<'archive' | 'delete' | 'restore'>();
+  const now = useNow();
+  const medications = listMedications(useView(), member.id, now).flatMap(({ medication, isOver }) =>
+    isOver ? [] : medication.name,
+  );
+  const format = useFormat();
+  const archiveOrAsk = medications.length > 0 ? () => setAsking('archive') : archive;
   const close = () => setAsking(undefined);
 
   return (
@@ -80,7 +90,7 @@ export function MemberRemoval({ member, leave }: RemovalProps) {
           icon={member.archived ? 'arrow-undo-outline' : 'archive-outline'}
           title={t(member.archived ? 'archive.restore' : 'archive.action')}
           subtitle={t(member.archived ? 'archive.restoreNote' : 'archive.note')}
-          onPress={member.archived ? () => setAsking('restore') : archive}
+          onPress={member.archived ? () => setAsking('restore') : archiveOrAsk}
         />
         <Row
           chevron={false}
@@ -90,6 +100,19 @@ export function MemberRemoval({ member, leave }: RemovalProps) {
           onPress={() => setAsking('delete')}
         />
       </Section>
+      <ConfirmDialog
+        destructive
+        open={asking === 'archive'}
+        icon="archive-outline"
+        title={t('archive.title', { name: member.name })}
+        message={t('archive.stopsMedication', { names: format.list(medications) })}
+        confirmLabel={t('archive.action')}
+        onConfirm={() => {
+          close();
+          archive();
+        }}
+        onCancel={close}
+      />
       {asking === 'delete' && <DeleteMemberDialog member={member} leave={leave} onClose={close} />}
       {asking === 'restore' && <UnarchiveSheet member={member} onClose={close} />}
     </>

@@ -1,6 +1,7 @@
 import { householdHazards, unacknowledgedHazards, uncheckedPairs } from '@household-care/core/hazards';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/components/join-details';
 import { Row, Section } from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 
@@ -30,7 +31,7 @@ export function MembersShortcuts() {
         icon={worst ? 'warning' : 'list'}
         tone={worst?.hazard.severity ?? 'neutral'}
         title={t('hazards:overview.title')}
-        subtitle={summary.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(...summary)}
         onPress={() => navigation.navigate('HazardOverview')}
       />
     </Section>

@@ -1,15 +1,14 @@
 import { estimatedWaterDays } from '@household-care/core/members';
-import { potSetupSchema } from '@household-care/core/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Bound, ChipGroup, FormField, SectionTitle, SwitchRow } from '@/components/ui';
+import { FormField, SectionTitle } from '@/components/ui';
 import type { MemberForm } from './member-form';
-
-const CHOICES = ['location', 'light', 'potMaterial', 'soilMix'] as const;
+import { PotChoices } from './pot-choices';
 
 export function PotFields({ form }: { form: MemberForm }) {
   const { t } = useTranslation('members');
-  const estimate = estimatedWaterDays(useWatch({ control: form.control, name: 'speciesId' }));
+  const [speciesId, pot] = useWatch({ control: form.control, name: ['speciesId', 'pot'] });
+  const estimate = estimatedWaterDays(speciesId);
 
   return (
     <>
@@ -22,23 +21,10 @@ export function PotFields({ form }: { form: MemberForm }) {
         suffix={t('fields.days')}
       />
       <SectionTitle title={t('fields.potSetup')} />
-      {CHOICES.map((field) => (
-        <Bound key={field} form={form} name={`pot.${field}`}>
-          {(input) => (
-            <ChipGroup
-              label={t(`fields.${field}`)}
-              options={potSetupSchema.shape[field].options.map((value) => ({
-                value,
-                label: t(`pot.${value}`),
-              }))}
-              {...input}
-            />
-          )}
-        </Bound>
-      ))}
-      <Bound form={form} name="pot.drainage">
-        {({ value, onChange }) => <SwitchRow flush title={t('fields.drainage')} {...{ value, onChange }} />}
-      </Bound>
+      <PotChoices
+        value={pot}
+        onChange={(changed) => form.setValue('pot', { ...pot, ...changed }, { shouldDirty: true })}
+      />
       <FormField
         optional
         form={form}

@@ -1,5 +1,5 @@
 import { speciesById, speciesName } from '@household-care/core/catalog';
-import { lifeStageOf } from '@household-care/core/members';
+import { lifeStageOf, potOf } from '@household-care/core/members';
 import { householdOf, type Entity } from '@household-care/core/model';
 import { lastWateredAt } from '@household-care/core/plan';
 import { weighings } from '@household-care/core/records';
@@ -22,7 +22,7 @@ export function CareCard({ member }: { member: Entity<'member'> }) {
   const species = speciesById(speciesId ?? '');
   const stage = lifeStageOf(member, useHomeDate());
   const weight = weighings(view, member.id).at(-1)?.weight;
-  const pot = view.get('plantSetup', member.id);
+  const pot = potOf(view, member);
   const watered = pot && lastWateredAt(view, member.id);
   const facts = [
     [t('card.species'), species ? speciesName(species, format.language) : t(`members:unlisted.${kind}`)],

@@ -3,7 +3,6 @@ import {
   nameSchema,
   textSchema,
   timeOfDaySchema,
-  typedAmountSchema,
   weightSchema,
   type Entity,
   type LogType,
@@ -13,48 +12,32 @@ import {
   addLogEntry,
   amountIn,
   correctLogEntry,
+  readWeight,
   removeLogEntry,
   weighings,
-  weightOf,
 } from '@household-care/core/records';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  Bound,
-  Button,
-  DateField,
-  FormField,
-  Segmented,
-  Sheet,
-  TimeField,
-  useZodForm,
-} from '@/components/ui';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { HomeTimeField, PastDayField } from '@/components/forms/home-moment-fields';
+import { Bound, FormField, Segmented, useZodForm } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
 import { useNow } from '@/stores/clock';
-import { RemoveButton } from './remove-button';
 
 const unitSchema = weightSchema.shape.unit;
 
-const entrySchema = (type: LogType, language: string) =>
-  z
-    .object({
-      text: textSchema,
-      date: dateSchema,
-      time: timeOfDaySchema,
-      unit: unitSchema,
-      dose: type === 'medication-dose' ? nameSchema : z.string().transform(() => undefined),
-      amount: type === 'weight' ? typedAmountSchema(language) : z.string().transform(() => null),
-    })
-    .transform(({ amount, unit, ...rest }) => ({
-      ...rest,
-      weight: amount === null ? undefined : weightOf(amount, unit),
-    }))
-    .refine(({ weight }) => weightSchema.optional().safeParse(weight).success, {
-      error: 'weightRange',
-      path: ['amount'],
-    });
+const entrySchema = (type: LogType) =>
+  z.object({
+    text: textSchema,
+    date: dateSchema,
+    time: timeOfDaySchema,
+    unit: unitSchema,
+    dose: type === 'medication-dose' ? nameSchema : z.string().transform(() => undefined),
+    amount: z.string(),
+  });
 
 export interface LogDraft {
   memberId: string;
@@ -76,7 +59,7 @@ export function LogEntrySheet({
   const run = useRun();
   const timeZone = timeZoneOf(view);
   const weight = entry?.weight;
-  const form = useZodForm(entrySchema(type, format.language), {
+  const form = useZodForm(entrySchema(type), {
     text: entry?.text ?? '',
     dose: entry?.dose ?? '',
     date: dayOf(entry?.at ?? now, timeZone),
@@ -85,12 +68,13 @@ export function LogEntrySheet({
     amount: weight ? format.inputNumber(amountIn(weight, weight.unit)) : '',
   });
   const { dirtyFields } = form.formState;
-  const save = form.submit(async ({ date, time, ...values }) => {
+  const save = form.submit(async ({ date, time, amount, unit, ...values }) => {
     // The fields round to minutes and three decimals, so what was not touched is not written back.
+    const weighed = type === 'weight' && (!entry || dirtyFields.amount || dirtyFields.unit);
     const input = {
       ...values,
       at: dirtyFields.date || dirtyFields.time ? instantAt(date, time, timeZone) : undefined,
-      weight: dirtyFields.amount || dirtyFields.unit ? values.weight : undefined,
+      weight: weighed ? readWeight(amount, unit, format.language) : undefined,
     };
     await run(entry ? correctLogEntry(entry, input) : addLogEntry(memberId, type, input));
     onClose();
@@ -98,13 +82,12 @@ export function LogEntrySheet({
   const prompt = type === 'symptom' || type === 'vet-visit' || type === 'note' ? type : undefined;
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
+      onSave={save}
       onClose={onClose}
-      dirty={form.dirty}
       title={t(`log.types.${type}`)}
       subtitle={view.get('member', memberId)?.name}
-      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
     >
       {type === 'weight' && (
         <>
@@ -131,26 +114,19 @@ export function LogEntrySheet({
         multiline
       />
       <Bound form={form} name="date">
-        {(input) => (
-          <DateField
-            label={t('log.day')}
-            today={dayOf(now, timeZone)}
-            max={dayOf(now, timeZone)}
-            {...input}
-          />
-        )}
+        {(input) => <PastDayField {...input} />}
       </Bound>
       <Bound form={form} name="time">
-        {(input) => <TimeField label={t('common:clock.time')} {...input} />}
+        {(input) => <HomeTimeField {...input} />}
       </Bound>
       {entry && (
-        <RemoveButton
+        <ConfirmedCommand
           label={t('common:actions.remove')}
-          question={t(entry.photoId ? 'photos.deleteQuestion' : 'log.removeQuestion')}
+          title={t(entry.photoId ? 'photos.deleteQuestion' : 'log.removeQuestion')}
           command={removeLogEntry(entry.id)}
-          onRemoved={onClose}
+          onDone={onClose}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

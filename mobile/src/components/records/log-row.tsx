@@ -4,12 +4,13 @@ import type { LogLine } from '@household-care/core/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoredPhoto } from '@/components/art/stored-photo';
+import { joinDetails } from '@/components/join-details';
 import { Icon, Row, Text } from '@/components/ui';
 import { useReplica } from '@/hooks/use-household';
 import { personName } from '@/hooks/use-person-name';
 import { useFormat } from '@/i18n';
 import type { LogDraft } from './log-entry-sheet';
-import { attemptTitle, LOG_ICONS, weightText } from './log-text';
+import { attemptTitle, entryDetails, LOG_ICONS } from './log-text';
 
 interface LogRowProps {
   view: HouseholdView;
@@ -53,20 +54,14 @@ export function LogRow({ view, line: { kind, record }, flush, onEdit, onOpenAtte
       </Row>
     );
   }
-  const { memberId, type, weight, dose, medicationId, personId, photoId } = record;
-  const details = [
-    weight && weightText(weight),
-    medicationId && view.get('medication', medicationId)?.name,
-    dose,
-    photoId && view.get('photo', photoId)?.caption,
-  ];
+  const { memberId, type, personId, photoId } = record;
   const editable = !isSitter(view) || personId === view.meId;
   return (
     <Row
       {...{ flush, subtitle }}
       icon={LOG_ICONS[type]}
       leading={photoId ? <Thumbnail photoId={photoId} /> : undefined}
-      title={[t(`log.types.${type}`), ...details].filter(Boolean).join(' · ')}
+      title={joinDetails(t(`log.types.${type}`), ...entryDetails(view, record))}
       onPress={editable ? () => onEdit({ memberId, type, entry: record }) : undefined}
     >
       {body}

@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
 import { Button, Chip, EmptyState, listContentStyle, Sheet } from '@/components/ui';
 import { useHistory } from '@/hooks/use-history';
 import { useView } from '@/hooks/use-household';
@@ -12,7 +13,6 @@ import { useFormat } from '@/i18n';
 import type { LogDraft } from './log-entry-sheet';
 import { LogRow } from './log-row';
 import { attemptTitle } from './log-text';
-import { RemoveButton } from './remove-button';
 
 const LOG_HISTORY = ['attempt', 'logEntry'] as const;
 const OFFERED = {
@@ -27,11 +27,11 @@ function AttemptSheet({ attempt, onClose }: { attempt: Entity<'attempt'>; onClos
   const when = useFormat().dateTimeAt(attempt.at, timeZoneOf(view));
   return (
     <Sheet open onClose={onClose} title={attemptTitle(view, attempt)} subtitle={when}>
-      <RemoveButton
+      <ConfirmedCommand
         label={t('common:actions.remove')}
-        question={t('log.removeQuestion')}
+        title={t('log.removeQuestion')}
         command={undoAttempts(attempt.id)}
-        onRemoved={onClose}
+        onDone={onClose}
       />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import type { Entity, HouseholdView, LogType } from '@household-care/core/model';
 import { amountIn, type Weight } from '@household-care/core/records';
+import { joinDetails } from '@/components/join-details';
 import type { IconName } from '@/components/ui';
 import { currentFormat, i18n } from '@/i18n';
 
@@ -17,7 +18,26 @@ export const LOG_ICONS: Record<LogType, IconName> = {
 export const weightText = (weight: Weight) =>
   `${currentFormat().number(amountIn(weight, weight.unit))} ${weight.unit}`;
 
-export function attemptTitle(view: HouseholdView, { outcome, routineId, dose }: Entity<'attempt'>) {
+/** What an entry measures or shows, apart from its own words. */
+export const entryDetails = (
+  view: HouseholdView,
+  { weight, medicationId, dose, photoId }: Entity<'logEntry'>,
+) => [
+  weight && weightText(weight),
+  medicationId && view.get('medication', medicationId)?.name,
+  dose,
+  photoId && view.get('photo', photoId)?.caption,
+];
+
+export function attemptText(view: HouseholdView, { outcome, routineId, dose }: Entity<'attempt'>) {
   const title = view.get('routine', routineId)?.title ?? '';
-  return [i18n.t(`household:feed.attempt.${outcome}`, { title }), dose].filter(Boolean).join(' · ');
+  return i18n.t(`household:feed.attempt.${dose ? 'given' : outcome}`, { title });
+}
+
+export const attemptTitle = (view: HouseholdView, attempt: Entity<'attempt'>) =>
+  joinDetails(attemptText(view, attempt), attempt.dose);
+
+export function mealText({ time, portion }: Entity<'mealItem'>) {
+  const format = currentFormat();
+  return `${format.time(time)} · ${format.number(portion.thousandths / 1000)} ${portion.unit}`;
 }

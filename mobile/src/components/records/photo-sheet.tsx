@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { StoredPhoto } from '@/components/art/stored-photo';
+import { ConfirmedCommand } from '@/components/forms/confirmed-command';
 import { Button, FormField, Sheet, Text, useZodForm } from '@/components/ui';
 import { useFromView, useHousehold, useReplica, useRole } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useRun, useRunOrToast } from '@/hooks/use-run';
 import { useFormat } from '@/i18n';
-import { RemoveButton } from './remove-button';
 
 const captionSchema = z.object({ caption: textSchema });
 
@@ -51,11 +51,11 @@ export function PhotoSheet({ photo, onClose }: { photo: Entity<'photo'>; onClose
               onPress={() => void runOrToast(choosePicture(photo.id))}
             />
           )}
-          <RemoveButton
+          <ConfirmedCommand
             label={t('common:actions.delete')}
-            question={t('photos.deleteQuestion')}
+            title={t('photos.deleteQuestion')}
             command={deletePhoto(photo.id)}
-            onRemoved={onClose}
+            onDone={onClose}
           />
         </>
       ) : (

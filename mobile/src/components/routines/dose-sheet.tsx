@@ -3,20 +3,9 @@ import { dayOf, doseTooCloseTo, instantAt, logDose, timeOf, timeZoneOf } from '@
 import type { ListedMedication } from '@household-care/core/routines';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
-import {
-  Banner,
-  Bound,
-  Button,
-  ConfirmDialog,
-  DateField,
-  FormField,
-  Sheet,
-  TimeField,
-  toast,
-  useZodForm,
-} from '@/components/ui';
+import { HomeTimeField, PastDayField } from '@/components/forms/home-moment-fields';
+import { Banner, Bound, Button, ConfirmDialog, FormField, Sheet, toast, useZodForm } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { personName } from '@/hooks/use-person-name';
 import { useRun } from '@/hooks/use-run';
@@ -74,16 +63,12 @@ export function DoseSheet({ listed, onClose }: { listed: ListedMedication; onClo
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <Bound form={form} name="date">
-          {(input) => (
-            <DateField className="grow basis-40" label={t('dose.day')} today={today} max={today} {...input} />
-          )}
-        </Bound>
-        <Bound form={form} name="at">
-          {(input) => <TimeField className="grow basis-32" label={t('fields.time')} {...input} />}
-        </Bound>
-      </View>
+      <Bound form={form} name="date">
+        {(input) => <PastDayField {...input} />}
+      </Bound>
+      <Bound form={form} name="at">
+        {(input) => <HomeTimeField {...input} />}
+      </Bound>
       <FormField optional form={form} name="note" label={t('dose.note')} />
       {tooClose && (
         <ConfirmDialog

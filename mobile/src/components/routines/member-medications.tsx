@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinDetails } from '@/components/join-details';
 import { Badge, Button, Row, Section, Text } from '@/components/ui';
 import { useHomeDate } from '@/hooks/use-home-date';
 import { useView } from '@/hooks/use-household';
@@ -12,7 +13,7 @@ import { useNow } from '@/stores/clock';
 import { describeDosing, describeLastDose } from './describe-dose';
 import { describeDates, describeRota } from './describe-schedule';
 import { DoseSheet } from './dose-sheet';
-import { QuietLines } from './member-routines';
+import { QuietLines } from './quiet-lines';
 
 export function MemberMedications({ memberId }: { memberId: string }) {
   const { t } = useTranslation(['routines', 'common']);
@@ -20,8 +21,6 @@ export function MemberMedications({ memberId }: { memberId: string }) {
   const view = useView();
   const medications = listMedications(view, memberId, useNow());
   const canEdit = !isSitter(view);
-  const openEditor = (medicationId?: string) =>
-    navigation.navigate('MedicationEditor', { memberId, medicationId });
 
   return (
     <Section
@@ -34,17 +33,13 @@ export function MemberMedications({ memberId }: { memberId: string }) {
             icon="add"
             label={t('common:actions.add')}
             aria-label={t('medication.add')}
-            onPress={() => openEditor()}
+            onPress={() => navigation.navigate('MedicationEditor', { memberId })}
           />
         )
       }
     >
       {medications.map((listed) => (
-        <MedicationRow
-          key={listed.medication.id}
-          listed={listed}
-          onEdit={canEdit ? () => openEditor(listed.medication.id) : undefined}
-        />
+        <MedicationRow key={listed.medication.id} listed={listed} />
       ))}
       {medications.length === 0 && (
         <Text color="inkQuiet" className="p-4">
@@ -55,14 +50,18 @@ export function MemberMedications({ memberId }: { memberId: string }) {
   );
 }
 
-export function MedicationRow({ listed, onEdit }: { listed: ListedMedication; onEdit?: () => void }) {
+export function MedicationRow({ listed }: { listed: ListedMedication }) {
   const { t } = useTranslation('routines');
+  const navigation = useNavigation();
   const view = useView();
   const now = useNow();
   const today = useHomeDate();
   const nameOf = usePersonName();
   const [logging, setLogging] = useState(false);
   const { medication, schedule, times, notes, isOver } = listed;
+  const canEdit = !isSitter(view);
+  const edit = () =>
+    navigation.navigate('MedicationEditor', { memberId: medication.memberId, medicationId: medication.id });
   const rota = schedule?.rota ?? [];
   const details = [rota.length > 0 && describeRota(rota.map(nameOf)), describeDates(medication.dates, today)];
   const action = t(times.length > 0 ? 'dose.logExtra' : 'dose.log');
@@ -75,12 +74,12 @@ export function MedicationRow({ listed, onEdit }: { listed: ListedMedication; on
         title={medication.name}
         subtitle={describeDosing(listed)}
         trailing={isOver && <Badge label={t('medication.over')} />}
-        onPress={onEdit}
+        onPress={canEdit ? edit : undefined}
       >
         <Text variant="small">{describeLastDose(view, listed, now)}</Text>
-        <QuietLines lines={[details.filter(Boolean).join(' · '), notes]} />
+        <QuietLines lines={[joinDetails(...details), notes]} />
       </Row>
-      {onEdit && !isOver && (
+      {canEdit && !isOver && (
         <Button
           compact
           variant="text"

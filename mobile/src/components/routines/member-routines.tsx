@@ -1,19 +1,26 @@
-import type { RoutineSuggestion } from '@household-care/core/catalog';
-import { addSuggestedRoutines, isSitter } from '@household-care/core/plan';
-import { listRoutines, openSuggestions, type ListedRoutine } from '@household-care/core/routines';
+import { isSitter } from '@household-care/core/plan';
+import {
+  listMedications,
+  listRoutines,
+  openSuggestions,
+  type ListedRoutine,
+} from '@household-care/core/routines';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, EmptyState, Row, Section, Sheet, Text } from '@/components/ui';
+import { joinDetails } from '@/components/join-details';
+import { Badge, Button, EmptyState, Row, Section } from '@/components/ui';
 import { useHomeDate } from '@/hooks/use-home-date';
 import { useView } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
-import { useRunOrToast } from '@/hooks/use-run';
 import { currentLanguage } from '@/i18n';
+import { useNow } from '@/stores/clock';
 import { languages } from '@/stores/preferences';
 import { describeDates, describeRota, describeSchedule } from './describe-schedule';
+import { MedicationRow } from './member-medications';
+import { QuietLines } from './quiet-lines';
 import { routineIcons } from './routine-icons';
-import { SuggestedRoutines } from './suggested-routines';
+import { SuggestionsSheet } from './suggestions-sheet';
 
 export function MemberRoutines({ memberId }: { memberId: string }) {
   const { t } = useTranslation('routines');
@@ -23,6 +30,9 @@ export function MemberRoutines({ memberId }: { memberId: string }) {
   const [suggesting, setSuggesting] = useState(false);
   const member = view.get('member', memberId);
   const routines = listRoutines(view, memberId, today);
+  const medications = listMedications(view, memberId, useNow()).filter(
+    ({ isOver, times }) => !isOver && times.length > 0,
+  );
   const canEdit = !isSitter(view);
   const suggestions =
     member && canEdit && !member.archived
@@ -32,10 +42,13 @@ export function MemberRoutines({ memberId }: { memberId: string }) {
 
   return (
     <>
-      {routines.length === 0 ? (
+      {routines.length + medications.length === 0 ? (
         <EmptyState icon="repeat" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
       ) : (
         <Section>
+          {medications.map((listed) => (
+            <MedicationRow key={listed.medication.id} listed={listed} />
+          ))}
           {routines.map((listed) => (
             <RoutineRow
               key={listed.routine.id}
@@ -68,7 +81,7 @@ export function MemberRoutines({ memberId }: { memberId: string }) {
   );
 }
 
-export function RoutineRow({ routine, schedule, state, onPress }: ListedRoutine & { onPress?: () => void }) {
+function RoutineRow({ routine, schedule, state, onPress }: ListedRoutine & { onPress?: () => void }) {
   const { t } = useTranslation('routines');
   const nameOf = usePersonName();
   const today = useHomeDate();
@@ -93,53 +106,7 @@ export function RoutineRow({ routine, schedule, state, onPress }: ListedRoutine 
       }
       onPress={onPress}
     >
-      <QuietLines lines={[details.filter(Boolean).join(' · '), routine.notes]} />
+      <QuietLines lines={[joinDetails(...details), routine.notes]} />
     </Row>
-  );
-}
-
-export function QuietLines({ lines }: { lines: string[] }) {
-  return lines.filter(Boolean).map((line, index) => (
-    <Text key={index} variant="small" color="inkHint">
-      {line}
-    </Text>
-  ));
-}
-
-interface SuggestionsSheetProps {
-  memberId: string;
-  suggestions: RoutineSuggestion[];
-  onClose: () => void;
-}
-
-function SuggestionsSheet({ memberId, suggestions, onClose }: SuggestionsSheetProps) {
-  const { t } = useTranslation('routines');
-  const run = useRunOrToast();
-  const [ticked, setTicked] = useState<RoutineSuggestion[]>([]);
-  const [busy, setBusy] = useState(false);
-
-  async function add() {
-    setBusy(true);
-    if (await run(addSuggestedRoutines(memberId, ticked))) onClose();
-    else setBusy(false);
-  }
-
-  return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={ticked.length > 0}
-      title={t('suggestions.title')}
-      footer={
-        <Button
-          label={t('suggestions.add')}
-          disabled={ticked.length === 0}
-          busy={busy}
-          onPress={() => void add()}
-        />
-      }
-    >
-      <SuggestedRoutines suggestions={suggestions} value={ticked} onChange={setTicked} />
-    </Sheet>
   );
 }

@@ -1,13 +1,12 @@
-import { potSetupSchema } from '@household-care/core/model';
+import { useWatch } from 'react-hook-form';
 import { dayOf, isWinter, lastWateredAt, soilInterval } from '@household-care/core/plan';
 import { useTranslation } from 'react-i18next';
-import { Banner, Bound, ChipGroup, FormField, SectionTitle, SwitchRow } from '@/components/ui';
+import { PotChoices } from '@/components/members/pot-choices';
+import { Banner, FormField, SectionTitle } from '@/components/ui';
 import { useFromView, useHousehold } from '@/hooks/use-household';
 import { useFormat } from '@/i18n';
 import { useNow } from '@/stores/clock';
 import { useTrialDraft, type RoutineForm } from './routine-form';
-
-const FACTORS = ['potMaterial', 'soilMix', 'light', 'location'] as const;
 
 export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: string }) {
   const { t } = useTranslation(['routines', 'members', 'today']);
@@ -15,6 +14,7 @@ export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: st
   const household = useHousehold();
   const now = useNow();
   const wateredAt = useFromView((view) => lastWateredAt(view, memberId));
+  const typed = useWatch({ control: form.control, name: 'pot' });
   const pot = useTrialDraft(form)?.pot;
   const winter = isWinter(dayOf(wateredAt ?? now, household.timeZone), household);
   const interval = pot?.baseWaterDays ? soilInterval(pot.baseWaterDays, pot, winter) : undefined;
@@ -34,23 +34,12 @@ export function SoilFields({ form, memberId }: { form: RoutineForm; memberId: st
         suffix={t('members:fields.days')}
         inputMode="decimal"
       />
-      {FACTORS.map((factor) => (
-        <Bound key={factor} form={form} name={`pot.${factor}`}>
-          {(input) => (
-            <ChipGroup
-              label={t(`members:fields.${factor}`)}
-              options={potSetupSchema.shape[factor].options.map((value) => ({
-                value,
-                label: t(`members:pot.${value}`),
-              }))}
-              {...input}
-            />
-          )}
-        </Bound>
-      ))}
-      <Bound form={form} name="pot.drainage">
-        {(input) => <SwitchRow flush title={t('members:fields.drainage')} {...input} />}
-      </Bound>
+      {typed && (
+        <PotChoices
+          value={typed}
+          onChange={(changed) => form.setValue('pot', { ...typed, ...changed }, { shouldDirty: true })}
+        />
+      )}
       <Banner
         tone="mild"
         icon="water-outline"

@@ -2,7 +2,8 @@ import type { RoutineSuggestion } from '@household-care/core/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bound, Button, Checkbox, FormField, IconButton, Section, Sheet, TimeField } from '@/components/ui';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { Bound, Checkbox, FormField, IconButton, Section, TimeField } from '@/components/ui';
 import { useHomeDate } from '@/hooks/use-home-date';
 import { describeSchedule } from './describe-schedule';
 import { RepeatFields } from './repeat-fields';
@@ -76,18 +77,17 @@ function AdaptSheet({ suggestion, onSave, onClose }: AdaptSheetProps) {
   });
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
+      onSave={save}
       onClose={onClose}
-      dirty={form.dirty}
       title={t('suggestions.adapt', { title: suggestion.title })}
-      footer={<Button label={t('common:actions.save')} onPress={save} />}
     >
       <FormField form={form} name="title" label={t('fields.title')} />
       <RepeatFields form={form} extraKind={suggestion.type === 'soil-check' ? 'soil' : undefined} />
       <Bound form={form} name="times.0">
         {(input) => <TimeField label={t('fields.time')} {...input} />}
       </Bound>
-    </Sheet>
+    </FormSheet>
   );
 }

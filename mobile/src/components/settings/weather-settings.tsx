@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { weatherAt } from '@/api/weather';
-import { Button, FormField, Row, Section, Sheet, SwitchRow, Text, useZodForm } from '@/components/ui';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { FormField, Row, Section, SwitchRow, Text, useZodForm } from '@/components/ui';
 import { useHousehold, useRole } from '@/hooks/use-household';
 import { useRun } from '@/hooks/use-run';
 import { useWeatherChecks } from '@/stores/weather-checks';
@@ -29,13 +30,7 @@ function SourceSheet({ onClose }: { onClose: () => void }) {
     onClose();
   });
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={form.dirty}
-      title={t('weather.source')}
-      footer={<Button label={t('common:actions.save')} busy={form.busy} onPress={save} />}
-    >
+    <FormSheet form={form} onSave={save} onClose={onClose} title={t('weather.source')}>
       <Text color="inkQuiet">{t('weather.sourceHelp')}</Text>
       <Text variant="small" selectable>
         {EXAMPLE}
@@ -49,7 +44,7 @@ function SourceSheet({ onClose }: { onClose: () => void }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

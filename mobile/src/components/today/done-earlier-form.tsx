@@ -1,7 +1,8 @@
 import { dayOf, instantAt, timeOf, type CompleteOptions, type TaskInstance } from '@household-care/core/plan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, DateField, TimeField } from '@/components/ui';
+import { HomeTimeField, PastDayField } from '@/components/forms/home-moment-fields';
+import { Button, ChipGroup } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { errorText } from '@/i18n';
@@ -37,9 +38,8 @@ export function DoneEarlierForm({ task, bySomeoneElse, day, onSave }: DoneEarlie
           options={people.map((id) => ({ value: id, label: personName(id) }))}
         />
       )}
-      <DateField label={t('earlier.day')} value={date} onChange={setDate} today={day.date} max={day.date} />
-      <TimeField
-        label={t(day.isAway ? 'earlier.homeTime' : 'earlier.time')}
+      <PastDayField value={date} onChange={setDate} />
+      <HomeTimeField
         value={time}
         onChange={setTime}
         error={inFuture ? errorText('timeInFuture') : undefined}

@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinDetails } from '@/components/join-details';
 import { dial } from '@/components/safety/dial';
 import { Button, Card, ConfirmDialog, Icon, PersonAvatar, Text } from '@/components/ui';
 import { useFromView, useHousehold } from '@/hooks/use-household';
 import { usePersonName } from '@/hooks/use-person-name';
 import { useRunOrToast } from '@/hooks/use-run';
 import type { Day } from './use-day';
-import { joinDetails, useTaskText } from './use-task-text';
+import { useTaskText } from './use-task-text';
 
 export function DoubleDoseCards({ doubles, day }: { doubles: DoubleDose[]; day: Day }) {
   // Outside the cards, since answering removes its card.

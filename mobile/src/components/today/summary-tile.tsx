@@ -3,10 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/art';
+import { joinDetails } from '@/components/join-details';
 import { classes, ProgressBar, Text } from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 import type { Day } from './use-day';
-import { joinDetails, useTaskText } from './use-task-text';
+import { useTaskText } from './use-task-text';
 
 export const SummaryTile = memo(function SummaryTile({ progress, day }: { progress: Progress; day: Day }) {
   const { t } = useTranslation('today');

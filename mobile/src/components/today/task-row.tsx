@@ -1,15 +1,16 @@
 import type { Entity } from '@household-care/core/model';
-import { isOpen, markStillMoist, mayUndo, type Task } from '@household-care/core/plan';
+import { dayOf, isOpen, markStillMoist, mayUndo, type Task } from '@household-care/core/plan';
 import { upperFirst } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
+import { joinDetails } from '@/components/join-details';
 import { Badge, Chip, classes, IconButton, Tappable, Text } from '@/components/ui';
 import { useFromView } from '@/hooks/use-household';
 import { TaskMark } from './task-mark';
 import type { Day } from './use-day';
 import type { TaskActions } from './use-task-actions';
-import { doneVerb, joinDetails, useTaskText } from './use-task-text';
+import { doneVerb, useTaskText } from './use-task-text';
 
 export interface RowContext {
   day: Day;
@@ -39,7 +40,11 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
   const line = upperFirst(joinDetails(named && (open || doneVerb(task) === 'done') && routine.title, status));
   const badges = text.badges(task);
   const details = [
-    !open && medication && task.date !== day.date && t('plannedFor', { when: text.when(task.dueAt) }),
+    medication &&
+      attempt &&
+      !open &&
+      dayOf(attempt.at, day.homeZone) !== task.date &&
+      t('plannedFor', { when: text.when(task.dueAt) }),
     isNextDose && medication && text.lastGiven(medication.lastGiven),
     open && isSoilCheck && text.lastWatered(task.lastWateredAt),
     task.nextDate && t(isSoilCheck ? 'soil.nextCheck' : 'nextTime', { inDays: text.inDays(task.nextDate) }),

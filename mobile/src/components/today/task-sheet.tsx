@@ -16,6 +16,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
+import { joinDetails } from '@/components/join-details';
 import { Banner, Button, Field, Row, Sheet, Text } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useRunOrToast } from '@/hooks/use-run';
@@ -26,7 +27,7 @@ import { SoilExplanation } from './soil-explanation';
 import { TaskMenu, type SheetPage } from './task-menu';
 import type { Day } from './use-day';
 import { useTaskActions } from './use-task-actions';
-import { joinDetails, useTaskText } from './use-task-text';
+import { useTaskText } from './use-task-text';
 
 interface TaskSheetProps {
   task: Task | TaskInstance;

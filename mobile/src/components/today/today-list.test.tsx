@@ -1,3 +1,4 @@
+import { logDose } from '@household-care/core/plan';
 import { addAnimal, testHome } from '@household-care/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TodayScreen } from '@app/today/today-screen';
@@ -52,4 +53,15 @@ it('asks before a second dose, and records nothing if the answer is no', async (
   await screen.findByText('Another dose so soon?');
   await tap('Go back');
   expect(home.phone.view.all('attempt')).toHaveLength(1);
+});
+
+it('cautions on a due dose when another was just logged', async () => {
+  await openToday(async (home) => {
+    const id = await home.saveInsulin();
+    home.setTime('2027-04-05 07:05');
+    await home.phone.run(logDose(id));
+  });
+  expect(await screen.findAllByRole('button', { name: /^Insulin for cat.*given not long ago/ })).toHaveLength(
+    1,
+  );
 });

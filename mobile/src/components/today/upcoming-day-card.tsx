@@ -2,11 +2,12 @@ import { daysBetween, type TaskInstance, type UpcomingDay } from '@household-car
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
+import { joinDetails } from '@/components/join-details';
 import { Badge, Row, Section } from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { useFormat } from '@/i18n';
 import type { Day } from './use-day';
-import { joinDetails, useTaskText } from './use-task-text';
+import { useTaskText } from './use-task-text';
 
 interface UpcomingDayProps {
   upcoming: UpcomingDay;

@@ -4,22 +4,17 @@ import {
   doseWarning,
   undoAttempts,
   type CompleteOptions,
-  type DoseWarning,
   type TaskInstance,
 } from '@household-care/core/plan';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconCircle, Sheet, Text, toast } from '@/components/ui';
+import { toast } from '@/components/ui';
 import { useReplica } from '@/hooks/use-household';
-import { usePersonName } from '@/hooks/use-person-name';
 import { useRunOrToast } from '@/hooks/use-run';
 import { haptics } from '@/services/haptics';
+import { DoseQuestion, type Question } from './dose-question';
 import type { Day } from './use-day';
-import { doneVerb, useTaskText } from './use-task-text';
-
-type Question = { task: TaskInstance } & (
-  { warning: DoseWarning; options: CompleteOptions } | { warning?: undefined }
-);
+import { doneVerb } from './use-task-text';
 
 export interface TaskActions {
   /** Runs a command that records attempts, and offers to take them back. */
@@ -63,58 +58,19 @@ export function useTaskActions(day: Day, onSaved?: () => void) {
     };
   }, [replica, run, t, onSaved]);
 
+  function goAhead(asked: Question) {
+    setQuestion(undefined);
+    if (asked.warning) void actions.complete(asked.task, { ...asked.options, confirmed: true });
+    else void actions.undo(asked.task, { confirmed: true });
+  }
+
   const dialog = question && (
-    <DoseQuestion question={question} day={day} actions={actions} onClose={() => setQuestion(undefined)} />
+    <DoseQuestion
+      question={question}
+      day={day}
+      onConfirm={() => goAhead(question)}
+      onClose={() => setQuestion(undefined)}
+    />
   );
   return { actions, dialog };
-}
-
-interface DoseQuestionProps {
-  question: Question;
-  day: Day;
-  actions: TaskActions;
-  onClose: () => void;
-}
-
-function DoseQuestion({ question, day, actions, onClose }: DoseQuestionProps) {
-  const { t } = useTranslation('today');
-  const text = useTaskText(day);
-  const personName = usePersonName();
-  const { task, warning } = question;
-  const { title } = task.routine;
-
-  function confirm() {
-    onClose();
-    if (question.warning) void actions.complete(task, { ...question.options, confirmed: true });
-    else void actions.undo(task, { confirmed: true });
-  }
-
-  function message() {
-    if (!warning) return t('ask.undo.message', { outcome: text.outcome(task) });
-    if (warning.kind === 'early') return t('ask.early.message', { title, when: text.when(task.dueAt) });
-    return t('ask.too-soon.message', {
-      title,
-      when: text.when(warning.other.at),
-      name: personName(warning.other.givenBy),
-    });
-  }
-
-  const kind = warning?.kind ?? 'undo';
-  return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={t(`ask.${kind}.title`)}
-      leading={<IconCircle name="warning" tone="danger" />}
-      footer={
-        <>
-          {/* The safe answer is the one that a sleepy thumb finds. */}
-          <Button label={t('ask.goBack')} onPress={onClose} />
-          <Button compact variant="danger-text" label={t(`ask.${kind}.confirm`)} onPress={confirm} />
-        </>
-      }
-    >
-      <Text>{message()}</Text>
-    </Sheet>
-  );
 }

@@ -25,9 +25,6 @@ interface Notice {
   icon?: IconName;
 }
 
-export const joinDetails = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 /** The word for having done it. */
 export function doneVerb({ routine, isSoilCheck }: TaskInstance) {
   if (routine.medicationId) return 'given';

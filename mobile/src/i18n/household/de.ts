@@ -107,6 +107,7 @@ export const de: typeof en = {
     older: 'Ältere anzeigen',
     attempt: {
       done: '{{title}} erledigt',
+      given: '{{title}} gegeben',
       skipped: '{{title}} übersprungen',
       snoozed: '{{title}} verschoben',
       'still-moist': 'Erde war noch feucht',

@@ -103,6 +103,7 @@ export const en = {
     older: 'Show older',
     attempt: {
       done: 'Completed {{title}}',
+      given: 'Gave {{title}}',
       skipped: 'Skipped {{title}}',
       snoozed: 'Snoozed {{title}}',
       'still-moist': 'Found the soil still moist',

@@ -108,6 +108,7 @@ export const es: typeof en = {
     older: 'Ver anteriores',
     attempt: {
       done: 'Completó {{title}}',
+      given: 'Dio {{title}}',
       skipped: 'Omitió {{title}}',
       snoozed: 'Pospuso {{title}}',
       'still-moist': 'Vio la tierra aún húmeda',

@@ -126,6 +126,8 @@ export const de: typeof en = {
     note: 'Beendet Aufgaben und Erinnerungen, der Verlauf bleibt',
     archived: '{{name}} ist archiviert',
     restore: 'Aus dem Archiv holen',
+    title: '{{name}} archivieren?',
+    stopsMedication: 'Niemand wird dann mehr an {{names}} erinnert.',
     restoreNamed: '{{name}} aus dem Archiv holen',
     restoreNote: 'Prüft auf Gefahren und setzt die Aufgaben fort',
     restored: '{{name}} ist zurück',
@@ -168,6 +170,14 @@ export const de: typeof en = {
     member: {
       title: 'Dieses Mitglied gibt es nicht mehr',
       message: 'Es wurde gelöscht oder gehört zu einem anderen Haushalt.',
+    },
+    record: {
+      title: 'Das gibt es nicht mehr',
+      message: 'Vielleicht hat es jemand gelöscht.',
+    },
+    owner: {
+      title: 'Nur für den Besitzer',
+      message: 'Bitte den Besitzer des Haushalts, das zu ändern.',
     },
     species: {
       title: 'Nicht geprüft – keine Gefahrendaten.',

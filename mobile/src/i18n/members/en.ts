@@ -121,6 +121,8 @@ export const en = {
     note: 'Stops its tasks and reminders, and keeps its history',
     archived: '{{name}} is archived',
     restore: 'Unarchive',
+    title: 'Archive {{name}}?',
+    stopsMedication: 'Nobody will be reminded of {{names}} any more.',
     restoreNamed: 'Unarchive {{name}}',
     restoreNote: 'Checks for hazards, then resumes its tasks',
     restored: '{{name}} is back',
@@ -161,6 +163,14 @@ export const en = {
     member: {
       title: 'This member is gone',
       message: 'It was deleted, or belongs to another household.',
+    },
+    record: {
+      title: 'This is no longer here',
+      message: 'Someone may have deleted it.',
+    },
+    owner: {
+      title: 'Only for the owner',
+      message: 'Ask the household’s owner to change this.',
     },
     species: {
       title: 'Not reviewed – no hazard data.',

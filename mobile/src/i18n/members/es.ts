@@ -125,6 +125,8 @@ export const es: typeof en = {
     note: 'Detiene sus tareas y avisos y conserva su historial',
     archived: 'Se archivó a {{name}}',
     restore: 'Desarchivar',
+    title: '¿Archivar a {{name}}?',
+    stopsMedication: 'Nadie recibirá ya recordatorios de {{names}}.',
     restoreNamed: 'Desarchivar a {{name}}',
     restoreNote: 'Revisa los peligros y reanuda sus tareas',
     restored: '{{name}} ha vuelto',
@@ -166,6 +168,14 @@ export const es: typeof en = {
     member: {
       title: 'Este miembro ya no está',
       message: 'Se eliminó o pertenece a otro hogar.',
+    },
+    record: {
+      title: 'Esto ya no está aquí',
+      message: 'Puede que alguien lo haya eliminado.',
+    },
+    owner: {
+      title: 'Solo para el propietario',
+      message: 'Pídele que haga este cambio.',
     },
     species: {
       title: 'Sin revisar: no hay datos de peligros.',

@@ -33,7 +33,6 @@ export const de: typeof en = {
       symptom: 'Was ist dir aufgefallen?',
       'vet-visit': 'Anlass, Befund und Rat',
     },
-    day: 'Tag',
     removeQuestion: 'Diesen Eintrag für alle entfernen?',
     emptyHelp: 'Hier sammeln sich erledigte Aufgaben und deine Einträge.',
   },

@@ -31,7 +31,6 @@ export const en = {
       symptom: 'What did you notice?',
       'vet-visit': 'Reason, findings and advice',
     },
-    day: 'Day',
     removeQuestion: 'Remove this entry for everyone?',
     emptyHelp: 'Finished tasks and your own entries collect here.',
   },

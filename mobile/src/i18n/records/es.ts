@@ -33,7 +33,6 @@ export const es: typeof en = {
       symptom: '¿Qué has notado?',
       'vet-visit': 'Motivo, resultados y consejos',
     },
-    day: 'Día',
     removeQuestion: '¿Quitar este registro para todos?',
     emptyHelp: 'Aquí se reúnen las tareas hechas y tus registros.',
   },

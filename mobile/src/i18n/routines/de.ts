@@ -11,8 +11,6 @@ export const de: typeof en = {
     pausedMessage: 'Sie erzeugt keine Aufgaben und Erinnerungen, bis du sie fortsetzt.',
     deleteTitle: '„{{title}}“ löschen?',
     deleteMessage: 'Ihre Aufgaben und Erinnerungen enden für alle. Erledigtes bleibt im Verlauf.',
-    goneTitle: 'Das gibt es nicht mehr',
-    goneMessage: 'Vielleicht hat es jemand gelöscht.',
   },
   fields: {
     title: 'Titel',
@@ -153,7 +151,6 @@ export const de: typeof en = {
     logOf: '{{action}}: {{name}}',
     scheduledHint:
       'Geplante Dosen hakst du unter „Heute“ ab. Eine hier eingetragene lässt diese Aufgabe offen.',
-    day: 'Tag',
     note: 'Notiz',
     logged: 'Dosis eingetragen',
     tooSoonTitle: 'Eine andere Dosis liegt nah an dieser',

@@ -9,8 +9,6 @@ export const en = {
     pausedMessage: 'It makes no tasks or reminders until you resume it.',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'Its tasks and reminders stop for everyone. What was done stays in the log.',
-    goneTitle: 'This is no longer here',
-    goneMessage: 'Someone may have deleted it.',
   },
   fields: {
     title: 'Title',
@@ -149,7 +147,6 @@ export const en = {
     logExtra: 'Log an extra dose',
     logOf: '{{action}}: {{name}}',
     scheduledHint: 'A scheduled dose is ticked off on Today. One logged here leaves that task open.',
-    day: 'Day',
     note: 'Note',
     logged: 'Dose logged',
     tooSoonTitle: 'Another dose is close to this one',

@@ -11,8 +11,6 @@ export const es: typeof en = {
     pausedMessage: 'No crea tareas ni recordatorios hasta que la reanudes.',
     deleteTitle: '¿Eliminar «{{title}}»?',
     deleteMessage: 'Sus tareas y recordatorios terminan para todos. Lo ya hecho sigue en el historial.',
-    goneTitle: 'Esto ya no está aquí',
-    goneMessage: 'Puede que alguien lo haya eliminado.',
   },
   fields: {
     title: 'Título',
@@ -150,7 +148,6 @@ export const es: typeof en = {
     logExtra: 'Registrar una dosis extra',
     logOf: '{{action}}: {{name}}',
     scheduledHint: 'Las dosis programadas se marcan en Hoy. Una registrada aquí deja esa tarea abierta.',
-    day: 'Día',
     note: 'Nota',
     logged: 'Dosis registrada',
     tooSoonTitle: 'Hay otra dosis muy cerca de esta',

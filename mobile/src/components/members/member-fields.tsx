@@ -1,29 +1,13 @@
-import type { MemberKind } from '@household-care/core/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Illustration } from '@/components/art';
-import { Bound, ChoiceCard, FormField, SwitchRow } from '@/components/ui';
+import { Bound, FormField, SwitchRow } from '@/components/ui';
 import { AnimalFields } from './animal-fields';
 import { LastWateredField } from './last-watered-field';
-import type { MemberForm } from './member-form';
+import { hasPot, type MemberForm } from './member-form';
 import { PotFields } from './pot-fields';
 
-const KIND_ART = { animal: 'cat', plant: 'split-leaf' } as const;
-
-export function KindChoices({ onChoose }: { onChoose: (kind: MemberKind) => void }) {
-  const { t } = useTranslation('members');
-  return (['animal', 'plant'] as const).map((kind) => (
-    <ChoiceCard
-      key={kind}
-      title={t(`kind.${kind}`)}
-      description={t(`add.examples.${kind}`)}
-      art={<Illustration name={KIND_ART[kind]} size={88} />}
-      onPress={() => onChoose(kind)}
-    />
-  ));
-}
-
-export function NewMemberFields({ form }: { form: MemberForm }) {
+/** Only a new plant is asked for its last watering: later ones go in the log. */
+export function MemberFields({ form, isNew }: { form: MemberForm; isNew?: boolean }) {
   const { t } = useTranslation('members');
   const [kind, cutFlowers] = useWatch({ control: form.control, name: ['kind', 'cutFlowers'] });
   return (
@@ -49,11 +33,13 @@ export function NewMemberFields({ form }: { form: MemberForm }) {
           )}
         </Bound>
       )}
-      {kind === 'plant' && !cutFlowers && (
+      {hasPot({ kind, cutFlowers }) && (
         <>
-          <Bound form={form} name="lastWateredOn">
-            {(input) => <LastWateredField {...input} />}
-          </Bound>
+          {isNew && (
+            <Bound form={form} name="lastWateredOn">
+              {(input) => <LastWateredField {...input} />}
+            </Bound>
+          )}
           <PotFields form={form} />
         </>
       )}
