@@ -98,7 +98,12 @@ test('a medication is added, asks before a dose that is too soon, and is stopped
   for (let doses = 0; doses < 2; doses++) {
     await press(page, 'Log an extra dose: Insulin');
     await press(page, 'Log a dose');
-    await expect(page.getByText(/^Last given: Today, 12:00\sPM, by Alex/).first()).toBeVisible();
+    await expect(
+      page
+        .getByText(/^Last given: Today, 12:00\sPM, by Alex/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible();
   }
   await expect(page.getByText(/^Alex gave 2 units \(Today, 12:00\sPM\)/)).toBeVisible();
   await press(page, 'Log it anyway');
