@@ -17,6 +17,8 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
+    // A service worker's requests pass `page.route` by, so only its own tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: execSync(

@@ -1,6 +1,7 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useHouseholdOpen } from '@/hooks/use-household-open';
+import { keepOfflineCopy } from '@/services/offline-copy';
 import { BackgroundWork } from './background-work';
 import { ErrorBoundary } from './error-boundary';
 import { RootNavigator } from './navigation/root-navigator';
@@ -17,8 +18,13 @@ export function App() {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (ready) hide();
-    else void startup.then(() => setReady(true));
+    void startup.then(() => setReady(true));
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    hide();
+    keepOfflineCopy();
   }, [ready]);
 
   if (!ready) return null;

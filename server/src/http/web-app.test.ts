@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { temporaryFolder, testServer } from '../testing/test-server';
 
@@ -12,6 +13,7 @@ async function servedApp(options = {}) {
   await writeFile(join(folder, 'private.txt'), 'private');
   await writeFile(join(webRoot, 'index.html'), 'the app');
   await writeFile(join(webRoot, SCRIPT), 'console.log(1);'.repeat(1000));
+  await writeFile(join(webRoot, `${SCRIPT}.br`), brotliCompressSync('compressed by the build'));
   const { url } = await testServer('SQLite', { webRoot, ...options });
   return (path: string, headers = {}) => fetch(url + path, { headers });
 }
@@ -34,6 +36,13 @@ test('hashed files are compressed and cached for good', async () => {
   const { headers } = await (await servedApp())(`/${SCRIPT}`, { 'accept-encoding': 'gzip' });
   expect(headers.get('content-encoding')).toBe('gzip');
   expect(headers.get('cache-control')).toContain('immutable');
+});
+
+test('a copy that the build compressed is sent as it is', async () => {
+  const response = await (await servedApp())(`/${SCRIPT}`, { 'accept-encoding': 'gzip, br' });
+  expect(await response.text()).toBe('compressed by the build');
+  expect(response.headers.get('content-type')).toContain('javascript');
+  expect(response.headers.get('cache-control')).toContain('immutable');
 });
 
 test('pages cannot be framed, and nothing in their headers breaks sign-in on plain HTTP', async () => {

@@ -9,6 +9,7 @@ export async function registerWebApp(app: FastifyInstance, root: string) {
   await app.register(fastifyStatic, {
     root,
     cacheControl: false,
+    preCompressed: true,
     setHeaders: (reply, path) => {
       const isHashed = CONTENT_HASH.test(path.slice(root.length));
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
