@@ -1,10 +1,11 @@
 import { CareError } from '@household-care/core/model';
 import { Camera } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { redrawAsJpeg } from './redraw-photo';
 
-export const MAX_PHOTO_EDGE = 1600;
+const MAX_PHOTO_EDGE = 1600;
+const JPEG_QUALITY = 0.8;
 
 /** As the camera or gallery gave it. */
 export interface SourcePhoto {
@@ -19,22 +20,10 @@ export interface CapturedPhoto extends SourcePhoto {
 }
 
 /** Drawing the picture anew turns it upright and leaves its metadata, location included, behind. */
-export async function preparePhoto({ uri, width, height }: SourcePhoto): Promise<CapturedPhoto> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    if (Math.max(width, height) > MAX_PHOTO_EDGE) {
-      context.resize(width >= height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
-    }
-    const image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
-    image.release();
-    return saved as CapturedPhoto;
-  } catch {
+export const preparePhoto = (photo: SourcePhoto): Promise<CapturedPhoto> =>
+  redrawAsJpeg(photo, MAX_PHOTO_EDGE, JPEG_QUALITY).catch(() => {
     throw new CareError('pictureUnreadable');
-  } finally {
-    context.release();
-  }
-}
+  });
 
 /** The system's picker hands over only what is chosen, so the app never asks for the whole library. */
 export async function pickFromGallery(limit: number): Promise<SourcePhoto[]> {
