@@ -109,8 +109,8 @@ test('a cat added to 35 plants sees the lily first, and ticks each hazard by its
   const save = dialog(page).getByRole('button', { name: 'Save' });
   await expect(dialog(page).getByRole('group').first()).toHaveAccessibleName(/^Miso: At risk from Bouquet/);
 
+  await expect.poll(() => dialog(page).getByRole('checkbox').count()).toBeGreaterThan(3);
   const boxes = await dialog(page).getByRole('checkbox').all();
-  expect(boxes.length).toBeGreaterThan(3);
   for (const box of boxes) {
     await expect(save).toBeDisabled();
     await box.click();

@@ -34,8 +34,9 @@ export async function reachHazardSheet(page: Page, { kind, search, name, details
 /** Ticks every confirmed hazard, and takes the suggested routines. */
 export async function addMemberByHand(page: Page, newcomer: Newcomer) {
   await reachHazardSheet(page, newcomer);
-  await expect(dialog(page).getByRole('button', { name: 'Save' })).toBeVisible();
-  for (const box of await dialog(page).getByRole('checkbox').all()) await box.click();
+  const save = dialog(page).getByRole('button', { name: 'Save' });
+  while (await save.isDisabled())
+    await dialog(page).getByRole('checkbox', { checked: false }).first().click();
   await press(page, 'Save');
   await press(page, 'Done');
   await openTab(page, 'Today');

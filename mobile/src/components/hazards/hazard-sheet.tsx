@@ -5,14 +5,17 @@ import {
   untickedCards,
   type HazardCard as Card,
 } from '@household-care/core/hazards';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Checkbox, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Sheet, Text } from '@/components/ui';
 import { errorText } from '@/i18n';
 import { haptics } from '@/services/haptics';
-import { HazardCard, startsFolded } from './hazard-card';
+import { GateCard } from './gate-card';
+import { startsFolded } from './hazard-card';
 import { useNames } from './use-names';
+
+const FIRST_CARDS = 3;
 
 export interface GateActions {
   /** Runs the command. A refusal shows in the sheet, and the ticks stay. */
@@ -38,6 +41,8 @@ export function HazardSheet({ cards, subtitle, before, after, onSave, onClose, o
   const [failure, setFailure] = useState<string>();
   const confirmed = cards.some(needsAcknowledgment);
   const unticked = untickedCards(cards, ticks);
+  // The cards in sight come first, so the sheet opens as fast for hundreds as for one.
+  const drawn = useDeferredValue(true, false) ? cards : cards.slice(0, FIRST_CARDS);
 
   useEffect(() => {
     if (confirmed) haptics.warn();
@@ -83,27 +88,15 @@ export function HazardSheet({ cards, subtitle, before, after, onSave, onClose, o
   return (
     <Sheet open title={t('sheet.title')} {...{ subtitle, footer, onClose }}>
       {before}
-      {cards.map((card, index) => {
-        const tick = tickOf(card);
-        return (
-          <HazardCard key={tick} card={card} folded={startsFolded(index, cards.length)}>
-            {needsAcknowledgment(card) && (
-              <Checkbox
-                card
-                label={t('sheet.acknowledge', {
-                  source: names(card.sources, 2),
-                  affected: names(card.affected, 4),
-                  count: card.sources.length,
-                })}
-                value={ticks.includes(tick)}
-                onChange={(on) =>
-                  setTicks((before) => (on ? [...before, tick] : before.filter((other) => other !== tick)))
-                }
-              />
-            )}
-          </HazardCard>
-        );
-      })}
+      {drawn.map((card, index) => (
+        <GateCard
+          key={tickOf(card)}
+          card={card}
+          folded={startsFolded(index, cards.length)}
+          ticked={ticks.includes(tickOf(card))}
+          setTicks={setTicks}
+        />
+      ))}
       {after}
       {cards.length > 0 && (
         <Text variant="small" color="inkHint">
