@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { navigationRef } from '@/services/navigation';
 import { useScheme } from '@/theme';
 import { navigationThemes } from '@/theme/navigation-theme';
@@ -11,6 +12,12 @@ import { stackRoutes } from './stack-routes';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const screenOptions = {
+  headerShown: false,
+  // A browser would take a covered screen out of the layout, where its list measures no rows and so draws them all.
+  presentation: Platform.select({ web: 'transparentModal' as const }),
+};
 
 export function RootNavigator({ hasHousehold }: { hasHousehold: boolean }) {
   const { t } = useTranslation();
@@ -26,7 +33,7 @@ export function RootNavigator({ hasHousehold }: { hasHousehold: boolean }) {
       linking={linking}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={routeFrame}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={routeFrame}>
         {hasHousehold && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {routes.map(([name, { screen, modal }]) => (
           <Stack.Screen

@@ -1,9 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { classes } from '@/components/ui';
 
-/** Names the route on screen, which is how the screen tour knows that it arrived. */
+/** Names the route for the screen tour. In a browser it also keeps a covered route from the eye and the Tab key. */
+function RouteFrame({ name, children }: { name: string; children: ReactNode }) {
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View testID={`route-${name}`} className={classes('flex-1', isCovered && 'invisible')}>
+      {children}
+    </View>
+  );
+}
+
 export const routeFrame = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
-  <View testID={`route-${route.name}`} className="flex-1">
-    {children}
-  </View>
+  <RouteFrame name={route.name}>{children}</RouteFrame>
 );
