@@ -1,12 +1,14 @@
 const { palettes } = require('../core/src/theme');
 const { colorVariables, tailwindColors } = require('./src/theme/color-variables');
+const { TITLE_GROWTH_PER_POINT } = require('./src/theme/title-growth');
 
 // Text is in rem and follows the reader's text size; space is in px and does not.
 const rem = (px) => `${px / 16}rem`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
-// Titles stop growing before a word has to break. On phones `Text` sets the same limit.
+// On phones `Text` sets the same limit.
 const onWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
-const titleType = (...sizes) => sizes.map((px) => (onWeb ? `min(${rem(px)}, ${px * 1.4}px)` : rem(px)));
+const titleLimit = (px) => `${(px * TITLE_GROWTH_PER_POINT * 100).toFixed(2)}vw`;
+const titleType = (...sizes) => sizes.map((px) => (onWeb ? `min(${rem(px)}, ${titleLimit(px)})` : rem(px)));
 const steps = [0.5, 1.5, 2.5, 3.5, ...Array.from({ length: 97 }, (_, step) => step)];
 
 // Dialogs sit outside the app's root element, and the page is painted before the app starts.

@@ -1,5 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Dimensions, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { usePalette, type ColorToken } from '@/theme';
+import { TITLE_GROWTH_PER_POINT } from '@/theme/title-growth';
 import { classes } from './classes';
 
 const variants = {
@@ -28,11 +29,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', level, className, style, ...props }: TextProps) {
   const palette = usePalette();
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.4 : undefined}
+      maxFontSizeMultiplier={isTitle ? Dimensions.get('window').width * TITLE_GROWTH_PER_POINT : undefined}
       className={classes('max-w-full', variants[variant], className)}
       style={[{ color: palette[color] }, style]}
       {...props}
