@@ -1,4 +1,3 @@
-export type { Format } from './format';
 export { currentLanguage, i18n } from './instance';
 export { activityText, errorText } from './messages';
 export { currentFormat, useFormat } from './use-format';

@@ -1,2 +1,2 @@
-export type { ColorScheme, ColorToken, Palette } from '@household-care/core/theme';
+export type { ColorToken } from '@household-care/core/theme';
 export { usePalette, useScheme } from './use-theme';

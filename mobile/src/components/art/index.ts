@@ -1,3 +1,3 @@
 export { Illustration } from './illustration';
-export { isIllustrationName, type IllustrationName } from './illustrations';
+export { isIllustrationName } from './illustrations';
 export { MemberPicture } from './member-picture';

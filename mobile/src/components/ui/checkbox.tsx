@@ -19,7 +19,7 @@ interface CheckboxProps {
 }
 
 /** Only the box, for a control that lays out its own label. */
-export function CheckMark({ checked }: { checked: boolean }) {
+function CheckMark({ checked }: { checked: boolean }) {
   return (
     <View
       className={classes(
