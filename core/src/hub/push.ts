@@ -1,7 +1,8 @@
 import { pickBy, uniqBy } from 'es-toolkit';
 import { CareError, type Change } from '../model';
 import type { Actor } from '../sync/actor';
-import { keyOf, stampChange, stampOfField } from '../sync/merge';
+import { historyMonth } from '../sync/history';
+import { keyOf, stampChange, stampOfField, type StampedRecord } from '../sync/merge';
 import { originOf, type Stamp } from '../sync/stamp';
 import { assertWithinLimits } from '../sync/validate-values';
 import type { Operation, PushRequest, PushResponse } from '../sync/wire';
@@ -48,6 +49,14 @@ function stillMissing(edit: HouseholdEdit, { changes, stamp }: Operation): Chang
   return missing.filter(writesSomething);
 }
 
+/** A restore forgets receipts. Written again under a new stamp, an entry would undo the edits made to it since. */
+function withoutRepeatedEntries(edit: HouseholdEdit, { changes, stamp }: Operation) {
+  const isWholeEntry = (record?: StampedRecord) => record !== undefined && historyMonth(record) !== null;
+  return changes.filter(
+    (change) => !isWholeEntry(stampChange(change, stamp)) || !isWholeEntry(edit.lookup(change)),
+  );
+}
+
 async function applyOperations(
   edit: HouseholdEdit,
   actor: Actor,
@@ -64,7 +73,8 @@ async function applyOperations(
   const apply = (operation: Operation): Receipt => {
     const needsStamp = isTooFarAhead(operation.stamp, nowMs) || operation.stamp <= restamped;
     const stamp = needsStamp ? edit.nextStamp(originOf(operation.stamp)) : operation.stamp;
-    const changes = resend ? stillMissing(edit, operation) : operation.changes;
+    const fresh = needsStamp ? withoutRepeatedEntries(edit, operation) : operation.changes;
+    const changes = resend ? stillMissing(edit, operation) : fresh;
     const receipt = {
       id: receiptId(operation),
       stamp,

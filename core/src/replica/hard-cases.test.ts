@@ -124,3 +124,21 @@ it('keeps an entry undone when a tab that missed the undo edits it', async () =>
   await owner.restart();
   expect(owner.view.ofRoutine('attempt', 'r')).toEqual([]);
 });
+
+it("keeps a later edit when a fast clock's entry arrives again after a restore", async () => {
+  const { world, owner } = await homeWithCat();
+  await owner.sync();
+  const tablet = await freshPhone(world, owner);
+  const restore = world.backend.store.backUp();
+  owner.device.clockErrorMs = 400 * DAY;
+  await owner.run(dose('morning', { note: 'first' }));
+  const answerLost = (request) => owner.transport.push(request).then(() => Promise.reject(new Error('lost')));
+  await expect(owner.replica.sync({ ...owner.transport, push: answerLost })).rejects.toThrow('lost');
+  await tablet.sync();
+
+  restore();
+  world.nowMs += DAY;
+  await tablet.run(() => [{ type: 'attempt', id: 'morning', values: { note: 'corrected' } }]);
+  for (const phone of [tablet, owner, tablet]) await phone.sync();
+  for (const phone of [tablet, owner]) expect(phone.view.get('attempt', 'morning').note).toBe('corrected');
+});
