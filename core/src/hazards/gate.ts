@@ -57,12 +57,28 @@ function namesForFeed(residents: Resident[]) {
   return [...names, ...(residents.length > names.length ? ['…'] : [])].join(', ');
 }
 
-/** For members already in the home. It covers only the pairs on the cards that the person was shown. */
+/** Keeps an operation within its limits. A shelter's cats and plants can make thousands of pairs. */
+const PAIRS_AT_ONCE = 500;
+
+function firstPairs(cards: readonly HazardCard[]) {
+  let room = PAIRS_AT_ONCE;
+  return cards.flatMap((card) => {
+    if (room <= 0) return [];
+    const sources = card.sources.slice(0, Math.ceil(room / card.affected.length));
+    room -= sources.length * card.affected.length;
+    return { ...card, sources };
+  });
+}
+
+/**
+ * For members already in the home. It covers only the pairs on the cards that the person was shown.
+ * Run it until it changes nothing.
+ */
 export const acknowledgeHazards =
   (shown: readonly HazardCard[], ticks: readonly string[]): Command =>
   (context) => {
     requireTicks(shown, ticks);
-    const open = shown.flatMap((card) => unacknowledgedPart(context.view, card) ?? []);
+    const open = firstPairs(shown.flatMap((card) => unacknowledgedPart(context.view, card) ?? []));
     return [
       ...passGate(context, open, open.map(tickOf)),
       ...open.map(({ sources, affected }) =>

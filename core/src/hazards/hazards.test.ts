@@ -197,6 +197,16 @@ describe('afterwards', () => {
     expect(acknowledgmentsOf(a.view, householdHazards(a.view)[0])).toMatchObject([{ personId: b.view.meId }]);
   });
 
+  it('acknowledges more pairs than one operation holds', async () => {
+    const { phone } = await homeWith();
+    const many = (member) => Array.from({ length: 50 }, (_, n) => ({ ...member, id: member.id + n }));
+    await arriveUnchecked(phone, ...many(cat), ...many(lily));
+    const shown = unacknowledgedHazards(phone.view);
+    while ((await phone.run(acknowledgeHazards(shown, shown.map(tickOf)))).length > 0);
+    expect(unacknowledgedHazards(phone.view)).toEqual([]);
+    expect(phone.view.all('hazardAck')).toHaveLength(2500);
+  });
+
   it('acknowledges only the members that were shown', async () => {
     const { phone } = await homeWith(lily);
     await arriveUnchecked(phone, cat);

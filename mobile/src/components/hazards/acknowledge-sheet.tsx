@@ -9,7 +9,7 @@ export function AcknowledgeSheet({ cards, onClose }: { cards: readonly HazardCar
   const { t } = useTranslation('hazards');
   const run = useRun();
   const save = async (ticks: string[]) => {
-    await run(acknowledgeHazards(cards, ticks));
+    while ((await run(acknowledgeHazards(cards, ticks))).length > 0);
     onClose();
     toast(t('pinned.done'));
   };
