@@ -1,5 +1,5 @@
 import { sumBy, uniqBy } from 'es-toolkit';
-import { create, type Change, type NewValues } from '../model';
+import { create, type Change, type Role } from '../model';
 import { BackendError } from '../sync/backend-error';
 import { historyMonth, liveSeriesOf } from '../sync/history';
 import { jsonSize, LIMITS } from '../sync/limits';
@@ -17,6 +17,8 @@ import { checkMembership, requireOpen, requireOwner, type Visit } from './member
 
 const SERVER_DEVICE = '_hub';
 
+type AccessChangeParams = { planId?: string; targetId?: string; role?: Role };
+
 export const markReceiptId = (mark: string) => `mark/${mark}`;
 
 /** Collects one transaction's changes to a household, then writes them together. */
@@ -29,7 +31,10 @@ export class HouseholdEdit {
     private readonly hub: HubContext,
     readonly household: HouseholdWriter,
     public head: HouseholdHead,
-  ) {}
+  ) {
+    // A head that has none was stored before access changes had stamps.
+    this.update({ accessKnownThrough: head.accessKnownThrough ?? head.lastStamp });
+  }
 
   /** Records must be loaded before they are looked up or merged into. */
   async load(keys: RecordKey[]) {
@@ -60,16 +65,23 @@ export class HouseholdEdit {
     this.receipts.push(receipt);
   }
 
-  /** A change that the server makes on someone's behalf. */
-  async writeAs(personId: string, change: Change) {
-    await this.load([change]);
-    this.merge(stampChange(change, this.nextStamp(stampOrigin(SERVER_DEVICE, personId))));
+  /** For what the server does on someone's behalf. */
+  stampAs(personId: string) {
+    return this.nextStamp(stampOrigin(SERVER_DEVICE, personId));
   }
 
-  async logAccessChange(personId: string, actionKey: string, params?: NewValues<'activity'>['params']) {
+  async writeAs(personId: string, change: Change) {
+    await this.load([change]);
+    this.merge(stampChange(change, this.stampAs(personId)));
+  }
+
+  /** The change is to the plan or the person that `params` names, or else to the one who acts. */
+  async logAccessChange(personId: string, actionKey: string, params: AccessChangeParams) {
     const at = new Date(this.hub.now()).toISOString();
     await this.writeAs(personId, create('activity', this.hub.newId(), { personId, at, actionKey, params }));
-    this.update({ accessStamp: this.head.lastStamp });
+    const { planId, targetId = personId } = params;
+    const key = keyOf(planId ? { type: 'awayPlan', id: planId } : { type: 'person', id: targetId });
+    this.update({ accessStamps: { ...this.head.accessStamps, [key]: this.head.lastStamp } });
   }
 
   async save() {

@@ -20,6 +20,7 @@ const blankHead: HouseholdHead = {
   lastStamp: '',
   size: 0,
   access: { people: [], awayTerms: {} },
+  accessStamps: {},
   accounts: {},
   invites: [],
 };

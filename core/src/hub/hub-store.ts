@@ -9,6 +9,8 @@ export interface StoredInvite {
   expiresAt: string;
   usedBy: string | null;
   revoked: boolean;
+  /** When it was made. */
+  stamp?: Stamp;
 }
 
 /** Everything about a household but its records. It is small, and stored as one value. */
@@ -22,8 +24,10 @@ export interface HouseholdHead {
   /** Characters of JSON in its records and its operations' receipts. */
   size: number;
   access: Access;
-  /** When someone last changed `access`. */
-  accessStamp?: Stamp;
+  /** When each person's membership and each plan's terms last changed, by record key. */
+  accessStamps?: Record<string, Stamp>;
+  /** `access` holds every change up to here, whatever `accessStamps` says. */
+  accessKnownThrough?: Stamp;
   /** Person ids by account id, including people who have left. */
   accounts: Record<string, string>;
   invites: StoredInvite[];

@@ -30,7 +30,7 @@ export function createInvite(
   householdId: string,
   { awayPlanId }: InviteRequest,
 ) {
-  return editAsOwner(hub, accountId, householdId, async (edit, { head }) => {
+  return editAsOwner(hub, accountId, householdId, async (edit, { head, actor }) => {
     const now = hub.now();
     const open = head.invites.filter((invite) => stateOf(invite, now) === 'open');
     if (open.length >= LIMITS.openInvites) throw new BackendError('limit-reached');
@@ -43,6 +43,7 @@ export function createInvite(
       expiresAt: new Date(now + VALID_FOR_MS).toISOString(),
       usedBy: null,
       revoked: false,
+      stamp: edit.stampAs(actor.personId),
     };
     const closed = head.invites.filter((each) => !open.includes(each)).slice(-CLOSED_INVITES_KEPT);
     edit.update({ invites: [...closed, ...open, invite] });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { create } from '../model';
 import { TestWorld } from '../testing';
-import { acceptInvite, changeRole, createInvite, removePerson, setAwayTerms } from '.';
+import { acceptInvite, changeRole, createInvite, removePerson, revokeInvite, setAwayTerms } from '.';
 
 const TERMS = { dates: { start: '2027-01-06', end: '2027-01-20' }, memberIds: ['cat'], endedAt: null };
 
@@ -15,8 +15,18 @@ async function backedUpHome() {
     world.nowMs += 60_000;
     return call(world.backend.hub, owner.accountId, owner.replica.householdId, ...rest);
   };
-  const { token } = await asOwner(createInvite, {});
-  return { world, owner, carer, lodger, sitter, token, asOwner, restore: world.backend.store.backUp() };
+  const { token, id: inviteId } = await asOwner(createInvite, {});
+  return {
+    world,
+    owner,
+    carer,
+    lodger,
+    sitter,
+    token,
+    inviteId,
+    asOwner,
+    restore: world.backend.store.backUp(),
+  };
 }
 
 it("shuts out again, once the owner's phone syncs, whoever lost access after the backup", async () => {
@@ -67,4 +77,45 @@ it("does not let the owner's long-idle tablet undo what was decided after the re
   await asOwner(setAwayTerms, 'trip', TERMS);
   await tablet.sync();
   expect(tablet.view.access.awayTerms.trip.endedAt).toBeNull();
+});
+
+it("repeats a removal although someone else joined or left before the owner's phone came back", async () => {
+  const { world, owner, carer, lodger, sitter, token, asOwner, restore } = await backedUpHome();
+  await asOwner(removePerson, lodger.view.meId);
+  await asOwner(setAwayTerms, 'trip', { ...TERMS, endedAt: world.now });
+  await owner.sync();
+
+  restore();
+  world.nowMs += 60_000;
+  const { personId } = await acceptInvite(world.backend.hub, 'newcomer', token, 'Newcomer');
+  await removePerson(world.backend.hub, carer.accountId, carer.view.householdId, carer.view.meId);
+  await owner.sync();
+  await expect(lodger.sync()).rejects.toThrow('removed');
+  await expect(sitter.sync()).rejects.toThrow('access-ended');
+  expect(owner.view.access.people).toMatchObject([{ role: 'owner' }, { role: 'sitter' }, { personId }]);
+});
+
+it('revokes an invite again, and leaves one made since the restore', async () => {
+  const { world, owner, token, inviteId, asOwner, restore } = await backedUpHome();
+  await asOwner(revokeInvite, inviteId);
+  await owner.sync();
+
+  restore();
+  const fresh = await asOwner(createInvite, {});
+  await owner.sync();
+  await expect(acceptInvite(world.backend.hub, 'stranger', token, 'X')).rejects.toThrow('invite-revoked');
+  expect(await acceptInvite(world.backend.hub, 'friend', fresh.token, 'Y')).toMatchObject({ role: 'carer' });
+});
+
+it("does not let the owner's tablet undo what the phone has repeated", async () => {
+  const { world, owner, lodger, asOwner, restore } = await backedUpHome();
+  await asOwner(setAwayTerms, 'trip', TERMS);
+  const tablet = await world.signIn(owner.accountId, { ...owner.view, personId: owner.view.meId });
+  await asOwner(changeRole, lodger.view.meId, { role: 'sitter', awayPlanId: 'trip' });
+  await owner.sync();
+
+  restore();
+  await owner.sync();
+  await tablet.sync();
+  expect(tablet.view.access.people[2]).toMatchObject({ personId: lodger.view.meId, role: 'sitter' });
 });
