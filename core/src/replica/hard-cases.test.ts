@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { pull, removePerson, setAwayTerms } from '../hub';
+import { acceptInvite, createInvite, pull, removePerson, setAwayTerms } from '../hub';
 import { create, remove } from '../model';
 import { jsonSize, LIMITS } from '../sync';
 import { addAnimal, editMember, TestWorld } from '../testing';
@@ -141,4 +141,17 @@ it("keeps a later edit when a fast clock's entry arrives again after a restore",
   await tablet.run(() => [{ type: 'attempt', id: 'morning', values: { note: 'corrected' } }]);
   for (const phone of [tablet, owner, tablet]) await phone.sync();
   for (const phone of [tablet, owner]) expect(phone.view.get('attempt', 'morning').note).toBe('corrected');
+});
+
+it('keeps the whole household when another person joins on the same device', async () => {
+  const { world, owner } = await homeWithCat();
+  const { replica } = await world.invite(owner, 'Carer');
+  const { hub } = world.backend;
+  const { token } = await createInvite(hub, owner.accountId, replica.householdId, {});
+  const { personId } = await acceptInvite(hub, 'partner', token, 'Partner');
+
+  await replica.link({ server: 'stand-in', accountId: 'partner' });
+  await replica.sync(world.backend.transportFor('partner'));
+  expect(replica.view.meId).toBe(personId);
+  expect(replica.view.all('member')).toMatchObject([{ id: 'cat' }]);
 });

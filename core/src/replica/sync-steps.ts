@@ -54,7 +54,8 @@ export class SyncSteps {
   async takePage(first: Page, since: string | null): Promise<boolean> {
     const { state } = this.copy;
     if (state.cursor !== since) return true;
-    if (state.scope === null && since !== null) {
+    const isSameScope = first.scope === state.scope;
+    if (since !== null && (state.scope === null || (isSameScope && first.meId !== state.meId))) {
       // The copy is due to be replaced, and a page that follows a cursor may not be a whole snapshot.
       await this.saveState({ cursor: null });
       return true;
@@ -67,7 +68,7 @@ export class SyncSteps {
         await save();
         return more;
       });
-    if (first.scope === state.scope && first.meId === state.meId) {
+    if (isSameScope && first.meId === state.meId) {
       return unlessOvertaken(first.more, async () => {
         await refillSeries(this.copy, first.records);
         await this.copy.receive(first, isOfShortSeries(this.copy));
