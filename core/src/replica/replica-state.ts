@@ -2,7 +2,7 @@ import { CareError, type Access } from '../model';
 import type { BackendCode, Stamp } from '../sync';
 import type { KeyValueStore } from './key-value-store';
 
-const STORAGE_FORMAT = 2;
+export const STORAGE_FORMAT = 2;
 
 /** The account and server that a household syncs through. */
 export interface AccountLink {
@@ -77,8 +77,7 @@ export async function readState(storage: KeyValueStore, householdId: string): Pr
   if (!text) throw new CareError('householdGone');
   const state = JSON.parse(text) as ReplicaState;
   if (state.format > STORAGE_FORMAT) throw new CareError('storageFromNewerApp');
-  // Files of an older format are read as they are, and the next write is in this one.
-  return { ...state, format: STORAGE_FORMAT };
+  return state;
 }
 
 export const writeState = (storage: KeyValueStore, householdId: string, state: ReplicaState) =>

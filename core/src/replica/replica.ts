@@ -15,7 +15,7 @@ import { prepareOperation, saveOperation } from './commit';
 import { LocalCopy, type DeviceServices } from './local-copy';
 import type { RefusedOperation } from './operation-folder';
 import { shelfMonth } from './record-files';
-import { readState, type AccountLink, type Closure } from './replica-state';
+import { readState, STORAGE_FORMAT, type AccountLink, type Closure } from './replica-state';
 import { SyncSteps, type Exclusively } from './sync-steps';
 
 export interface SyncStatus {
@@ -56,6 +56,8 @@ export class Replica {
   static async open(device: DeviceServices, householdId: string) {
     const copy = new LocalCopy(device, householdId, await readState(device.storage, householdId));
     await copy.load();
+    // Older files are read as they are, but an older app must not meet new ones. A full disk still opens.
+    if (copy.state.format < STORAGE_FORMAT) await copy.saveState({ format: STORAGE_FORMAT }).catch(noop);
     return new Replica(copy);
   }
 

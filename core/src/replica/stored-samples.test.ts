@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { MemoryStorage, seededRandom } from '../testing';
 import { listHouseholds } from './households-on-device';
 import { Replica } from './replica';
+import { stateKey } from './replica-state';
 import deviceOnly from './samples/format-1-device-only.json';
 import shared from './samples/format-1-shared.json';
 import sharedTables from './samples/format-2-shared.json';
@@ -33,15 +34,28 @@ it.each([
   expect(await replica.allRecords()).toHaveLength(sample.records.length);
 });
 
-it('writes beside format 1 files, and loses none of them', async () => {
+function formatOneStore() {
   const storage = new MemoryStorage(new Map(Object.entries(deviceOnly.storage)));
-  const [householdId] = await listHouseholds(storage);
   const device = { storage, now: () => Date.parse(deviceOnly.now), newId: seededRandom(9).newId };
-  const replica = await Replica.open(device, householdId);
+  return { storage, open: async () => Replica.open(device, (await listHouseholds(storage))[0]) };
+}
+
+it('writes beside format 1 files, loses none of them, and shuts an older app out', async () => {
+  const { storage, open } = formatOneStore();
+  const replica = await open();
   for (let edit = 1; edit <= 1000; edit++)
     await replica.run(() => [{ type: 'member', id: 'cat', values: { name: `Cat ${edit}` } }]);
 
-  const reopened = await Replica.open(device, householdId);
+  expect(JSON.parse(storage.values.get(stateKey(replica.householdId))).format).toBe(2);
+  const reopened = await open();
   expect(reopened.view.get('member', 'cat').name).toBe('Cat 1000');
   expect(await reopened.allRecords()).toHaveLength(deviceOnly.records.length);
+});
+
+it('opens and exports a format 1 store on a full disk', async () => {
+  const { storage, open } = formatOneStore();
+  storage.beforeWrite = () => {
+    throw new Error('disk full');
+  };
+  expect(await (await open()).allRecords()).toHaveLength(deviceOnly.records.length);
 });
