@@ -28,3 +28,13 @@ it('finds an invite inside a message', () => {
   });
   expect(() => parseInviteLink('https://care.example.org')).toThrow('inviteLinkInvalid');
 });
+
+it.each(['(LINK)', '<LINK>', '"LINK"', '„LINK“', 'Link:LINK', '[join](LINK)'])(
+  'finds an invite in %s',
+  (text) => {
+    expect(parseInviteLink(text.replace('LINK', 'https://care.example.org/invites/abc-123'))).toEqual({
+      server: 'https://care.example.org',
+      token: 'abc-123',
+    });
+  },
+);

@@ -18,9 +18,11 @@ export function parseServerAddress(typed: string): string {
   return new URL(`https://${text}`).origin;
 }
 
+const INVITE_LINK = /((?:https?:\/\/)?[^\s/]+)\/(?:invites\/|join\?token=)([\w-]+)/i;
+
 /** Finds the invite in a pasted link, or in the whole message that carried it. */
 export function parseInviteLink(typed: string): { server: string; token: string } {
-  const [, address, token] = /(\S+)\/(?:invites\/|join\?token=)([\w-]+)/.exec(typed) ?? [];
+  const [, address, token] = INVITE_LINK.exec(typed) ?? [];
   if (!address || !token) throw new CareError('inviteLinkInvalid', 'link');
   return { server: parseServerAddress(address), token };
 }
