@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { today } from './devices';
 import { openTab, press } from './journeys';
 
