@@ -155,3 +155,21 @@ it('keeps the whole household when another person joins on the same device', asy
   expect(replica.view.meId).toBe(personId);
   expect(replica.view.all('member')).toMatchObject([{ id: 'cat' }]);
 });
+
+it("shows a sitter's extra dose to the next sitter however old it is, and none of their other notes", async () => {
+  const { world, owner } = await homeWithCat();
+  const plan = { sitterName: 'Sam', dates: { start: '2027-01-06', end: '2027-12-01' }, memberIds: ['cat'] };
+  await owner.run(({ now }) => [create('awayPlan', 'trip', { ...plan, createdAt: now })]);
+  const first = await world.invite(owner, 'Sam', 'trip');
+  await first.run(({ view, now }) => {
+    const note = { type: 'note', memberId: 'cat', personId: view.meId, at: now, createdAt: now };
+    return [
+      create('logEntry', 'dose', { ...note, medicationId: 'painkiller', dose: '1 ml' }),
+      create('logEntry', 'remark', { ...note, text: 'Slept all day' }),
+    ];
+  });
+  await first.sync();
+  world.nowMs += 100 * DAY;
+  const second = await world.invite(owner, 'Kim', 'trip');
+  expect(second.view.all('logEntry')).toMatchObject([{ id: 'dose' }]);
+});

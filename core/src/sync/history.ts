@@ -1,3 +1,4 @@
+import type { Values } from '../model';
 import type { StampedRecord } from './merge';
 
 // History grows with the years, so it is filed by month and only its recent part is read at start-up.
@@ -23,6 +24,10 @@ export function historyMonth({ type, values }: StampedRecord): string | null {
 
 export const firstRecentMonth = (nowMs: number) => new Date(nowMs - RECENT_MS).toISOString().slice(0, 7);
 
+/** Of a log entry. A sitter writes only notes, so their extra dose is a note that names its medication. */
+export const isLoggedDose = ({ type, medicationId }: Values) =>
+  type === 'medication-dose' || (type === 'note' && typeof medicationId === 'string');
+
 /**
  * Names the run of events whose latest entries Today needs however old they are: a routine's
  * completions, a medication's extra doses, a member's waterings or weights.
@@ -31,7 +36,7 @@ export function seriesOf({ type, values }: StampedRecord): string | null {
   if (type === 'attempt')
     return values.outcome === 'snoozed' ? null : `${values.routineId}/${values.outcome}`;
   if (type !== 'logEntry') return null;
-  if (values.type === 'medication-dose') return `${values.medicationId}/dose`;
+  if (isLoggedDose(values)) return `${values.medicationId}/dose`;
   return values.type === 'watering' || values.type === 'weight' ? `${values.memberId}/${values.type}` : null;
 }
 

@@ -1,6 +1,7 @@
 import { pick, pickBy } from 'es-toolkit';
 import { isRecordType, recordDefinitions, type Access } from '../model';
 import { looksAfter, type Actor } from './actor';
+import { isLoggedDose } from './history';
 import { stampOfField, withFieldStamps, type StampedRecord } from './merge';
 
 const HOUSEHOLD_FIELDS_FOR_SITTERS = [
@@ -39,7 +40,7 @@ function isInHandoff(sitter: Actor, { type, id, values }: StampedRecord) {
       return (
         included &&
         (values.type === 'watering' ||
-          values.type === 'medication-dose' ||
+          isLoggedDose(values) ||
           (values.type === 'note' && values.personId === sitter.personId))
       );
     default:
