@@ -1,4 +1,5 @@
 import { create, membershipOf, type Role } from '../model';
+import { DAY_MS } from '../plan/zone';
 import { BackendError } from '../sync/backend-error';
 import { LIMITS } from '../sync/limits';
 import type { Invite, InvitePreview, InviteRequest, JoinedHousehold } from '../sync/people-wire';
@@ -7,7 +8,7 @@ import { editAsOwner, editHousehold } from './household-edit';
 import type { HouseholdReader, HubContext, StoredInvite } from './hub-store';
 import { checkMembership, householdDetails, requireOwner, termsHaveEnded } from './membership-check';
 
-const VALID_FOR_MS = 7 * 24 * 3_600_000;
+const VALID_FOR_MS = 7 * DAY_MS;
 /** Closed invites are remembered for a while, so that an old link can say why it no longer works. */
 const CLOSED_INVITES_KEPT = 50;
 

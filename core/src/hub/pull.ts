@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { membershipOf } from '../model';
+import { MINUTE_MS } from '../plan/zone';
 import type { Actor } from '../sync/actor';
 import { firstRecentMonth, LATEST_PER_SERIES } from '../sync/history';
 import { LIMITS } from '../sync/limits';
@@ -13,7 +14,7 @@ import type { HouseholdHead, HubContext, RecordRow } from './hub-store';
 import { checkMembership, requireOpen } from './membership-check';
 
 const ROWS_PER_READ = 200;
-const SITTER_PRESENCE_STEP_MS = 5 * 60_000;
+const SITTER_PRESENCE_STEP_MS = 5 * MINUTE_MS;
 
 /** Owners and carers see the same records, so a hand-over needs no new snapshot. */
 const scopeOf = (hub: HubContext, { role, awayPlanId, terms }: Actor) =>

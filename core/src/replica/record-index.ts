@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { recordDefinitions, type Access, type Entity, type HouseholdView, type RecordType } from '../model';
+import { cached } from '../plan/cached';
 import { mergeRecords, stampChange, type Operation, type RecordKey, type StampedRecord } from '../sync';
 import { RecordList, type AnyEntity } from './record-list';
 
@@ -20,12 +21,6 @@ interface RecordsOfType {
 }
 
 const NONE: readonly never[] = [];
-
-function getOrAdd<Key, Value>(map: Map<Key, Value>, key: Key, make: () => Value): Value {
-  let value = map.get(key);
-  if (!value) map.set(key, (value = make()));
-  return value;
-}
 
 const emptySlot = (): Slot => ({ confirmed: undefined, shown: undefined, entity: undefined });
 
@@ -104,7 +99,7 @@ export class RecordIndex {
   });
 
   private ofType(type: string) {
-    return getOrAdd(this.types, type, this.newType);
+    return cached(this.types, type, this.newType);
   }
 
   private find({ type, id }: RecordKey) {
@@ -112,14 +107,14 @@ export class RecordIndex {
   }
 
   private slotFor({ type, id }: RecordKey) {
-    return getOrAdd(this.ofType(type).byId, id, emptySlot);
+    return cached(this.ofType(type).byId, id, emptySlot);
   }
 
   private listsOf({ type, values: { memberId, routineId } }: StampedRecord) {
     const { all, byMember, byRoutine } = this.ofType(type);
     const lists = [all];
-    if (memberId) lists.push(getOrAdd(byMember, memberId, this.newList));
-    if (routineId) lists.push(getOrAdd(byRoutine, routineId, this.newList));
+    if (memberId) lists.push(cached(byMember, memberId, this.newList));
+    if (routineId) lists.push(cached(byRoutine, routineId, this.newList));
     return lists;
   }
 

@@ -12,13 +12,15 @@ import {
   type SyncTransport,
 } from '../sync';
 import { prepareOperation, saveOperation } from './commit';
+import type { Exchange, Exclusively } from './exchange';
 import { LocalCopy, type DeviceServices } from './local-copy';
 import type { RefusedOperation } from './operation-folder';
 import { shelfMonth } from './record-files';
 import { readState, STORAGE_FORMAT, type AccountLink, type Closure } from './replica-state';
-import { SyncSteps, type Exclusively } from './sync-steps';
+import { nextStep, pullRequest } from './sync-steps';
+import { takePage } from './take-page';
 
-export interface SyncStatus {
+interface SyncStatus {
   state: 'local' | 'synced' | 'pending' | 'error';
   /** Why the last try failed. Being offline is a failure, but not an error. */
   failure: FailureCode | 'storage' | null;
@@ -31,7 +33,7 @@ export interface SyncStatus {
   closure: Closure | null;
 }
 
-export interface ReplicaSnapshot {
+interface ReplicaSnapshot {
   /** Null until the first snapshot has arrived, and once access has ended. */
   view: HouseholdView | null;
   status: SyncStatus;
@@ -103,18 +105,18 @@ export class Replica {
 
   /** Pushes, then pulls, until nothing is left. A failure is thrown and also kept in the status. */
   sync(transport: SyncTransport) {
-    return this.exchange(transport, async (steps) => {
+    return this.exchange(transport, async (exchange) => {
       await this.exclusively(() => this.copy.removeLeftovers());
-      while (await steps.next());
+      while (await nextStep(exchange));
     });
   }
 
   /** Waits on a held pull, outside the sync lock, so an edit can be pushed meanwhile. */
   async awaitChange(transport: SyncTransport, heldPull: (request: PullRequest) => Promise<Page>) {
     const since = this.copy.state.cursor;
-    const page = await heldPull({ household: this.householdId, since: since ?? undefined });
-    await this.exchange(transport, async (steps) => {
-      if (await steps.takePage(page, since)) while (await steps.next());
+    const page = await heldPull(pullRequest(this.copy));
+    await this.exchange(transport, async (exchange) => {
+      if (await takePage(exchange, page, since)) while (await nextStep(exchange));
     });
   }
 
@@ -156,9 +158,9 @@ export class Replica {
   }
 
   private exchange = limitAsync(
-    async (transport: SyncTransport, work: (steps: SyncSteps) => Promise<void>) => {
+    async (transport: SyncTransport, work: (exchange: Exchange) => Promise<void>) => {
       try {
-        if (this.copy.state.link) await work(new SyncSteps(this.copy, this.exclusively, transport));
+        if (this.copy.state.link) await work({ copy: this.copy, exclusively: this.exclusively, transport });
         this.failure = null;
       } catch (error) {
         this.failure = error instanceof BackendError ? error.code : 'storage';

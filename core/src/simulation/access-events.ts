@@ -1,11 +1,12 @@
 import { acceptInvite, changeRole, createInvite, householdsOf, removePerson, setAwayTerms } from '../hub';
 import type { Role } from '../model';
+import { DAY_MS } from '../plan/zone';
 import { joinHousehold } from '../replica';
 import { BackendError } from '../sync';
 import { AWAY_PLAN_ID } from './edits';
 import { PET_IDS } from './forbidden-words';
 import { Tab, type Phone } from './phone';
-import { DAY_MS, HOUSEHOLD_ID, linkOf, type World } from './world';
+import { HOUSEHOLD_ID, linkOf, type World } from './world';
 
 /** Runs with no request under way, so the ledger and the hub change at the same moment. */
 async function asOwner(world: World, work: (ownerId: string) => Promise<void>) {

@@ -2,13 +2,14 @@ import { groupBy, isEqual, minBy, uniq } from 'es-toolkit';
 import { householdsOf } from '../hub';
 import type { HouseholdView, Values } from '../model';
 import { DAYS_AHEAD, taskInstances } from '../plan';
+import { DAY_MS } from '../plan/zone';
 import { joinHousehold, type Replica } from '../replica';
 import { keyOf } from '../sync';
 import { entriesOf, HISTORY_TYPES, seriesBehind } from './check-start-up';
 import { forbiddenWord, hasAccess } from './forbidden-words';
 import type { Edit } from './ledger';
 import { Phone, Tab } from './phone';
-import { DAY_MS, linkOf, type World } from './world';
+import { linkOf, type World } from './world';
 
 const RECENT_DAYS = 35;
 

@@ -1,9 +1,10 @@
 import { create, remove, type Change, type CommandContext, type RecordType, type Values } from '../model';
+import { DAY_MS } from '../plan/zone';
 import { storeHousehold, type Replica } from '../replica';
 import { noteIdPrefix, PET_IDS, PRIVATE } from './forbidden-words';
 import type { Edit } from './ledger';
 import { Tab, type Phone } from './phone';
-import { DAY_MS, HOUSEHOLD_ID, type World } from './world';
+import { HOUSEHOLD_ID, type World } from './world';
 
 export const AWAY_PLAN_ID = 'trip';
 

@@ -1,12 +1,12 @@
+import { DAY_MS, MINUTE_MS } from '../plan/zone';
 import type { Replica } from '../replica';
 import type { SyncTransport } from '../sync';
 import { backUp, changeRights, changeTerms, join, restoreBackup } from './access-events';
 import { checkStartUp } from './check-start-up';
 import { makeEdit } from './edits';
 import type { Phone, Tab } from './phone';
-import { DAY_MS, linkOf, type World } from './world';
+import { linkOf, type World } from './world';
 
-const MINUTE_MS = 60_000;
 export const CLOCK_ERRORS_MS = [0, 3 * MINUTE_MS, 20 * MINUTE_MS, 400 * DAY_MS].flatMap((ms) => [ms, -ms]);
 
 type Event = (phone: Phone) => unknown;

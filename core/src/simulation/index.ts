@@ -1,3 +1,4 @@
+import { DAY_MS } from '../plan/zone';
 import { LIMITS } from '../sync';
 import { join } from './access-events';
 import { checkOutcome } from './check-outcome';
@@ -5,7 +6,7 @@ import { checkStartUp } from './check-start-up';
 import { foundHousehold } from './edits';
 import { CLOCK_ERRORS_MS, eventsFor } from './events';
 import { Phone } from './phone';
-import { DAY_MS, HOUSEHOLD_ID, linkOf, World } from './world';
+import { HOUSEHOLD_ID, linkOf, World } from './world';
 
 /** A restore can need an upload, then a new invite, then a resend, and last a pull of what was resent. */
 const HEALING_ROUNDS = 4;

@@ -9,7 +9,6 @@ import { DiskFullError, Tab, type Phone } from './phone';
 import { Scheduler } from './scheduler';
 
 export const HOUSEHOLD_ID = 'home';
-export const DAY_MS = 24 * 3_600_000;
 
 export const linkOf = ({ accountId }: Phone) => ({ server: 'simulated', accountId });
 

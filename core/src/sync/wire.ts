@@ -20,7 +20,7 @@ export const stampedRecordSchema = z.object({
   stamps: z.record(z.string(), stampSchema).optional(),
 });
 
-export const operationSchema = z.object({
+const operationSchema = z.object({
   id: idSchema,
   stamp: stampSchema,
   changes: z.array(z.object({ ...recordKey, values: valuesSchema })).max(LIMITS.changesPerOperation),

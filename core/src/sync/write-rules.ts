@@ -11,7 +11,7 @@ import { looksAfter, type Actor } from './actor';
 import type { RecordKey } from './merge';
 import { assertValidValues } from './validate-values';
 
-export type ValuesLookup = (key: RecordKey) => Values | undefined;
+type ValuesLookup = (key: RecordKey) => Values | undefined;
 
 const SERVER_OWNED_ONCE_INVITED = [...Object.keys(awayTermsSchema.shape), 'deletedAt'];
 

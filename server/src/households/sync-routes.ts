@@ -1,6 +1,5 @@
 import { MAX_WAIT_SECONDS } from '@household-care/core/account';
 import { pull, push, upload } from '@household-care/core/hub';
-import { idSchema } from '@household-care/core/model';
 import {
   BackendError,
   LIMITS,
@@ -18,6 +17,7 @@ import { z } from 'zod';
 import { seconds } from '../durations';
 import { accountOf, identify } from '../http/authentication';
 import type { Services } from '../services';
+import { householdParams } from './household-routes';
 
 const tags = ['Sync'];
 
@@ -96,7 +96,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
       schema: {
         tags,
         summary: "Send a part of a new household's records",
-        params: z.object({ householdId: idSchema }),
+        params: householdParams,
         body: uploadRequestSchema,
         response: { 200: uploadResponseSchema },
       },

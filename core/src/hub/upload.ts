@@ -1,0 +1,55 @@
+import { mapValues } from 'es-toolkit';
+import { CareError } from '../model';
+import { BackendError } from '../sync/backend-error';
+import { newestStamp, stampOfField, withFieldStamps, type StampedRecord } from '../sync/merge';
+import { originOf } from '../sync/stamp';
+import { assertValidValues } from '../sync/validate-values';
+import type { UploadRequest, UploadResponse } from '../sync/wire';
+import { markOnlyCursor, readCursor } from './cursor';
+import { isTooFarAhead, withoutFutureTimes } from './future-times';
+import { editAsMember, type HouseholdEdit } from './household-edit';
+import type { HubContext } from './hub-store';
+import { requireOwner } from './membership-check';
+
+function withoutFuture(edit: HouseholdEdit, record: StampedRecord, nowMs: number) {
+  const values = withoutFutureTimes(record.values, nowMs);
+  const newest = newestStamp(record);
+  if (values === record.values && !isTooFarAhead(newest, nowMs)) return record;
+  const arrival = edit.nextStamp(originOf(newest));
+  const stamps = mapValues(values, (_, field) => {
+    const stamp = stampOfField(record, field);
+    return isTooFarAhead(stamp, nowMs) ? arrival : stamp;
+  });
+  return withFieldStamps(record, values, stamps);
+}
+
+/** A device-only household arrives under its own ids and authors. This closes before anyone else can join. */
+export async function upload(
+  hub: HubContext,
+  accountId: string,
+  householdId: string,
+  { records, done, since }: UploadRequest,
+): Promise<UploadResponse> {
+  const { corrected, edit } = await editAsMember(
+    hub,
+    accountId,
+    householdId,
+    async (edit, { head, actor }) => {
+      requireOwner(actor);
+      if (head.state !== 'uploading') throw new BackendError('forbidden');
+      await readCursor(edit.household, head, since);
+      edit.assertRoom();
+      try {
+        records.forEach(assertValidValues);
+      } catch (error) {
+        throw error instanceof CareError ? new BackendError('invalid') : error;
+      }
+      await edit.load(records);
+      const accepted = records.map((record) => withoutFuture(edit, record, hub.now()));
+      for (const record of accepted) edit.merge(record);
+      if (done) edit.update({ state: 'open' });
+      return { corrected: accepted.some((record, position) => record !== records[position]), edit };
+    },
+  );
+  return { corrected, cursor: markOnlyCursor(edit.head.mark) };
+}
