@@ -150,10 +150,13 @@ it('keeps the whole household when another person joins on the same device', asy
   const { token } = await createInvite(hub, owner.accountId, replica.householdId, {});
   const { personId } = await acceptInvite(hub, 'partner', token, 'Partner');
 
+  await replica.run(dose('unsent'));
   await replica.link({ server: 'stand-in', accountId: 'partner' });
   await replica.sync(world.backend.transportFor('partner'));
   expect(replica.view.meId).toBe(personId);
   expect(replica.view.all('member')).toMatchObject([{ id: 'cat' }]);
+  await owner.sync();
+  expect(owner.view.all('attempt')).toMatchObject([{ id: 'unsent', personId }]);
 });
 
 it("shows a sitter's extra dose to the next sitter however old it is, and none of their other notes", async () => {
