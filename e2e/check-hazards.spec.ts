@@ -67,6 +67,15 @@ test('Acceptance check 11: a country with no verified hotline has no call button
   await expect(page.getByText('No verified number for this region')).toBeVisible();
 });
 
+test('Safety starts at the device’s region, with the home’s country one tap away', async ({ page }) => {
+  const { owner } = await homeWithPet({ now: '2027-01-06T12:00:00Z', country: 'JP' });
+  await openAs(page, owner);
+  await page.goto('/safety');
+  await expect(page.getByRole('button', { name: /^Country: United States/ })).toBeVisible();
+  await press(page, 'At home: Japan');
+  await expect(page.getByText('No verified number for this region')).toBeVisible();
+});
+
 test('a cat and a lily added apart pin a card on both phones until someone acknowledges it', async ({
   page,
   newDevice,

@@ -8,6 +8,7 @@ export const de: typeof en = {
     message: 'Geht es deinem Tier schlecht, ruf sofort eine Tierarztpraxis an.',
   },
   country: 'Land',
+  showHome: 'Zu Hause: {{country}}',
   callHotline: 'Giftnotruf anrufen',
   verified: 'Geprüft am {{date}} · {{publisher}}',
   noNumber: {

@@ -6,6 +6,7 @@ export const en = {
     message: 'If your animal is unwell, call a vet now.',
   },
   country: 'Country',
+  showHome: 'At home: {{country}}',
   callHotline: 'Call hotline',
   verified: 'Verified {{date}} · {{publisher}}',
   noNumber: {

@@ -8,6 +8,7 @@ export const es: typeof en = {
     message: 'Si tu animal se encuentra mal, llama ya a un veterinario.',
   },
   country: 'País',
+  showHome: 'En casa: {{country}}',
   callHotline: 'Llamar a toxicología',
   verified: 'Verificado el {{date}} · {{publisher}}',
   noNumber: {
