@@ -53,9 +53,18 @@ export function minGapMinutes(view: HouseholdView, routine: Routine, dueAt: stri
   return neighbour ? Math.abs(Date.parse(neighbour) - Date.parse(dueAt)) / MINUTE_MS / 2 : null;
 }
 
+const nextDoseAt = (view: HouseholdView, routine: Routine, dueAt: string) =>
+  isFixed(view, routine.id) ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
+
+/** Once the next dose is due, whatever is given is that one. */
+export function isSuperseded(view: HouseholdView, routine: Routine, dueAt: string, now: string): boolean {
+  const next = nextDoseAt(view, routine, dueAt);
+  return next !== undefined && next <= now;
+}
+
 /** Halfway to the next dose: given later, it would make that one too soon. Null where none is fixed. */
 export function givingEndsAt(view: HouseholdView, routine: Routine, dueAt: string): string | null {
-  const next = isFixed(view, routine.id) ? neighbouringDose(view, routine, dueAt, 'after') : undefined;
+  const next = nextDoseAt(view, routine, dueAt);
   return next ? toInstant((Date.parse(dueAt) + Date.parse(next)) / 2) : null;
 }
 

@@ -8,6 +8,7 @@ import {
   completeTask,
   logDose,
   maxSnoozeHours,
+  planReminders,
   saveMedication,
   scheduleOf,
   snoozeTask,
@@ -117,6 +118,34 @@ describe('a missed dose', () => {
     await home.give('2027-04-05 19:01', { due: '2027-04-05 07:00', at: home.instant('2027-04-05 07:10') });
     expect(home.rows().map(({ status }) => status)).toEqual(['done', 'done']);
     expect(home.rows()[0].medication.lastGiven.at).toBe(home.instant('2027-04-05 19:00'));
+  });
+
+  it('can be recorded as just given until the next is due, which then asks first', async () => {
+    const home = await insulinHome();
+    const late = { due: '2027-04-05 07:00', late: true };
+    home.setTime('2027-04-05 19:00');
+    expect(home.doseAt(late.due).medication.superseded).toBe(true);
+    await expect(home.give('2027-04-05 19:00', late)).rejects.toThrow('dosePastGiving');
+    await home.give('2027-04-05 18:59', late);
+    expect(home.doseAt(late.due).completedAt).toBe(home.instant('2027-04-05 18:59'));
+    home.setTime('2027-04-05 19:00');
+    expect(home.doseAt('2027-04-05 19:00').medication.caution).toBe('just-given');
+  });
+
+  it.each([
+    ['FREQ=DAILY', '2027-04-05 20:00', '2027-04-05 20:01', '2027-04-06 08:00'],
+    ['FREQ=WEEKLY;BYDAY=MO', '2027-04-08 20:00', '2027-04-08 20:01', '2027-04-12 08:00'],
+  ])('under %s takes one tap until %s, and leaves the next reminder', async (rrule, last, missed, next) => {
+    const home = await testHome('2027-04-05 06:00');
+    await home.saveInsulin({ name: 'Tablet', repeat: { kind: 'fixed', rrule }, times: ['08:00'] });
+    home.setTime(last);
+    expect(home.rows()).toMatchObject([{ medication: { recordOnly: false } }]);
+    home.setTime(missed);
+    expect(home.rows()).toMatchObject([{ medication: { recordOnly: true, superseded: false } }]);
+    const nextReminder = () => planReminders([home.phone.view], home.world.now)[0].at;
+    expect(nextReminder()).toBe(home.instant(next));
+    await home.phone.run(completeTask(home.rows()[0], { late: true }));
+    expect(nextReminder()).toBe(home.instant(next));
   });
 
   it('is not offered in the morning in place of the morning’s dose', async () => {

@@ -76,7 +76,7 @@ export function dosesOf(view: HouseholdView, medication: Entity<'medication'>, n
   );
   const log = view.ofMember('logEntry', medication.memberId);
   const entries = recentAndLatest(
-    cached(loggedDoses, log, () => log.filter(({ type }) => type === 'medication-dose')),
+    cached(loggedDoses, log, () => log.filter(({ type }) => type === 'medication-dose' || type === 'note')),
     since,
     ({ medicationId }) => medicationId === medication.id,
   );

@@ -13,6 +13,7 @@ import {
 import { clashingDose, doseSafety, dosesOf, routinesOfMedication, unscheduledDose } from './doses';
 import { arrangeRoutines, reschedule, type ScheduleInput } from './routine-commands';
 import { scheduleOf, timeZoneOf } from './schedules';
+import { isSitter } from './task';
 import { dayOf, earlierOf } from './zone';
 
 export interface MedicationInput extends ScheduleInput {
@@ -128,7 +129,8 @@ export const logDose =
     if (at > now) throw new CareError('timeInFuture', 'at');
     if (!confirmed && doseTooCloseTo(view, medication, at, now)) throw new CareError('doseTooSoon');
     const entry = { memberId, medicationId, dose, at, text: note, personId: view.meId, createdAt: now };
-    return [create('logEntry', newId(), { ...entry, type: 'medication-dose' })];
+    // A sitter writes only notes. One that names a medication counts as its dose.
+    return [create('logEntry', newId(), { ...entry, type: isSitter(view) ? 'note' : 'medication-dose' })];
   };
 
 export const answerDouble =

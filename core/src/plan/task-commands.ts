@@ -13,10 +13,9 @@ import {
   type NewValues,
 } from '../model';
 import { DAYS_AHEAD, dueDateOf, loggedAtOf, recentAttempts, settles, type Attempt } from './attempts';
-import { givingEndsAt, isPastGiving } from './dose-gaps';
+import { givingEndsAt, isPastGiving, isSuperseded } from './dose-gaps';
 import { doseWarning, medicationOf, plannedDose } from './dose-warning';
 import { doseSafety } from './doses';
-
 import { routineToday } from './routine-today';
 import { isFixed, timeZoneOf } from './schedules';
 import { isSitter, type TaskRef } from './task';
@@ -32,6 +31,8 @@ export interface CompleteOptions {
   note?: string;
   /** The person has been shown `doseWarning` and goes ahead. */
   confirmed?: boolean;
+  /** The person knows that the dose counts as missed, and has just given it all the same. */
+  late?: boolean;
 }
 
 type AttemptValues = Pick<NewValues<'attempt'>, 'outcome'> & Partial<NewValues<'attempt'>>;
@@ -68,10 +69,11 @@ function attemptsOn({ view, now }: CommandContext, { routineId, date }: TaskRef)
   return fixed || !stillDue() ? attempts : attempts.filter((attempt) => !settles(attempt));
 }
 
-function doseValues({ view, now }: CommandContext, task: TaskRef, { at, confirmed }: CompleteOptions) {
+function doseValues({ view, now }: CommandContext, task: TaskRef, { at, confirmed, late }: CompleteOptions) {
   const medication = medicationOf(view, task);
   if (!medication) return {};
-  if (!at && isPastGiving(view, liveRecord(view, 'routine', task.routineId), task.dueAt, now)) {
+  const isTooLate = late ? isSuperseded : isPastGiving;
+  if (!at && isTooLate(view, liveRecord(view, 'routine', task.routineId), task.dueAt, now)) {
     throw new CareError('dosePastGiving');
   }
   const warning = doseWarning(view, task, at ?? now, now);

@@ -46,6 +46,8 @@ export interface Task extends TaskInstance {
     lastGiven: Dose | null;
     /** The next dose is nearer or the course was stopped: it can be recorded or skipped, but not given. */
     recordOnly: boolean;
+    /** Missed, and the next dose is due too, so it cannot be what was just given. */
+    superseded: boolean;
     /** Why it needs thought before it is given. */
     caution: 'given-twice' | 'just-given' | null;
   } | null;

@@ -1,7 +1,7 @@
 import { isEqual, partition } from 'es-toolkit';
 import { activeMembers, type Entity, type HouseholdView } from '../model';
 import { loggedAtOf } from './attempts';
-import { isPastGiving } from './dose-gaps';
+import { isPastGiving, isSuperseded } from './dose-gaps';
 import { doseWarning } from './dose-warning';
 import { doseSafety, type DoseSafety, type DoubleDose } from './doses';
 import { planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
@@ -74,6 +74,7 @@ function withMedication(
       dose: task.attempt?.dose ?? medication.dose,
       lastGiven: safety.lastGiven,
       recordOnly,
+      superseded: recordOnly && isSuperseded(view, task.routine, task.dueAt, now),
       caution: isOpen(task) && !recordOnly ? cautionFor(view, task, safety, now) : null,
     },
   };

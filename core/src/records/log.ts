@@ -24,6 +24,10 @@ export interface LogInput {
   dose?: string;
 }
 
+/** A sitter's dose is stored as a note that names its medication. */
+export const logTypeOf = ({ type, medicationId }: Entity<'logEntry'>): LogType =>
+  type === 'note' && medicationId ? 'medication-dose' : type;
+
 const NEEDS_TEXT: readonly LogType[] = ['note', 'symptom', 'vet-visit'];
 
 function assertComplete(type: LogType, { at, text }: LogInput, now: string) {
@@ -58,7 +62,7 @@ export const correctLogEntry =
   (before: Entity<'logEntry'>, input: LogInput): Command =>
   (context) => {
     liveRecord(context.view, 'logEntry', before.id);
-    assertComplete(before.type, input, context.now);
+    assertComplete(logTypeOf(before), input, context.now);
     const changes = edit('logEntry', before, input);
     return changes.length > 0 ? [...changes, ...feedLine(context, 'corrected', before.memberId)] : [];
   };

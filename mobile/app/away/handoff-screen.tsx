@@ -3,13 +3,16 @@ import { isSitter, timeZoneOf } from '@household-care/core/plan';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MemberPicture } from '@/components/art';
 import { EndPlanButton } from '@/components/away/end-plan-button';
 import { contactLines, handoffAsText, memberLines, type HandoffLine } from '@/components/away/handoff-text';
+import { MissingContacts } from '@/components/away/missing-contacts';
 import { SitterSection } from '@/components/away/sitter-section';
 import { datesText } from '@/components/away/plan-text';
 import { UnavailableScreen } from '@/components/members/unavailable-screen';
 import { LogEntrySheet, type LogDraft } from '@/components/records/log-entry-sheet';
+import { LogDoseButton } from '@/components/routines/log-dose-button';
 import { dial } from '@/components/safety/dial';
 import {
   Banner,
@@ -30,7 +33,7 @@ import { shareText } from '@/services/share-text';
 import { useNow } from '@/stores/clock';
 import type { ScreenProps } from '../navigation/route-types';
 
-function Line({ line: { title, details, icon, tone, phone, source } }: { line: HandoffLine }) {
+function Line({ line: { title, details, icon, tone, phone, source, asNeeded } }: { line: HandoffLine }) {
   const { t } = useTranslation('safety');
   const call = phone ? (
     <IconButton
@@ -41,9 +44,12 @@ function Line({ line: { title, details, icon, tone, phone, source } }: { line: H
     />
   ) : undefined;
   return (
-    <Row {...{ title, icon, tone }} subtitle={details.join('\n')} action={call}>
-      {source && <Link href={source.url} label={source.publisher} />}
-    </Row>
+    <View>
+      <Row {...{ title, icon, tone }} subtitle={details.join('\n')} action={call}>
+        {source && <Link href={source.url} label={source.publisher} />}
+      </Row>
+      {asNeeded && <LogDoseButton listed={asNeeded} />}
+    </View>
   );
 }
 
@@ -99,6 +105,7 @@ export function Handoff({ planId }: { planId: string }) {
       ) : (
         <SitterSection plan={plan} />
       )}
+      {!sitting && !plan.endedAt && <MissingContacts />}
       {plan.instructions ? (
         <Card>
           <Text variant="overline" color="brandInk" level={2}>

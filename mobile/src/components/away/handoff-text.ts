@@ -8,6 +8,8 @@ import {
 } from '@household-care/core/catalog';
 import { householdOf, type HouseholdView } from '@household-care/core/model';
 import { dayOf } from '@household-care/core/plan';
+import type { ListedMedication } from '@household-care/core/routines';
+import { partition } from 'es-toolkit/array';
 import { mealText } from '@/components/records/log-text';
 import { describeDosing, describeLastDose } from '@/components/routines/describe-dose';
 import { describeDates, describeSchedule } from '@/components/routines/describe-schedule';
@@ -25,6 +27,8 @@ export interface HandoffLine {
   icon: IconName;
   tone?: Tone;
   phone?: string;
+  /** A medication with no tasks, whose doses are logged from its line. */
+  asNeeded?: ListedMedication;
   source?: { url: string; publisher: string };
 }
 
@@ -61,10 +65,12 @@ export function memberLines(
   const { timeZone } = householdOf(view);
   const today = dayOf(now, timeZone);
   const withDate = (at: string) => currentFormat().dateTimeAt(at, timeZone);
+  const [severe, lesser] = partition(hazards, ({ severity }) => severity === 'severe');
   return [
     ...medications.map((listed): HandoffLine => ({
       icon: 'medkit-outline',
       title: listed.medication.name,
+      asNeeded: listed.times.length === 0 ? listed : undefined,
       details: present(
         describeDosing(listed),
         dueDaysText(listed),
@@ -73,6 +79,7 @@ export function memberLines(
         listed.notes,
       ),
     })),
+    ...severe.map(hazardLine),
     ...routines.map(({ routine, schedule, dueDays }): HandoffLine => ({
       icon: routineIcons[routine.type],
       title: routine.title,
@@ -88,7 +95,7 @@ export function memberLines(
       title: meal.food,
       details: [mealText(meal)],
     })),
-    ...hazards.map(hazardLine),
+    ...lesser.map(hazardLine),
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { FeedEntry } from '@household-care/core/household';
 import { householdOf, roleSchema, type Entity, type HouseholdView } from '@household-care/core/model';
+import { logTypeOf } from '@household-care/core/records';
 import { attemptText, entryDetails } from '@/components/records/log-text';
 import { personName } from '@/hooks/use-person-name';
 import { activityText, currentFormat, i18n } from '@/i18n';
@@ -44,7 +45,7 @@ export function feedText(view: HouseholdView, { kind, record }: FeedEntry): Feed
   if (kind === 'activity') return activityLine(view, record);
   if (kind !== 'log') return attemptLine(view, record, kind === 'undo');
   return {
-    text: i18n.t(`household:feed.log.${record.type}`),
+    text: i18n.t(`household:feed.log.${logTypeOf(record)}`),
     details: [
       view.get('member', record.memberId)?.name,
       ...entryDetails(view, record),

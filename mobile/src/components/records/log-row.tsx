@@ -1,6 +1,6 @@
 import type { Entity, HouseholdView } from '@household-care/core/model';
 import { doerOf, isSitter, mayUndo, timeZoneOf } from '@household-care/core/plan';
-import type { LogLine } from '@household-care/core/records';
+import { logTypeOf, type LogLine } from '@household-care/core/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoredPhoto } from '@/components/art/stored-photo';
@@ -54,7 +54,8 @@ export function LogRow({ view, line: { kind, record }, flush, onEdit, onOpenAtte
       </Row>
     );
   }
-  const { memberId, type, personId, photoId } = record;
+  const { memberId, personId, photoId } = record;
+  const type = logTypeOf(record);
   const editable = !isSitter(view) || personId === view.meId;
   return (
     <Row

@@ -5,7 +5,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { HomeTimeField, PastDayField } from '@/components/forms/home-moment-fields';
-import { Banner, Bound, Button, ConfirmDialog, FormField, Sheet, toast, useZodForm } from '@/components/ui';
+import { useDay } from '@/components/today/use-day';
+import { useTaskText } from '@/components/today/use-task-text';
+import {
+  Banner,
+  Bound,
+  Button,
+  ConfirmDialog,
+  FormField,
+  Sheet,
+  Text,
+  toast,
+  useZodForm,
+} from '@/components/ui';
 import { useView } from '@/hooks/use-household';
 import { personName } from '@/hooks/use-person-name';
 import { useRun } from '@/hooks/use-run';
@@ -26,7 +38,8 @@ export function DoseSheet({ listed, onClose }: { listed: ListedMedication; onClo
   const view = useView();
   const now = useNow();
   const run = useRun();
-  const { medication, times } = listed;
+  const stale = useTaskText(useDay()).staleWarning();
+  const { medication, times, notes } = listed;
   const timeZone = timeZoneOf(view);
   const today = dayOf(now, timeZone);
   const [opened] = useState({ date: today, at: timeOf(now, timeZone) });
@@ -55,6 +68,8 @@ export function DoseSheet({ listed, onClose }: { listed: ListedMedication; onClo
       subtitle={describeLastDose(view, listed, now)}
       footer={<Button label={t('dose.log')} busy={form.busy} onPress={save(false)} />}
     >
+      {stale && <Banner tone={stale.tone} icon={stale.icon} message={stale.label} />}
+      {notes ? <Text color="inkQuiet">{notes}</Text> : null}
       {times.length > 0 && <Banner tone="moderate" message={t('dose.scheduledHint')} />}
       <FormField
         form={form}

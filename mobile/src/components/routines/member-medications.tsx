@@ -1,7 +1,6 @@
 import { isSitter } from '@household-care/core/plan';
 import { listMedications, type ListedMedication } from '@household-care/core/routines';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '@/components/join-details';
@@ -12,7 +11,7 @@ import { usePersonName } from '@/hooks/use-person-name';
 import { useNow } from '@/stores/clock';
 import { describeDosing, describeLastDose } from './describe-dose';
 import { describeDates, describeRota } from './describe-schedule';
-import { DoseSheet } from './dose-sheet';
+import { LogDoseButton } from './log-dose-button';
 import { QuietLines } from './quiet-lines';
 
 export function MemberMedications({ memberId }: { memberId: string }) {
@@ -57,14 +56,12 @@ export function MedicationRow({ listed }: { listed: ListedMedication }) {
   const now = useNow();
   const today = useHomeDate();
   const nameOf = usePersonName();
-  const [logging, setLogging] = useState(false);
   const { medication, schedule, times, notes, isOver } = listed;
   const canEdit = !isSitter(view);
   const edit = () =>
     navigation.navigate('MedicationEditor', { memberId: medication.memberId, medicationId: medication.id });
   const rota = schedule?.rota ?? [];
   const details = [rota.length > 0 && describeRota(rota.map(nameOf)), describeDates(medication.dates, today)];
-  const action = t(times.length > 0 ? 'dose.logExtra' : 'dose.log');
 
   return (
     <View>
@@ -79,17 +76,7 @@ export function MedicationRow({ listed }: { listed: ListedMedication }) {
         <Text variant="small">{describeLastDose(view, listed, now)}</Text>
         <QuietLines lines={[joinDetails(...details), notes]} />
       </Row>
-      {canEdit && !isOver && (
-        <Button
-          compact
-          variant="text"
-          className="-mt-2 mb-1 ml-[60px] mr-2 shrink self-start"
-          label={action}
-          aria-label={t('dose.logOf', { action, name: medication.name })}
-          onPress={() => setLogging(true)}
-        />
-      )}
-      {logging && <DoseSheet listed={listed} onClose={() => setLogging(false)} />}
+      {!isOver && (canEdit || times.length === 0) && <LogDoseButton listed={listed} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from '@household-care/core/plan';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Row } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
 import type { Day } from './use-day';
 import type { TaskActions } from './use-task-actions';
 import { doneVerb } from './use-task-text';
@@ -39,7 +39,6 @@ export function TaskMenu({ task, member, note, canSnooze, day, actions, onPage }
 
   return (
     <>
-      {recordOnly && <Banner tone="late" message={t('sheet.recordOnly')} />}
       {canDoNow && (
         <View className="gap-2">
           <Button
@@ -59,6 +58,15 @@ export function TaskMenu({ task, member, note, canSnooze, day, actions, onPage }
         </View>
       )}
       <View>
+        {recordOnly && !today.medication?.superseded && (
+          <Row
+            {...row}
+            chevron={false}
+            icon="checkmark"
+            title={t('sheet.givenLate')}
+            onPress={() => void actions.complete(task, { note, late: true })}
+          />
+        )}
         {today && (
           <Row
             {...row}

@@ -107,19 +107,34 @@ export function useTaskText(day: Day) {
     return count > 0 ? t('soil.wateredAgo', { count }) : t('soil.wateredToday');
   }
 
-  function doseWarnings({ medication }: Task): Notice[] {
+  function staleWarning(): Notice | null {
     const { stale } = day;
+    if (!stale) return null;
+    const label = stale.syncedAt ? t('stale.since', { when: when(stale.syncedAt) }) : t('stale.never');
+    return { tone: 'moderate', icon: 'cloud-offline', label };
+  }
+
+  function doseWarnings({ medication }: Task): Notice[] {
+    const stale = staleWarning();
     const warnings: Notice[] = [];
     if (medication?.caution)
       warnings.push({ tone: 'danger', icon: 'warning', label: t(`caution.${medication.caution}`) });
-    if (medication && stale) {
-      const label = stale.syncedAt ? t('stale.since', { when: when(stale.syncedAt) }) : t('stale.never');
-      warnings.push({ tone: 'moderate', icon: 'cloud-offline', label });
-    }
+    if (medication && stale) warnings.push(stale);
     return warnings;
   }
 
   const inDays = (date: string) => t('inDays', { count: daysBetween(day.date, date) });
 
-  return { time, when, assignee, outcome, badges, lastGiven, lastWatered, doseWarnings, inDays };
+  return {
+    time,
+    when,
+    assignee,
+    outcome,
+    badges,
+    lastGiven,
+    lastWatered,
+    staleWarning,
+    doseWarnings,
+    inDays,
+  };
 }

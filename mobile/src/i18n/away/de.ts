@@ -28,6 +28,8 @@ export const de: typeof en = {
   accessUntil: 'Dein Zugang gilt bis {{time}} (Ortszeit des Haushalts).',
   hazardsNote: 'Aufgeführt sind nur bekannte Gefahren. Was hier fehlt, wurde vielleicht nicht geprüft.',
   contacts: 'Kontakte',
+  missingContacts: 'Wen soll der Sitter anrufen?',
+  addPhone: 'Deine Telefonnummer eintragen',
   addNote: 'Notiz zu {{name}} hinzufügen',
   share: 'Als Text teilen',
   lastSynced: 'Zuletzt synchronisiert etwa {{time}}',

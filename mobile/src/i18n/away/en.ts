@@ -26,6 +26,8 @@ export const en = {
   accessUntil: 'Your access lasts until {{time}}, home time.',
   hazardsNote: 'Only known hazards are listed. Anything not named here may not have been reviewed.',
   contacts: 'Contacts',
+  missingContacts: 'Whom should the sitter call?',
+  addPhone: 'Add your phone number',
   addNote: 'Add a note about {{name}}',
   share: 'Share as text',
   lastSynced: 'Last synced around {{time}}',

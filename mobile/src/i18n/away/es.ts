@@ -28,6 +28,8 @@ export const es: typeof en = {
   accessUntil: 'Tu acceso dura hasta el {{time}}, hora de la casa.',
   hazardsNote: 'Solo se indican los peligros conocidos. Lo que no aparece aquí puede no estar revisado.',
   contacts: 'Contactos',
+  missingContacts: '¿A quién debe llamar?',
+  addPhone: 'Añade tu teléfono',
   addNote: 'Añadir una nota sobre {{name}}',
   share: 'Compartir como texto',
   lastSynced: 'Última sincronización hacia {{time}}',

@@ -56,7 +56,7 @@ export const de: typeof en = {
     hoursLate: '{{hours}} Std. zu spät',
     overdue: 'Überfällig',
     overdueTimes: 'Überfällig, {{count}} verpasst',
-    missed: '{{count}} überfällig',
+    missed: '+{{count}} überfällig',
     notRecorded_one: 'Verpasst',
     notRecorded_other: '{{count}} verpasst',
     snoozed: 'Verschoben bis {{when}}',
@@ -144,6 +144,7 @@ export const de: typeof en = {
     skip: 'Auslassen',
     clearMissed_one: 'Die verpasste auslassen',
     clearMissed_other: 'Die {{count}} verpassten auslassen',
+    givenLate: 'Gerade eben gegeben',
     recordOnly:
       'Die Zeit für diese Gabe ist vorbei. Trag sie ein, wenn sie gegeben wurde, oder lass sie aus. Frag in der Tierarztpraxis, was bei einer verpassten Gabe zu tun ist.',
     editRoutine: 'Routine bearbeiten',

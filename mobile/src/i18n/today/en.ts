@@ -54,7 +54,7 @@ export const en = {
     hoursLate: '{{hours}} h late',
     overdue: 'Overdue',
     overdueTimes: 'Overdue, {{count}} missed',
-    missed: '{{count}} overdue',
+    missed: '+{{count}} overdue',
     notRecorded_one: 'Missed',
     notRecorded_other: '{{count}} missed',
     snoozed: 'Snoozed until {{when}}',
@@ -142,6 +142,7 @@ export const en = {
     skip: 'Skip',
     clearMissed_one: 'Skip the missed one',
     clearMissed_other: 'Skip the {{count}} missed',
+    givenLate: 'Given just now',
     recordOnly:
       'The time for this dose has passed. Record it if it was given, or skip it. Ask your vet what to do about a missed dose.',
     editRoutine: 'Edit routine',

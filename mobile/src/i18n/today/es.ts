@@ -56,7 +56,7 @@ export const es: typeof en = {
     hoursLate: '{{hours}} h tarde',
     overdue: 'Atrasada',
     overdueTimes: 'Atrasada, {{count}} sin hacer',
-    missed: '{{count}} sin hacer',
+    missed: '+{{count}} sin hacer',
     notRecorded_one: 'Sin registrar',
     notRecorded_other: '{{count}} sin registrar',
     snoozed: 'Pospuesta hasta {{when}}',
@@ -144,6 +144,7 @@ export const es: typeof en = {
     skip: 'Omitir',
     clearMissed_one: 'Omitir la atrasada',
     clearMissed_other: 'Omitir las {{count}} atrasadas',
+    givenLate: 'Se acaba de dar',
     recordOnly:
       'Ya pasó el momento de esta dosis. Regístrala si se dio u omítela. Pregunta al veterinario qué hacer con una dosis olvidada.',
     editRoutine: 'Editar rutina',
