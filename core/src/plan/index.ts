@@ -1,5 +1,6 @@
 export { DAYS_AHEAD, doerOf } from './attempts';
 export * from './coming-up';
+export { isPastGiving } from './dose-gaps';
 export { doseWarning, type DoseWarning } from './dose-warning';
 export { doseSafety, mayLackDoses, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';

@@ -23,7 +23,7 @@ export interface Progress {
   finished: number;
   /** Leaves out missed doses, which are not to be caught up on. */
   late: number;
-  /** The most pressing open task: a late dose, then a late animal. Never a dose that would come too soon. */
+  /** The most pressing open task: a late dose, then a late animal. Never a dose that carries a caution. */
   next: Task | null;
 }
 
@@ -87,7 +87,7 @@ function progressOf(animals: MemberGroup[], plants: MemberGroup[], tomorrow: str
   const finished = tasks.filter((task) => !isOpen(task)).length;
   const doable = open.filter((task) => !task.medication?.recordOnly);
   const soonest = doable
-    .filter((task) => task.medication?.caution !== 'just-given')
+    .filter((task) => !task.medication?.caution)
     .sort((a, b) => compareText(a.showsAt, b.showsAt));
   const next =
     soonest.find(isLateDose) ??

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, unlessRefused, type HouseholdView } from '../model';
-import { isOpen, taskInstances } from '../plan';
+import { isOpen, isPastGiving, taskInstances } from '../plan';
 
 /** What a notification carries. The phone stores it, so it is checked when it comes back. */
 export const reminderRefSchema = z.object({
@@ -11,7 +11,7 @@ export const reminderRefSchema = z.object({
 
 export type ReminderRef = z.infer<typeof reminderRefSchema>;
 
-/** Whether a reminder whose time has come still asks for something. Once a dose is given, it must go. */
+/** Whether a reminder whose time has come still asks for something. Once a dose is given, or can no longer be, it must go. */
 export function isStillDue(
   views: readonly HouseholdView[],
   { householdId, at, task }: ReminderRef,
@@ -22,6 +22,7 @@ export function isStillDue(
   const routine = view.get('routine', task.routineId);
   const member = routine && view.get('member', routine.memberId);
   if (!routine || routine.deletedAt || !member || member.deletedAt || member.archived) return false;
+  if (routine.medicationId && isPastGiving(view, routine, task.dueAt, now)) return false;
   const tasks = unlessRefused(() => taskInstances(view, routine, task.date, task.date, now), []);
   return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
 }

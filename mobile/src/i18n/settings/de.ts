@@ -81,7 +81,8 @@ export const de: typeof en = {
     weatherUnreadable: 'Diese Adresse hat geantwortet, aber nicht mit den zwei Zahlen von oben.',
     historyStillArriving: 'Der ältere Verlauf wird noch geladen. Bleib online und exportiere danach.',
     archiveUnknown: 'Diese Datei ist kein Export von Household Care. Wähle die .zip-Datei.',
-    archiveDamaged: 'Dieser Export ist beschädigt oder unvollständig. Es wurde nichts importiert.',
+    archiveDamaged:
+      'Dieser Export ist beschädigt, unvollständig oder wurde bearbeitet. Es wurde nichts importiert. Wähle die ursprüngliche .zip-Datei.',
     archiveFromNewerApp:
       'Dieser Export stammt von einer neueren Version. Aktualisiere die App, um ihn zu importieren.',
     archiveTooLarge: 'Ein Export darf höchstens 500 MB enthalten.',

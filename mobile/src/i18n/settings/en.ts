@@ -78,7 +78,8 @@ export const en = {
     weatherUnreadable: 'This address answered, but not with the two numbers shown above.',
     historyStillArriving: 'Older history is still arriving. Stay online, and export once it is here.',
     archiveUnknown: 'This file is not a Household Care export. Choose the .zip file.',
-    archiveDamaged: 'This export is damaged or incomplete. Nothing was imported.',
+    archiveDamaged:
+      'This export is damaged or incomplete, or was edited. Nothing was imported. Choose the original .zip file.',
     archiveFromNewerApp: 'A newer version of the app made this export. Update the app to import it.',
     archiveTooLarge: 'An export can hold at most 500 MB.',
   },

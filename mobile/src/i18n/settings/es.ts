@@ -83,7 +83,8 @@ export const es: typeof en = {
     weatherUnreadable: 'Esta dirección respondió, pero no con los dos números de arriba.',
     historyStillArriving: 'Aún está llegando el historial antiguo. Sigue en línea y exporta cuando termine.',
     archiveUnknown: 'Este archivo no es una exportación de Household Care. Elige el archivo .zip.',
-    archiveDamaged: 'Esta exportación está dañada o incompleta. No se importó nada.',
+    archiveDamaged:
+      'Esta exportación está dañada, incompleta o se ha editado. No se importó nada. Elige el archivo .zip original.',
     archiveFromNewerApp: 'Esta exportación es de una versión más reciente. Actualiza la app para importarla.',
     archiveTooLarge: 'Una exportación admite como máximo 500 MB.',
   },

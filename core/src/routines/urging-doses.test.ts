@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { answerDouble, logDose, planReminders, stopMedication } from '../plan';
+import { testHome } from '../testing';
+import { isStillDue } from '.';
+
+async function insulinHome() {
+  const home = await testHome('2027-04-05 06:00');
+  const id = await home.saveInsulin();
+  const [morning] = planReminders([home.phone.view], home.world.now);
+  return { home, id, morningShows: () => isStillDue([home.phone.view], morning, home.world.now) };
+}
+
+it('withdraws a showing reminder once the next dose is nearer', async () => {
+  const { home, morningShows } = await insulinHome();
+  home.setTime('2027-04-05 13:00');
+  expect(morningShows()).toBe(true);
+  home.setTime('2027-04-05 13:01');
+  expect(morningShows()).toBe(false);
+});
+
+it('withdraws a showing reminder once the medication is stopped', async () => {
+  const { home, id, morningShows } = await insulinHome();
+  home.setTime('2027-04-05 07:30');
+  await home.phone.run(stopMedication(id));
+  expect(morningShows()).toBe(false);
+});
+
+it('does not name a dose as next straight after a confirmed double', async () => {
+  const { home, id } = await insulinHome();
+  home.setTime('2027-04-05 18:40');
+  await home.phone.run(logDose(id));
+  await home.phone.run(logDose(id, { confirmed: true }));
+  await home.phone.run(answerDouble(id, home.today().doubles[0].id, 'given-twice'));
+  home.setTime('2027-04-05 19:05');
+  expect(home.today().progress.next).toBeNull();
+});
