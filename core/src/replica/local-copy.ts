@@ -1,9 +1,11 @@
 import { difference, isEqual } from 'es-toolkit';
+import type { Change } from '../model';
 import {
   firstRecentMonth,
   fromTables,
   mergeRecords,
   mergeVersions,
+  outlineOf,
   seriesOf,
   stampChange,
   type Operation,
@@ -98,14 +100,17 @@ export class LocalCopy {
   }
 
   /** Saves a page from the server. Its old history stays on disk until someone looks that far back. */
-  async receive({ records, history }: Page, isNeededNow: (record: StampedRecord) => boolean) {
-    const older = fromTables(history);
-    const received = records.concat(older.filter(isNeededNow));
+  async receive({ records, history }: Page, isNeededNow: (record: Change) => boolean) {
+    const needed = history.filter((table) => outlineOf(table).some(isNeededNow));
+    const received = records.concat(fromTables(needed).filter(isNeededNow));
     // After a restore, the server's version of an old record can be behind the one on its shelf.
     const touched = new Set(received.filter((record) => !this.index.confirmed(record)).map(shelfOf));
     const unread = this.files.shelves().filter((shelf) => touched.has(shelf) && !this.isLoaded(shelf));
     if (unread.length > 0) await this.loadShelves(unread);
-    const known = older.filter((record) => this.index.confirmed(record));
+    const partlyKnown = history.filter(({ type, ids }) =>
+      ids.some((id) => this.index.confirmed({ type, id })),
+    );
+    const known = fromTables(partlyKnown).filter((record) => this.index.confirmed(record));
     const onLoadedShelves = fromTables(history.filter((table) => this.isLoaded(shelfFor(table))));
     const changed = mergeVersions([...received, ...known, ...onLoadedShelves])
       .map((record) => mergeRecords(this.index.confirmed(record), record))

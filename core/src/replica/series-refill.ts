@@ -40,7 +40,7 @@ export function isOfShortSeries(copy: LocalCopy) {
   const counts = once(() =>
     countBySeries(['attempt', 'logEntry'].flatMap((type) => copy.index.confirmedOfType(type))),
   );
-  return (record: StampedRecord) => {
+  return (record: Change) => {
     const series = liveSeriesOf(record);
     return series !== null && (counts()[series] ?? 0) < LATEST_PER_SERIES;
   };

@@ -1,4 +1,4 @@
-import type { Values } from '../model';
+import type { Change, Values } from '../model';
 import type { StampedRecord } from './merge';
 
 // History grows with the years, so it is filed by month and only its recent part is read at start-up.
@@ -32,7 +32,7 @@ export const isLoggedDose = ({ type, medicationId }: Values) =>
  * Names the run of events whose latest entries Today needs however old they are: a routine's
  * completions, a medication's extra doses, a member's waterings or weights.
  */
-export function seriesOf({ type, values }: StampedRecord): string | null {
+export function seriesOf({ type, values }: Change): string | null {
   if (type === 'attempt')
     return values.outcome === 'snoozed' ? null : `${values.routineId}/${values.outcome}`;
   if (type !== 'logEntry') return null;
@@ -40,7 +40,7 @@ export function seriesOf({ type, values }: StampedRecord): string | null {
   return values.type === 'watering' || values.type === 'weight' ? `${values.memberId}/${values.type}` : null;
 }
 
-export const liveSeriesOf = (record: StampedRecord) => (record.values.deletedAt ? null : seriesOf(record));
+export const liveSeriesOf = (record: Change) => (record.values.deletedAt ? null : seriesOf(record));
 
 export function latestOfEachSeries(records: readonly StampedRecord[]): StampedRecord[] {
   const latest = new Map<string, StampedRecord[]>();

@@ -1,6 +1,6 @@
 import { flatten } from 'es-toolkit';
 import { z } from 'zod';
-import { idSchema, type Values } from '../model';
+import { idSchema, type Change, type Values } from '../model';
 import { historyMonth } from './history';
 import { MOMENTS_ALREADY_PAST, type StampedRecord } from './merge';
 import { joinStamp, originOf, stampTime } from './stamp';
@@ -94,13 +94,24 @@ const valueAt = (column: Column, row: number, stampMs: number) =>
     ? new Date(stampMs + (column.afterStamp[row] ?? NaN)).toISOString()
     : column.distinct[column.picks?.[row] ?? row];
 
+function valuesAt(columns: [string, Column][], row: number, stampMs: number) {
+  const values: Values = {};
+  for (const [field, column] of columns) values[field] = valueAt(column, row, stampMs);
+  return values;
+}
+
+/** The rows without their stamps and times, which are most of the work of reading a table. */
+export function outlineOf({ type, ids, fields }: RecordTable): Change[] {
+  const columns = Object.entries(fields).filter(([, column]) => 'distinct' in column);
+  return ids.map((id, row) => ({ type, id, values: valuesAt(columns, row, NaN) }));
+}
+
 export function fromTable({ type, ids, stampSteps, stampOrigins, fields, laterStamps }: RecordTable) {
   const columns = Object.entries(fields);
   let time = 0;
   return ids.map((id, row): StampedRecord => {
     time += stampSteps[row] ?? NaN;
-    const values: Values = {};
-    for (const [field, column] of columns) values[field] = valueAt(column, row, time);
+    const values = valuesAt(columns, row, time);
     const stamp = joinStamp(time, String(valueAt(stampOrigins, row, time)));
     const stamps = laterStamps[row];
     return stamps ? { type, id, stamp, values, stamps } : { type, id, stamp, values };
