@@ -1,5 +1,6 @@
 import type { Day, Locale } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
@@ -66,7 +67,11 @@ export function createFormat(language: Language, { regionCode, uses24hourClock }
     dateAt: (instant: string, timeZone: string) => date(dateOf(instant, timeZone)),
     dateTimeAt: (instant: string, timeZone: string) =>
       `${date(dateOf(instant, timeZone))}, ${timeAt(instant, timeZone)}`,
-    ago: (instant: string, now: string) => formatDistanceStrict(instant, now, { locale, addSuffix: true }),
+    // Screens redraw once a minute, so seconds would be stale.
+    ago: (instant: string, now: string) =>
+      differenceInMinutes(now, instant) < 1
+        ? t('justNow')
+        : formatDistanceStrict(instant, now, { locale, addSuffix: true }),
     number: (value: number) => numbers.format(value),
     /** Without separators between thousands, so it reads back the same from a field. */
     inputNumber: (value: number) => inputNumbers.format(value),

@@ -51,6 +51,8 @@ test('instants are shown in the zone given, not the device’s', () => {
     'Mar 27, 2027, 6:30 PM',
   );
   expect(german.relativeDay('2026-12-31', '2027-01-01')).toBe('Gestern');
+  expect(american.ago('2027-01-06T08:00:00.000Z', '2027-01-06T08:00:37.000Z')).toBe('just now');
+  expect(american.ago('2027-01-06T08:00:00.000Z', '2027-01-06T08:05:00.000Z')).toBe('5 minutes ago');
   expect(german.list(['Miso', 'Bo', 'Kiwi'])).toBe('Miso, Bo und Kiwi');
   expect(german.inputNumber(1234.5)).toBe('1234,5');
 });

@@ -34,6 +34,9 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
   const open = isOpen(task);
   const canUndo = useFromView((view) => !open && attempt !== null && mayUndo(view, attempt));
   const names = { title: routine.title, member: member.name };
+  // A screen reader must tell the morning's dose from the evening's.
+  const buttonLabel = (key: 'undoTask' | 'optionsFor') =>
+    joinDetails(t(key, names), medication && text.when(task.dueAt));
 
   const title = named ? member.name : joinDetails(routine.title, !medication?.recordOnly && medication?.dose);
   const status = text.outcome(task) ?? joinDetails(text.when(task.dueAt), text.assignee(task));
@@ -103,7 +106,7 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
         </Tappable>
         {canUndo ? (
           <Tappable
-            aria-label={t('undoTask', names)}
+            aria-label={buttonLabel('undoTask')}
             onPress={() => void actions.undo(task)}
             className="items-center justify-center px-3"
           >
@@ -115,7 +118,7 @@ export function TaskRow({ task, member, named, isNextDose, day, actions, onOptio
           <IconButton
             icon="ellipsis-horizontal"
             color="inkQuiet"
-            label={t('optionsFor', names)}
+            label={buttonLabel('optionsFor')}
             onPress={() => onOptions(task)}
           />
         )}

@@ -44,7 +44,7 @@ export function Pager<Key extends string>({ tabs, value, onChange }: PagerProps<
                 key={key}
                 role="tab"
                 aria-selected={position === index}
-                className="grow items-center justify-end gap-2 px-3 pt-3"
+                className="grow items-center justify-end gap-2 px-2 pt-3"
                 onPress={() => onChange(key)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsets((known) => ({ ...known, [key]: layout.x }))

@@ -33,6 +33,7 @@ export const de: typeof en = {
   noMatches: 'Kein Treffer. Versuche es mit weniger Buchstaben.',
   moreMatches: 'Tippe, um die übrigen zu finden.',
   step: 'Schritt {{step}} von {{steps}}',
+  justNow: 'gerade eben',
   listPair: '{{first}} und {{last}}',
   days: {
     today: 'Heute',

@@ -31,6 +31,7 @@ export const en = {
   noMatches: 'Nothing matches. Try fewer letters.',
   moreMatches: 'Type to find the rest.',
   step: 'Step {{step}} of {{steps}}',
+  justNow: 'just now',
   listPair: '{{first}} and {{last}}',
   days: {
     today: 'Today',

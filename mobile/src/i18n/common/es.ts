@@ -33,6 +33,7 @@ export const es: typeof en = {
   noMatches: 'No hay coincidencias. Prueba con menos letras.',
   moreMatches: 'Escribe para encontrar el resto.',
   step: 'Paso {{step}} de {{steps}}',
+  justNow: 'ahora mismo',
   listPair: '{{first}} y {{last}}',
   days: {
     today: 'Hoy',
