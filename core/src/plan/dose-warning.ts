@@ -1,8 +1,8 @@
 import { liveRecord, type Dose, type HouseholdView } from '../model';
 import { taskId } from './attempts';
 import { minGapMinutes } from './dose-gaps';
-import { clashingDose, dosesOf } from './doses';
-import type { TaskRef } from './task';
+import { clashingDose, dosesOf, type DoseSafety } from './doses';
+import type { DoseCaution, TaskRef } from './task';
 import { MINUTE_MS } from './zone';
 
 export function plannedDose(view: HouseholdView, task: TaskRef, at: string): Dose {
@@ -33,4 +33,15 @@ export function doseWarning(view: HouseholdView, task: TaskRef, at: string, now:
   if (other) return { kind: 'too-soon', other };
   const minutesEarly = (Date.parse(task.dueAt) - Date.parse(at)) / MINUTE_MS;
   return minutesEarly > (planned.minGapMinutes ?? Infinity) ? { kind: 'early' } : null;
+}
+
+/** What to say before this dose is urged at `at`. Pass null while it is not being urged. */
+export function doseCaution(
+  view: HouseholdView,
+  task: TaskRef,
+  safety: DoseSafety,
+  at: string | null,
+): DoseCaution | null {
+  if (safety.lastWasDoubled) return 'given-twice';
+  return at && clashingDose(safety.doses, plannedDose(view, task, at)) ? 'just-given' : null;
 }

@@ -1,13 +1,13 @@
-import { minBy, sortBy, uniqBy } from 'es-toolkit';
+import { minBy, uniqBy } from 'es-toolkit';
 import type { Dose, Entity, HouseholdView } from '../model';
+import { LATEST_PER_SERIES } from '../sync/history';
 import { doerOf, dueDateOf, tailSince, taskId, type Attempt } from './attempts';
 import { cached } from './cached';
 import { timeZoneOf } from './schedules';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from './zone';
+import { addMilliseconds, compareText, DAY_MS, MINUTE_MS } from './zone';
 
-/** Both lie within what every device has loaded, so loading older history never changes the answer. */
+/** Within what every device has loaded, so loading older history never changes the answer. */
 const RECENT_DAYS = 30;
-const LATEST_PER_SERIES = 3;
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
@@ -88,10 +88,7 @@ export function dosesOf(view: HouseholdView, medication: Entity<'medication'>, n
     ...entries.map(unscheduledDose),
     ...carried,
   ];
-  return sortBy(
-    uniqBy(doses, ({ id }) => id),
-    ['at', 'id'],
-  );
+  return uniqBy(doses, ({ id }) => id).sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
 }
 
 const minutesApart = (a: Dose, b: Dose) => Math.abs(Date.parse(a.at) - Date.parse(b.at)) / MINUTE_MS;
@@ -135,6 +132,7 @@ export interface DoubleDose {
 }
 
 export interface DoseSafety {
+  doses: Dose[];
   lastGiven: Dose | null;
   /** Someone has confirmed that the last dose was given twice. */
   lastWasDoubled: boolean;
@@ -156,7 +154,7 @@ export function doseSafety(view: HouseholdView, medication: Entity<'medication'>
     else for (const dose of group) givenTwice.add(dose);
   }
   const lastGiven = doses.findLast((dose) => !loggedTwice.has(dose)) ?? null;
-  return { lastGiven, lastWasDoubled: lastGiven !== null && givenTwice.has(lastGiven), unanswered };
+  return { doses, lastGiven, lastWasDoubled: lastGiven !== null && givenTwice.has(lastGiven), unanswered };
 }
 
 /** In a shared home, a phone that has not synced lately may not know of a dose that was just given. */

@@ -1,7 +1,7 @@
 export { DAYS_AHEAD, doerOf } from './attempts';
 export * from './coming-up';
 export { isPastGiving } from './dose-gaps';
-export { doseWarning, type DoseWarning } from './dose-warning';
+export { doseCaution, doseWarning, medicationOf, type DoseWarning } from './dose-warning';
 export { doseSafety, mayLackDoses, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';
 export { taskInstances } from './instances';
@@ -32,7 +32,7 @@ export {
 } from './routine-commands';
 export { followsSoil, scheduleOf, timeZoneOf } from './schedules';
 export * from './soil';
-export { isOpen, isSitter, type Task, type TaskInstance } from './task';
+export { DOSE_CAUTIONS, isOpen, isSitter, type Task, type TaskInstance } from './task';
 export * from './task-commands';
 export * from './today';
 export * from './waterings';

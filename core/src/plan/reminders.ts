@@ -1,9 +1,11 @@
-import { partition, range, sortBy, uniq } from 'es-toolkit';
-import { membershipOf, type HouseholdView } from '../model';
+import { memoize, partition, range, sortBy, uniq } from 'es-toolkit';
+import { membershipOf, type Entity, type HouseholdView } from '../model';
 import { DAYS_AHEAD } from './attempts';
 import { comingUp } from './coming-up';
+import { doseCaution, medicationOf } from './dose-warning';
+import { doseSafety, type DoseSafety } from './doses';
 import { timeZoneOf } from './schedules';
-import { isMine, isOpen, taskRef, type TaskInstance, type TaskRef } from './task';
+import { isMine, isOpen, taskRef, type DoseCaution, type TaskInstance, type TaskRef } from './task';
 import { buildToday } from './today';
 import {
   addDays,
@@ -33,7 +35,14 @@ interface Scheduled {
 export type Reminder = Scheduled &
   (
     | { kind: 'task'; task: TaskRef; memberName: string; title: string }
-    | { kind: 'medication'; task: TaskRef; memberName: string; title: string; dose: string }
+    | {
+        kind: 'medication';
+        task: TaskRef;
+        memberName: string;
+        title: string;
+        dose: string;
+        caution: DoseCaution | null;
+      }
     | { kind: 'plants'; memberNames: string[] }
     | { kind: 'open-app' }
   );
@@ -48,9 +57,13 @@ function isOnDuty(view: HouseholdView, date: string): boolean {
 const nameOf = (view: HouseholdView, task: TaskInstance) =>
   view.get('member', task.routine.memberId)?.name ?? '';
 
-function taskReminder(view: HouseholdView, task: TaskInstance): Reminder {
+function taskReminder(
+  view: HouseholdView,
+  task: TaskInstance,
+  safetyOf: (medication: Entity<'medication'>) => DoseSafety,
+): Reminder {
   const { householdId } = view;
-  const medication = view.get('medication', task.routine.medicationId ?? '');
+  const medication = medicationOf(view, task);
   const reminder = {
     id: `${householdId}:${task.id}:${Date.parse(task.showsAt)}`,
     householdId,
@@ -59,9 +72,9 @@ function taskReminder(view: HouseholdView, task: TaskInstance): Reminder {
     memberName: nameOf(view, task),
     title: task.routine.title,
   };
-  return medication
-    ? { ...reminder, kind: 'medication', dose: medication.dose }
-    : { ...reminder, kind: 'task' };
+  if (!medication) return { ...reminder, kind: 'task' };
+  const caution = doseCaution(view, task, safetyOf(medication), task.showsAt);
+  return { ...reminder, kind: 'medication', dose: medication.dose, caution };
 }
 
 /** One a day, at the earliest time of any plant task, naming the plants that will be waiting by then. */
@@ -96,8 +109,9 @@ function householdReminders(view: HouseholdView, now: string): Reminder[] {
     tasks,
     ({ routine }) => !routine.medicationId && view.get('member', routine.memberId)?.identity.kind === 'plant',
   );
+  const safetyOf = memoize((medication: Entity<'medication'>) => doseSafety(view, medication, now));
   return [
-    ...others.filter(isOpen).map((task) => taskReminder(view, task)),
+    ...others.filter(isOpen).map((task) => taskReminder(view, task, safetyOf)),
     ...plantDigests(view, ofPlants, today.date),
   ].filter(({ at }) => at > now && isOnDuty(view, dayOf(at, timeZoneOf(view))));
 }

@@ -6,6 +6,10 @@ import { dayOf } from './zone';
 
 export type TaskStatus = 'due' | 'done' | 'skipped' | 'snoozed' | 'overdue';
 
+/** Why a dose needs thought before it is given. */
+export const DOSE_CAUTIONS = ['given-twice', 'just-given'] as const;
+export type DoseCaution = (typeof DOSE_CAUTIONS)[number];
+
 /** Enough to name a task in a command or a notification. */
 export interface TaskRef {
   routineId: string;
@@ -48,8 +52,7 @@ export interface Task extends TaskInstance {
     recordOnly: boolean;
     /** Missed, and the next dose is due too, so it cannot be what was just given. */
     superseded: boolean;
-    /** Why it needs thought before it is given. */
-    caution: 'given-twice' | 'just-given' | null;
+    caution: DoseCaution | null;
   } | null;
 }
 

@@ -2,7 +2,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { activeMembers, type Entity, type HouseholdView } from '../model';
 import { loggedAtOf } from './attempts';
 import { isPastGiving, isSuperseded } from './dose-gaps';
-import { doseWarning } from './dose-warning';
+import { doseCaution } from './dose-warning';
 import { doseSafety, type DoseSafety, type DoubleDose } from './doses';
 import { planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
 import { routineToday } from './routine-today';
@@ -53,11 +53,6 @@ function isOnTop(task: Task, now: string): boolean {
   return loggedAt >= task.dueAt && addMilliseconds(loggedAt, HOLD_PLACE_MS) > now;
 }
 
-function cautionFor(view: HouseholdView, task: Task, { lastWasDoubled }: DoseSafety, now: string) {
-  if (lastWasDoubled) return 'given-twice';
-  return task.isLate && doseWarning(view, task, now, now)?.kind === 'too-soon' ? 'just-given' : null;
-}
-
 function withMedication(
   view: HouseholdView,
   task: Task,
@@ -75,7 +70,7 @@ function withMedication(
       lastGiven: safety.lastGiven,
       recordOnly,
       superseded: recordOnly && isSuperseded(view, task.routine, task.dueAt, now),
-      caution: isOpen(task) && !recordOnly ? cautionFor(view, task, safety, now) : null,
+      caution: isOpen(task) && !recordOnly ? doseCaution(view, task, safety, task.isLate ? now : null) : null,
     },
   };
 }

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, unlessRefused, type HouseholdView } from '../model';
-import { isOpen, isPastGiving, taskInstances } from '../plan';
+import {
+  DOSE_CAUTIONS,
+  doseCaution,
+  doseSafety,
+  isOpen,
+  isPastGiving,
+  medicationOf,
+  taskInstances,
+} from '../plan';
 
 /** What a notification carries. The phone stores it, so it is checked when it comes back. */
 export const reminderRefSchema = z.object({
   householdId: idSchema,
   at: instantSchema,
   task: z.object({ routineId: idSchema, date: dateSchema, dueAt: instantSchema }).optional(),
+  caution: z.enum(DOSE_CAUTIONS).nullish(),
 });
 
 export type ReminderRef = z.infer<typeof reminderRefSchema>;
@@ -14,7 +23,7 @@ export type ReminderRef = z.infer<typeof reminderRefSchema>;
 /** Whether a reminder whose time has come still asks for something. Once a dose is given, or can no longer be, it must go. */
 export function isStillDue(
   views: readonly HouseholdView[],
-  { householdId, at, task }: ReminderRef,
+  { householdId, at, task, caution }: ReminderRef,
   now: string,
 ) {
   const view = views.find((each) => each.householdId === householdId);
@@ -22,7 +31,10 @@ export function isStillDue(
   const routine = view.get('routine', task.routineId);
   const member = routine && view.get('member', routine.memberId);
   if (!routine || routine.deletedAt || !member || member.deletedAt || member.archived) return false;
-  if (routine.medicationId && isPastGiving(view, routine, task.dueAt, now)) return false;
+  const medication = medicationOf(view, task);
+  if (medication && isPastGiving(view, routine, task.dueAt, now)) return false;
+  // One that was worded before another dose became known would urge a double.
+  if (medication && !caution && doseCaution(view, task, doseSafety(view, medication, now), now)) return false;
   const tasks = unlessRefused(() => taskInstances(view, routine, task.date, task.date, now), []);
   return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
 }

@@ -34,3 +34,20 @@ it('does not name a dose as next straight after a confirmed double', async () =>
   home.setTime('2027-04-05 19:05');
   expect(home.today().progress.next).toBeNull();
 });
+
+it('withdraws a showing reminder once an extra dose is logged beside it', async () => {
+  const { home, id, morningShows } = await insulinHome();
+  home.setTime('2027-04-05 07:10');
+  await home.phone.run(logDose(id));
+  expect(morningShows()).toBe(false);
+});
+
+it('cautions in the reminder that follows an extra dose, and keeps that one showing', async () => {
+  const { home, id } = await insulinHome();
+  home.setTime('2027-04-05 06:40');
+  await home.phone.run(logDose(id));
+  const [morning, evening] = planReminders([home.phone.view], home.world.now);
+  expect([morning.caution, evening.caution]).toEqual(['just-given', null]);
+  home.setTime('2027-04-05 07:10');
+  expect(isStillDue([home.phone.view], morning, home.world.now)).toBe(true);
+});

@@ -1,5 +1,5 @@
 import { create, edit } from '@household-care/core/model';
-import { buildToday, completeTask, saveMedication, saveRoutine } from '@household-care/core/plan';
+import { buildToday, completeTask, logDose, saveMedication, saveRoutine } from '@household-care/core/plan';
 import { TestWorld } from '@household-care/core/testing';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -108,6 +108,21 @@ test('a dose moved from 16:00 to 17:50 has one reminder, which offers no Done', 
   ]);
   expect(phone.categories.get('medication')).toMatchObject([
     { identifier: 'snooze', options: { opensAppToForeground: true } },
+  ]);
+});
+
+test('an extra dose rewords the pending reminder of the dose beside it', async () => {
+  await me.run(insulin('13:00'));
+  await settle();
+  await me.run(logDose(me.view.all('medication')[0].id));
+  await settle();
+  expect(pendingOn('2027-01-06')).toMatchObject([
+    {
+      content: {
+        body: 'A dose was given not long ago. Check before giving another.',
+        data: { caution: 'just-given' },
+      },
+    },
   ]);
 });
 

@@ -17,14 +17,11 @@ function wordsOf(reminder: Reminder): Pick<Notice, 'title' | 'body' | 'channel'>
   }
   // The phone's own zone: the notice is read beside the phone's own clock.
   const time = format.timeAt(reminder.task.dueAt, deviceTimeZone());
-  return {
-    channel: reminder.kind,
-    title: t('reminders.heading', { member: reminder.memberName, title: reminder.title }),
-    body:
-      reminder.kind === 'medication'
-        ? t('reminders.medicationBody', { dose: reminder.dose, time })
-        : t('reminders.taskBody', { time }),
-  };
+  const title = t('reminders.heading', { member: reminder.memberName, title: reminder.title });
+  if (reminder.kind === 'task') return { channel: 'task', title, body: t('reminders.taskBody', { time }) };
+  const { dose, caution } = reminder;
+  const body = caution ? i18n.t(`today:caution.${caution}`) : t('reminders.medicationBody', { dose, time });
+  return { channel: 'medication', title, body };
 }
 
 export const wordReminder = (reminder: Reminder) => ({
