@@ -41,7 +41,10 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   };
 
   return (
-    <Screen header={<DetailHeader />} footer={<SignInButtons busy={form.busy} onPress={signIn} />}>
+    <Screen
+      header={<DetailHeader />}
+      footer={<SignInButtons newcomer={sharing && !session} busy={form.busy} onPress={signIn} />}
+    >
       <EmptyState
         level={1}
         icon="people-outline"

@@ -73,7 +73,7 @@ export function InviteOffer({ address, token }: { address: string; token: string
         session ? (
           <Button label={t('join.join')} busy={form.busy} onPress={joinAs(session)} />
         ) : (
-          <SignInButtons busy={form.busy} onPress={signIn} />
+          <SignInButtons newcomer busy={form.busy} onPress={signIn} />
         )
       }
     >

@@ -1,17 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 
+interface SignInButtonsProps {
+  busy: boolean;
+  /** Puts creating an account first, for someone who is unlikely to have one. */
+  newcomer: boolean;
+  onPress: (newAccount: boolean) => void;
+}
+
 /** Both lead to the server's own page, so the app never sees a password. */
-export function SignInButtons({ busy, onPress }: { busy: boolean; onPress: (newAccount: boolean) => void }) {
+export function SignInButtons({ busy, newcomer, onPress }: SignInButtonsProps) {
   const { t } = useTranslation('account');
+  const labelFor = (newAccount: boolean) => t(newAccount ? 'signIn.createAccount' : 'signIn.title');
   return (
     <>
-      <Button label={t('signIn.title')} busy={busy} onPress={() => onPress(false)} />
+      <Button label={labelFor(newcomer)} busy={busy} onPress={() => onPress(newcomer)} />
       <Button
         variant="outline"
-        label={t('signIn.createAccount')}
+        label={labelFor(!newcomer)}
         disabled={busy}
-        onPress={() => onPress(true)}
+        onPress={() => onPress(!newcomer)}
       />
     </>
   );
