@@ -116,6 +116,14 @@ it('never reads other contents from a damaged byte', async () => {
   );
 });
 
+it('reports progress while it stores an import', async () => {
+  const shares = [];
+  const device = new TestWorld().newDevice();
+  await importArchive(device, await readArchive(SAMPLE), 'imported', (share) => void shares.push(share));
+  expect(shares[0]).toBeLessThan(0.5);
+  expect(shares.at(-1)).toBe(1);
+});
+
 it('leaves nothing behind when the disk fills during an import', async () => {
   const device = new TestWorld().newDevice();
   const write = device.storage.set.bind(device.storage);

@@ -3,17 +3,9 @@ import { chunk } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { CareError, membershipOf } from '../model';
 import { compareText } from '../plan/zone';
-import type { Replica } from '../replica';
+import type { OnProgress, Replica } from '../replica';
 import type { StampedRecord } from '../sync';
-import {
-  ARCHIVE_FORMAT,
-  MANIFEST,
-  MAX_ARCHIVE_BYTES,
-  photoFile,
-  recordsFile,
-  type Manifest,
-  type OnProgress,
-} from './format';
+import { ARCHIVE_FORMAT, MANIFEST, MAX_ARCHIVE_BYTES, photoFile, recordsFile, type Manifest } from './format';
 
 const RECORDS_PER_FILE = 5000;
 

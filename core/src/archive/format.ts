@@ -21,6 +21,3 @@ export const manifestSchema = z.object({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-
-/** Called with the share done, from 0 to 1. Long work waits for it, which lets the screen draw. */
-export type OnProgress = (share: number) => Promise<void> | void;

@@ -1,4 +1,4 @@
 export * from './export-archive';
-export { MAX_ARCHIVE_BYTES, type OnProgress } from './format';
+export { MAX_ARCHIVE_BYTES } from './format';
 export * from './import-archive';
 export * from './read-archive';

@@ -3,15 +3,9 @@ import { mapKeys } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 import { CareError, recordDefinitions, type Change } from '../model';
+import type { OnProgress } from '../replica';
 import { assertValidValues, stampedRecordSchema } from '../sync';
-import {
-  ARCHIVE_FORMAT,
-  MANIFEST,
-  manifestSchema,
-  MAX_ARCHIVE_BYTES,
-  PHOTO_FILE,
-  type OnProgress,
-} from './format';
+import { ARCHIVE_FORMAT, MANIFEST, manifestSchema, MAX_ARCHIVE_BYTES, PHOTO_FILE } from './format';
 
 const recordsSchema = z.array(stampedRecordSchema.pick({ type: true, id: true, values: true }));
 

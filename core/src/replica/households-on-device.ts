@@ -2,6 +2,7 @@ import { create, soleOwnerAccess, type Change, type NewValues } from '../model';
 import { stampAfter, stampChange, stampOrigin, type JoinedHousehold } from '../sync';
 import type { KeyValueStore } from './key-value-store';
 import { recordsFolder, type DeviceServices } from './local-copy';
+import type { OnProgress } from './progress';
 import { RecordFiles } from './record-files';
 import { Replica } from './replica';
 import {
@@ -21,6 +22,7 @@ export const listHouseholds = async (storage: KeyValueStore) => storedHouseholdI
 export async function storeHousehold(
   device: DeviceServices,
   { householdId, meId, records }: { householdId: string; meId: string; records: Change[] },
+  onProgress?: OnProgress,
 ) {
   const writerId = device.newId();
   const nowMs = device.now();
@@ -39,7 +41,10 @@ export async function storeHousehold(
     historyComplete: true,
   });
   try {
-    await files.shelve(records.map((record, position) => stampChange(record, stampAt(position))));
+    await files.shelve(
+      records.map((record, position) => stampChange(record, stampAt(position))),
+      onProgress,
+    );
     await writeState(device.storage, householdId, state);
   } catch (error) {
     await removeHousehold(device.storage, householdId);

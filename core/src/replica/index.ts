@@ -3,3 +3,4 @@ export type { KeyValueStore } from './key-value-store';
 export type { DeviceServices } from './local-copy';
 export * from './replica';
 export type { AccountLink } from './replica-state';
+export type { OnProgress } from './progress';

@@ -12,6 +12,7 @@ import {
 } from '../sync';
 import { recordsIn, textsWithinFileSize, type FileEntry } from './file-text';
 import { readAll, untilNothingVanishes, type KeyValueStore } from './key-value-store';
+import type { OnProgress } from './progress';
 
 export const JOURNAL = 'journal';
 const DOCUMENTS = 'documents';
@@ -113,12 +114,16 @@ export class RecordFiles {
   }
 
   /** For many records at once. */
-  async shelve(records: StampedRecord[]) {
+  async shelve(records: StampedRecord[], onProgress?: OnProgress) {
     const shelves = groupBy(records, shelfOf);
     // An edit or deletion must reach any copy of that record which is already there.
     const edited = records.filter((record) => record.stamps && seriesOf(record));
     shelves[LATEST] = union(edited, latestOfEachSeries(records));
-    for (const [shelf, shelved] of Object.entries(shelves)) await this.writeShelf(shelf, toTables(shelved));
+    const entries = Object.entries(shelves);
+    for (const [position, [shelf, shelved]] of entries.entries()) {
+      await this.writeShelf(shelf, toTables(shelved));
+      if (onProgress) await onProgress((position + 1) / entries.length);
+    }
   }
 
   /** Old history goes onto its shelves as it arrived. Any series' latest entry in it must be saved as well. */

@@ -1,4 +1,4 @@
-import type { OnProgress } from '@household-care/core/archive';
+import type { OnProgress } from '@household-care/core/replica';
 import { useMutation } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -10,20 +10,23 @@ import { errorText } from '@/i18n';
 import { exportHousehold, importHousehold } from '@/services/archive';
 import { openHousehold } from '@/services/navigation';
 
+/** Each step redraws the screen, which the work waits for. */
+const STEPS = 20;
+
 /** `element` shows the progress, or why the work was refused. */
 function useArchiveWork(label: string, work: (onProgress: OnProgress) => Promise<unknown>) {
-  const [share, setShare] = useState<number>();
-  const report = (done: number) => {
-    setShare(done);
+  const [step, setStep] = useState<number>();
+  const report = (share: number) => {
+    setStep(Math.round(share * STEPS));
     return delay(0);
   };
   const { mutate, error } = useMutation({
     mutationFn: () => work(report),
-    onSettled: () => setShare(undefined),
+    onSettled: () => setStep(undefined),
   });
-  const busy = share !== undefined;
+  const busy = step !== undefined;
   const element = busy ? (
-    <ProgressBar value={Math.round(share * 100)} max={100} label={label} />
+    <ProgressBar value={(step * 100) / STEPS} max={100} label={label} />
   ) : (
     error && <Banner alert tone="moderate" message={errorText(error)} />
   );
