@@ -44,6 +44,17 @@ export const stops: Stop[] = [
     await page.context().setOffline(true);
     await setTime('2027-01-09T12:20:00.000Z', page);
   }),
+  today('today-missed-dose', async (page, t) => {
+    await page.getByTestId('task-row').first().waitFor();
+    await page.context().setOffline(true);
+    await setTime('2027-01-07T08:00:00.000Z', page);
+    await page
+      .getByTestId('task-row')
+      .filter({ hasText: t('today:badge.notRecorded', { count: 1 }) })
+      .first()
+      .click();
+    await page.getByRole('dialog').waitFor();
+  }),
   today('today-why', async (page, t) => {
     await taps(optionsFor('Check the soil', 'Basil'))(page, t);
     await page
