@@ -12,7 +12,7 @@ test('Today paints its tasks before the pinned hazard card reads the catalogue',
   await expect(today(page).getByRole('button', { name: 'Review hazards' })).toBeVisible();
 
   await page.addInitScript(() => {
-    const events = ((window as any).events = new Set());
+    const { events } = Object.assign(window, { events: new Set() });
     // Reading the catalogue files each plant's record in a Map.
     const { set } = Map.prototype;
     Map.prototype.set = function (key, value) {

@@ -1,10 +1,10 @@
-import { minBy, uniqBy } from 'es-toolkit';
+import { minBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Dose, Entity, HouseholdView } from '../model';
-import { LATEST_PER_SERIES } from '../sync/history';
+import { isLoggedDose, LATEST_PER_SERIES } from '../sync/history';
 import { doerOf, dueDateOf, tailSince, taskId, type Attempt } from './attempts';
 import { cached } from './cached';
 import { timeZoneOf } from './schedules';
-import { addMilliseconds, compareText, DAY_MS, MINUTE_MS } from './zone';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from './zone';
 
 /** Within what every device has loaded, so loading older history never changes the answer. */
 const RECENT_DAYS = 30;
@@ -76,7 +76,7 @@ export function dosesOf(view: HouseholdView, medication: Entity<'medication'>, n
   );
   const log = view.ofMember('logEntry', medication.memberId);
   const entries = recentAndLatest(
-    cached(loggedDoses, log, () => log.filter(({ type }) => type === 'medication-dose' || type === 'note')),
+    cached(loggedDoses, log, () => log.filter(isLoggedDose)),
     since,
     ({ medicationId }) => medicationId === medication.id,
   );
@@ -88,7 +88,10 @@ export function dosesOf(view: HouseholdView, medication: Entity<'medication'>, n
     ...entries.map(unscheduledDose),
     ...carried,
   ];
-  return uniqBy(doses, ({ id }) => id).sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
+  return sortBy(
+    uniqBy(doses, ({ id }) => id),
+    ['at', 'id'],
+  );
 }
 
 const minutesApart = (a: Dose, b: Dose) => Math.abs(Date.parse(a.at) - Date.parse(b.at)) / MINUTE_MS;

@@ -2,7 +2,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { activeMembers, type Entity, type HouseholdView } from '../model';
 import { loggedAtOf } from './attempts';
 import { isPastGiving, isSuperseded } from './dose-gaps';
-import { doseCaution } from './dose-warning';
+import { doseCaution, medicationOf } from './dose-warning';
 import { doseSafety, type DoseSafety, type DoubleDose } from './doses';
 import { planMember, unreadableRoutines, type PlanProblem } from './member-tasks';
 import { routineToday } from './routine-today';
@@ -59,7 +59,7 @@ function withMedication(
   safeties: Map<string, DoseSafety>,
   now: string,
 ): Task {
-  const medication = view.get('medication', task.routine.medicationId ?? '');
+  const medication = medicationOf(view, task);
   const safety = medication && safeties.get(medication.id);
   if (!medication || !safety) return task;
   const recordOnly = isOpen(task) && isPastGiving(view, task.routine, task.dueAt, now);

@@ -12,6 +12,7 @@ import {
   type HouseholdView,
   type LogType,
 } from '../model';
+import { isLoggedDose } from '../sync/history';
 import { isSitter } from '../plan';
 import { deletePhoto } from './photos';
 import type { Weight } from './weights';
@@ -24,9 +25,8 @@ export interface LogInput {
   dose?: string;
 }
 
-/** A sitter's dose is stored as a note that names its medication. */
-export const logTypeOf = ({ type, medicationId }: Entity<'logEntry'>): LogType =>
-  type === 'note' && medicationId ? 'medication-dose' : type;
+export const logTypeOf = (entry: Entity<'logEntry'>): LogType =>
+  isLoggedDose(entry) ? 'medication-dose' : entry.type;
 
 const NEEDS_TEXT: readonly LogType[] = ['note', 'symptom', 'vet-visit'];
 

@@ -1,4 +1,5 @@
 import type { Change, Values } from '../model';
+import { DAY_MS } from '../plan/zone';
 import type { StampedRecord } from './merge';
 
 // History grows with the years, so it is filed by month and only its recent part is read at start-up.
@@ -8,7 +9,7 @@ const FILED_UNDER = new Map([
   ['activity', 'at'],
   ['logEntry', 'createdAt'],
 ]);
-const RECENT_MS = 35 * 24 * 3_600_000;
+const RECENT_MS = 35 * DAY_MS;
 
 /** Several, so that undoing the latest still leaves the one before it. */
 export const LATEST_PER_SERIES = 3;
