@@ -1,7 +1,7 @@
 import { liveRecord, type Dose, type HouseholdView } from '../model';
 import { taskId } from './attempts';
 import { minGapMinutes } from './dose-gaps';
-import { clashingDose, dosesOf, type DoseSafety } from './doses';
+import { clashingDose, doseSafety, dosesOf, type DoseSafety } from './doses';
 import type { DoseCaution, TaskRef } from './task';
 import { MINUTE_MS } from './zone';
 
@@ -44,4 +44,10 @@ export function doseCaution(
 ): DoseCaution | null {
   if (safety.lastWasDoubled) return 'given-twice';
   return at && clashingDose(safety.doses, plannedDose(view, task, at)) ? 'just-given' : null;
+}
+
+/** The same for one task by itself, such as a reminder's. */
+export function cautionAt(view: HouseholdView, task: TaskRef, at: string, now: string): DoseCaution | null {
+  const medication = medicationOf(view, task);
+  return medication ? doseCaution(view, task, doseSafety(view, medication, now), at) : null;
 }

@@ -1,7 +1,7 @@
 export { DAYS_AHEAD, doerOf } from './attempts';
 export * from './coming-up';
 export { isPastGiving } from './dose-gaps';
-export { doseCaution, doseWarning, medicationOf, type DoseWarning } from './dose-warning';
+export { cautionAt, doseWarning, type DoseWarning } from './dose-warning';
 export { doseSafety, mayLackDoses, type DoubleDose } from './doses';
 export { soilCheck, type SoilCheck } from './floating';
 export { taskInstances } from './instances';

@@ -1,9 +1,8 @@
-import { memoize, partition, range, sortBy, uniq } from 'es-toolkit';
-import { membershipOf, type Entity, type HouseholdView } from '../model';
+import { partition, range, sortBy, uniq } from 'es-toolkit';
+import { membershipOf, type HouseholdView } from '../model';
 import { DAYS_AHEAD } from './attempts';
 import { comingUp } from './coming-up';
-import { doseCaution, medicationOf } from './dose-warning';
-import { doseSafety, type DoseSafety } from './doses';
+import { cautionAt, medicationOf } from './dose-warning';
 import { timeZoneOf } from './schedules';
 import { isMine, isOpen, taskRef, type DoseCaution, type TaskInstance, type TaskRef } from './task';
 import { buildToday } from './today';
@@ -57,11 +56,7 @@ function isOnDuty(view: HouseholdView, date: string): boolean {
 const nameOf = (view: HouseholdView, task: TaskInstance) =>
   view.get('member', task.routine.memberId)?.name ?? '';
 
-function taskReminder(
-  view: HouseholdView,
-  task: TaskInstance,
-  safetyOf: (medication: Entity<'medication'>) => DoseSafety,
-): Reminder {
+function taskReminder(view: HouseholdView, task: TaskInstance): Reminder {
   const { householdId } = view;
   const medication = medicationOf(view, task);
   const reminder = {
@@ -72,9 +67,16 @@ function taskReminder(
     memberName: nameOf(view, task),
     title: task.routine.title,
   };
-  if (!medication) return { ...reminder, kind: 'task' };
-  const caution = doseCaution(view, task, safetyOf(medication), task.showsAt);
-  return { ...reminder, kind: 'medication', dose: medication.dose, caution };
+  return medication
+    ? { ...reminder, kind: 'medication', dose: medication.dose, caution: null }
+    : { ...reminder, kind: 'task' };
+}
+
+/** Costly, so it is left until the reminders have been cut to those that fit. */
+function withCaution(views: readonly HouseholdView[], reminder: Reminder, now: string): Reminder {
+  const view = views.find(({ householdId }) => householdId === reminder.householdId);
+  if (!view || reminder.kind !== 'medication') return reminder;
+  return { ...reminder, caution: cautionAt(view, reminder.task, reminder.at, now) };
 }
 
 /** One a day, at the earliest time of any plant task, naming the plants that will be waiting by then. */
@@ -109,9 +111,8 @@ function householdReminders(view: HouseholdView, now: string): Reminder[] {
     tasks,
     ({ routine }) => !routine.medicationId && view.get('member', routine.memberId)?.identity.kind === 'plant',
   );
-  const safetyOf = memoize((medication: Entity<'medication'>) => doseSafety(view, medication, now));
   return [
-    ...others.filter(isOpen).map((task) => taskReminder(view, task, safetyOf)),
+    ...others.filter(isOpen).map((task) => taskReminder(view, task)),
     ...plantDigests(view, ofPlants, today.date),
   ].filter(({ at }) => at > now && isOnDuty(view, dayOf(at, timeZoneOf(view))));
 }
@@ -132,5 +133,8 @@ export function planReminders(views: readonly HouseholdView[], now: string): Rem
   const lastDay = addDays(now.slice(0, 10), DAYS_AHEAD);
   const at =
     firstDropped?.at ?? addMilliseconds(laterOf(last.at, `${lastDay}${last.at.slice(10)}`), MINUTE_MS);
-  return [...kept, { id: `open-app:${Date.parse(at)}`, householdId, at, kind: 'open-app' }];
+  return [
+    ...kept.map((reminder) => withCaution(views, reminder, now)),
+    { id: `open-app:${Date.parse(at)}`, householdId, at, kind: 'open-app' },
+  ];
 }

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, unlessRefused, type HouseholdView } from '../model';
-import {
-  DOSE_CAUTIONS,
-  doseCaution,
-  doseSafety,
-  isOpen,
-  isPastGiving,
-  medicationOf,
-  taskInstances,
-} from '../plan';
+import { cautionAt, DOSE_CAUTIONS, isOpen, isPastGiving, taskInstances } from '../plan';
 
 /** What a notification carries. The phone stores it, so it is checked when it comes back. */
 export const reminderRefSchema = z.object({
@@ -31,10 +23,9 @@ export function isStillDue(
   const routine = view.get('routine', task.routineId);
   const member = routine && view.get('member', routine.memberId);
   if (!routine || routine.deletedAt || !member || member.deletedAt || member.archived) return false;
-  const medication = medicationOf(view, task);
-  if (medication && isPastGiving(view, routine, task.dueAt, now)) return false;
+  if (routine.medicationId && isPastGiving(view, routine, task.dueAt, now)) return false;
   // One that was worded before another dose became known would urge a double.
-  if (medication && !caution && doseCaution(view, task, doseSafety(view, medication, now), now)) return false;
+  if (!caution && cautionAt(view, task, now, now)) return false;
   const tasks = unlessRefused(() => taskInstances(view, routine, task.date, task.date, now), []);
   return tasks.some((instance) => isOpen(instance) && instance.showsAt === at);
 }
